@@ -1,0 +1,23 @@
+import { buildApp } from '#server/app.js'
+import { openDatabase } from '#server/db/database.js'
+import { migrate } from '#server/db/migrate.js'
+import { readSettings } from '#server/settings.js'
+import { addFaultSwitches } from './faults.js'
+import { seedDemoPlant } from './plant/index.js'
+
+// The real server on an in-memory demo plant, with fault switches. It does not listen yet.
+export async function buildStandIn({
+  settings: overrides,
+  ...seedOptions
+} = {}) {
+  const settings = { ...readSettings({}), database: ':memory:', ...overrides }
+  const db = await openDatabase(settings.database)
+  await migrate(db)
+  const plant = await seedDemoPlant(db, seedOptions)
+  const app = buildApp(
+    { db, settings },
+    { logger: { level: 'error' }, forceCloseConnections: true }
+  )
+  app.addHook('onClose', () => db.close())
+  return { ...plant, app, settings, faults: addFaultSwitches(app) }
+}

@@ -1,0 +1,85 @@
+import js from '@eslint/js'
+import reactHooks from 'eslint-plugin-react-hooks'
+import globals from 'globals'
+
+const parts = ['app', 'office', 'server', 'dev', 'test', 'bench']
+
+// A part of the product imports rules/ and no other part.
+const keepsToItself = (part) => ({
+  files: [`${part}/**/*.{js,jsx}`],
+  ignores: ['**/*.test.js'],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^(#|(\\.\\./)+)(${parts.filter((other) => other !== part).join('|')})/`,
+            message: 'Code that two parts share belongs in rules/.',
+          },
+          ...(part === 'server'
+            ? []
+            : [
+                {
+                  regex: '^node:',
+                  message: 'This runs on phones and in browsers.',
+                },
+              ]),
+        ],
+      },
+    ],
+    'no-console': 'error',
+  },
+})
+
+export default [
+  { ignores: ['**/dist/', '.cache/', 'data/', 'app/{android,ios,.expo}/'] },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: [
+      '{bin,server,dev,test,bench,scripts}/**',
+      '**/*.{config,test}.js',
+      '**/*.{cjs,mjs}',
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['rules/**'],
+    languageOptions: { globals: globals['shared-node-browser'] },
+  },
+  {
+    files: ['{dev,test,bench}/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['{app,office}/**/*.{js,jsx}', 'test/jest/**/*.js'],
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: { ...globals.browser, __DEV__: 'readonly', require: 'readonly' },
+    },
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours come from rules/theme.js.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/**/*.test.js', 'test/jest/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  ...['rules', 'app', 'office', 'server'].map(keepsToItself),
+]

@@ -1,0 +1,53 @@
+// Runs before anything is installed, so it may import only Node's own modules.
+import { spawnSync } from 'node:child_process'
+import { createHash } from 'node:crypto'
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  readdirSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs'
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+
+export const root = fileURLToPath(new URL('..', import.meta.url))
+
+const NOT_SOURCE = /^(node_modules|dist|android|ios|\..*|.*\.test\.js)$/
+
+export function run(command, { cwd = '.', env } = {}) {
+  const { status } = spawnSync(command, {
+    cwd: join(root, cwd),
+    env: { ...process.env, ...env },
+    shell: true,
+    stdio: 'inherit',
+  })
+  if (status !== 0) throw new Error(`"${command}" failed`)
+}
+
+function addToHash(hash, path) {
+  const full = join(root, path)
+  if (!statSync(full).isDirectory())
+    return hash.update(path).update(readFileSync(full))
+  for (const name of readdirSync(full).sort()) {
+    if (!NOT_SOURCE.test(name)) addToHash(hash, join(path, name))
+  }
+}
+
+// Does `work` unless `output` is there and was made from these very `inputs`.
+export async function whenChanged({ name, title, inputs, output }, work) {
+  const hash = createHash('sha256')
+  for (const path of inputs) addToHash(hash, path)
+  const digest = hash.digest('hex')
+  const stamp = join(root, '.cache', `${name}.stamp`)
+  const isCurrent =
+    existsSync(join(root, output)) &&
+    existsSync(stamp) &&
+    readFileSync(stamp, 'utf8') === digest
+  if (isCurrent) return
+  console.log(`\n▸ ${title}`)
+  await work()
+  mkdirSync(join(root, '.cache'), { recursive: true })
+  writeFileSync(stamp, digest)
+}

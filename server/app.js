@@ -1,0 +1,20 @@
+import Fastify from 'fastify'
+import { api } from './api.js'
+import { answerErrors } from './http/errors.js'
+import { securityHeaders } from './http/securityHeaders.js'
+import { webApps } from './http/webApps.js'
+
+// `context` is `{ db, settings }`. The command, the demo and the tests all
+// build the server here, and each listens in its own way.
+export function buildApp(context, fastifyOptions) {
+  const app = Fastify({
+    trustProxy: context.settings.behindProxy && 'loopback',
+    routerOptions: { maxParamLength: 1000 },
+    ...fastifyOptions,
+  })
+  answerErrors(app)
+  securityHeaders(app)
+  app.register(api, { prefix: '/api', context })
+  app.register(webApps)
+  return app
+}

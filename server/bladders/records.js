@@ -1,0 +1,49 @@
+import { wearOf } from '#rules/bladders.js'
+import { isoTime } from '#rules/time.js'
+import { holdingWords, matching } from '../db/filters.js'
+import { readPage } from '../db/paging.js'
+import { prepared } from '../db/prepared.js'
+
+const byCode = ['bladders.sortKey', 'bladders.id']
+
+export const bladderSorts = {
+  code: byCode,
+  size: ['size', ...byCode],
+  state: ['state', ...byCode],
+  cureCount: ['cureCount', ...byCode],
+}
+
+export const selectBladders = (db) =>
+  db
+    .selectFrom('bladders')
+    .leftJoin('presses', 'presses.installedBladderId', 'bladders.id')
+    .selectAll('bladders')
+    .select(['presses.id as pressId', 'presses.code as pressCode'])
+
+export const toBladder = (row) => ({
+  ...row,
+  wear: wearOf(row),
+  scrappedAt: isoTime(row.scrappedAt),
+})
+
+const bladderById = prepared((db, slot) =>
+  selectBladders(db).where('bladders.id', '=', slot('id'))
+)
+
+export async function findBladder(db, id) {
+  const [row] = await bladderById(db, { id })
+  return row && toBladder(row)
+}
+
+export function listBladders(
+  db,
+  { q, state, size, installable, sort, ...page }
+) {
+  const query = selectBladders(db)
+    .$call(holdingWords('bladders.searchText', q))
+    .$call(matching({ state, size }))
+    .$if(Boolean(installable), (all) =>
+      all.where('state', '=', 'stock').whereRef('cureCount', '<', 'cureLimit')
+    )
+  return readPage(query, { ...page, by: bladderSorts[sort], toItem: toBladder })
+}

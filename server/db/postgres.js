@@ -1,0 +1,65 @@
+import { chunk } from 'es-toolkit'
+import { PostgresDialect, sql } from 'kysely'
+import pg from 'pg'
+
+const CHANNEL = 'treadshift'
+const WRITE_LOCK = 7_420_001
+// A notification holds at most 8,000 bytes.
+const IDS_PER_NOTIFICATION = 150
+const RECONNECT_MS = 1000
+
+// Times, quantities and their sums all fit a double exactly.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number)
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number)
+
+export function postgresEngine(connectionString, deliver) {
+  const config = { connectionString, connectionTimeoutMillis: 10_000 }
+  const pool = new pg.Pool(config)
+  // A lost connection fails its own query, and the pool opens another.
+  const ignore = () => {}
+  pool.on('error', ignore)
+  pool.on('connect', (client) => client.on('error', ignore))
+
+  let listener
+  let reconnect
+
+  async function listen() {
+    listener = new pg.Client({ ...config, keepAlive: true })
+    listener.on('error', ignore)
+    listener.on('notification', ({ payload }) => deliver([JSON.parse(payload)]))
+    listener.once('end', () => {
+      if (!pool.ending) reconnect = setTimeout(listenAgain, RECONNECT_MS)
+    })
+    await listener.connect()
+    await listener.query(`listen ${CHANNEL}`)
+  }
+
+  const listenAgain = () =>
+    listen().then(() => deliver([['missed', []]]), ignore)
+
+  const dialect = new PostgresDialect({ pool })
+  return {
+    name: 'postgres',
+    readDialect: dialect,
+    writeDialect: dialect,
+    async begin(trx) {
+      await sql`begin`.execute(trx)
+      await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(trx)
+    },
+    async commit(trx, signals) {
+      for (const [topic, ids] of signals) {
+        const parts = ids.length ? chunk(ids, IDS_PER_NOTIFICATION) : [[]]
+        for (const part of parts) {
+          const payload = JSON.stringify([topic, part])
+          await sql`select pg_notify(${CHANNEL}, ${payload})`.execute(trx)
+        }
+      }
+      await sql`commit`.execute(trx)
+    },
+    listen,
+    async close() {
+      clearTimeout(reconnect)
+      await Promise.all([pool.end(), listener?.end()])
+    },
+  }
+}

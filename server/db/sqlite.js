@@ -1,0 +1,61 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import Sqlite from 'better-sqlite3'
+import { SqliteDialect } from 'kysely'
+import { LRUCache } from 'lru-cache'
+
+const LOCK_POLL_MS = 5
+
+function dialectOn(connection) {
+  const statements = new LRUCache({
+    max: 400,
+    maxSize: 400_000,
+    sizeCalculation: (_statement, text) => text.length,
+    memoMethod: (text) => connection.prepare(text),
+  })
+  const prepare = (text) => statements.memo(text)
+  return new SqliteDialect({ database: { prepare, close() {} } })
+}
+
+export function sqliteEngine(file, deliver) {
+  const writer = new Sqlite(file)
+  writer.pragma('journal_mode = WAL')
+  writer.pragma('synchronous = FULL')
+  // SQLite's own wait would block the event loop, so `begin` waits instead.
+  writer.pragma('busy_timeout = 0')
+  // Reads have their own connection, so they see only what is committed.
+  const reader = writer.memory ? writer : new Sqlite(file, { readonly: true })
+
+  const otherThreads = writer.memory ? null : new BroadcastChannel(file)
+  otherThreads?.addEventListener('message', ({ data }) => deliver(data))
+  otherThreads?.unref()
+
+  async function begin() {
+    for (;;) {
+      try {
+        return writer.exec('begin immediate')
+      } catch (error) {
+        if (!error.code?.startsWith('SQLITE_BUSY')) throw error
+        await sleep(LOCK_POLL_MS)
+      }
+    }
+  }
+
+  return {
+    name: 'sqlite',
+    readDialect: dialectOn(reader),
+    writeDialect: dialectOn(writer),
+    begin,
+    async commit(_trx, signals) {
+      writer.exec('commit')
+      if (signals.length === 0) return
+      otherThreads?.postMessage(signals)
+      deliver(signals)
+    },
+    async listen() {},
+    async close() {
+      otherThreads?.close()
+      reader.close()
+      writer.close()
+    },
+  }
+}

@@ -1,0 +1,32 @@
+import { once } from 'es-toolkit'
+import buildSerializer from 'fast-json-stringify'
+import * as z from 'zod'
+import { refusal } from '#rules/errors.js'
+import { invalidFields, validate } from '#rules/validation.js'
+
+// Writes only the fields that the schema declares, and 0 or 1 as a boolean.
+export function serializerFor(schema) {
+  const build = once(() =>
+    buildSerializer(z.toJSONSchema(schema, { target: 'openapi-3.0' }))
+  )
+  return (data) => build()(data)
+}
+
+export function checkSchemas(app) {
+  app.setSerializerCompiler(({ schema }) => serializerFor(schema))
+  app.setValidatorCompiler(({ schema, httpPart }) => (input) => {
+    const { value, fields } = validate(schema, input ?? {})
+    if (!fields) return { value }
+    const isAddress = httpPart === 'params'
+    return { error: isAddress ? refusal('not_found') : invalidFields(fields) }
+  })
+
+  // Many clients label every request as JSON, also one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parseJson(request, body, done) : done())
+  )
+}

@@ -1,0 +1,98 @@
+import { found } from '#rules/errors.js'
+import {
+  issueAsSeenBy,
+  mayReadIssue,
+  unresolvedStatuses,
+} from '#rules/issues.js'
+import { may } from '#rules/permissions.js'
+import { isoTime } from '#rules/time.js'
+import { matching } from '../db/filters.js'
+import { readPage } from '../db/paging.js'
+import { prepared, preparedInsert } from '../db/prepared.js'
+
+export const issueSorts = {
+  newest: ['issues.seq'],
+  urgent: ['urgency', 'issues.seq'],
+}
+
+export const selectIssues = (db) =>
+  db
+    .selectFrom('issues')
+    .leftJoin('users', 'users.id', 'issues.reporterId')
+    .leftJoin('presses', 'presses.id', 'issues.pressId')
+    .leftJoin('bladders', 'bladders.id', 'issues.bladderId')
+    .selectAll('issues')
+    .select([
+      'displayName as reporterName',
+      'presses.code as pressCode',
+      'presses.line',
+      'bladders.code as bladderCode',
+    ])
+
+export const toIssue = (row) => ({
+  ...row,
+  photoUrls: JSON.parse(row.photoUrls),
+  capturedAt: isoTime(row.capturedAt),
+  createdAt: isoTime(row.createdAt),
+  updatedAt: isoTime(row.updatedAt),
+})
+
+const issueById = prepared((db, slot) =>
+  selectIssues(db).where('issues.id', '=', slot('id'))
+)
+
+export const addTimelineStep = preparedInsert('issueTimeline', [
+  'issueId',
+  'status',
+  'note',
+  'userId',
+  'at',
+])
+
+// The issue with its timeline. One that this user may not see does not exist.
+export async function readIssue(db, user, id) {
+  const [row] = await issueById(db, { id })
+  found(row && mayReadIssue(user, row))
+  const steps = await db
+    .selectFrom('issueTimeline')
+    .innerJoin('users', 'users.id', 'issueTimeline.userId')
+    .select(['status', 'note', 'userId', 'displayName as userName', 'at'])
+    .where('issueId', '=', id)
+    .orderBy('seq')
+    .execute()
+  const timeline = steps.map((step) => ({ ...step, at: isoTime(step.at) }))
+  return { ...toIssue(row), timeline }
+}
+
+export function listIssues(
+  db,
+  user,
+  { limit, after, sort, status, ...filters }
+) {
+  const reporterId = may(user, 'issues.readAll') ? undefined : user.id
+  const onlyUnresolved = status?.every((status) =>
+    unresolvedStatuses.includes(status)
+  )
+  const query = selectIssues(db)
+    .$call(matching({ ...filters, 'issues.status': status, reporterId }))
+    // Lets the urgency index skip the years of closed issues.
+    .$if(Boolean(onlyUnresolved), (all) => all.where('urgency', '>', 0))
+  return readPage(query, {
+    limit,
+    after,
+    by: issueSorts[sort],
+    order: 'desc',
+    toItem: toIssue,
+  })
+}
+
+export const listOpenIssuesOnPress = (db, user, pressId, page) =>
+  readPage(
+    selectIssues(db).where('pressId', '=', pressId).where('urgency', '>', 0),
+    {
+      ...page,
+      by: issueSorts.urgent,
+      order: 'desc',
+      toItem: (row) => issueAsSeenBy(user, toIssue(row)),
+    }
+  )
