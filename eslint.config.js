@@ -7,7 +7,7 @@ const parts = ['app', 'office', 'server', 'dev', 'test', 'bench']
 // A part of the product imports rules/ and no other part.
 const keepsToItself = (part) => ({
   files: [`${part}/**/*.{js,jsx}`],
-  ignores: ['**/*.test.js'],
+  ignores: ['**/*.{test,config}.js'],
   rules: {
     'no-restricted-imports': [
       'error',

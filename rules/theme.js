@@ -51,3 +51,23 @@ export const issueStatusColors = {
 }
 
 export const radii = { control: 8, card: 12 }
+
+// The attributes of an SVG circle and path.
+export const logo = {
+  viewBox: '0 0 100 100',
+  tread: {
+    cx: 50,
+    cy: 50,
+    r: 43,
+    stroke: colors.action,
+    strokeWidth: 12,
+    strokeDasharray: '17.5 5.015',
+  },
+  chevrons: {
+    d: 'M34 36l14 14-14 14M54 36l14 14-14 14',
+    stroke: colors.heading,
+    strokeWidth: 7,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  },
+}

@@ -1,6 +1,7 @@
 import { I18n } from 'i18n-js'
 
-export const languages = ['en', 'es', 'vi']
+export const languageNames = { en: 'English', es: 'Español', vi: 'Tiếng Việt' }
+export const languages = Object.keys(languageNames)
 
 // Each argument maps a language to its list of locale files.
 export function createTranslator(...localeSets) {

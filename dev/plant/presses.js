@@ -53,7 +53,7 @@ const notable = {
   'P-11': { status: 'bladder_change', bladder: null },
   'P-12': { bladder: { code: 'B-204', cureCount: 412 } },
   'P-13': { status: 'maintenance', statusReason: 'Platen seals, planned' },
-  'P-14': { bladder: { code: 'B-163', cureCount: 451 } },
+  'P-14': { bladder: { code: 'B-163', cureCount: 449 } },
   'P-15': { status: 'idle' },
   'P-47': { status: 'down', reasonCode: 'loader_jam' },
 }

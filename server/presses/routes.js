@@ -17,6 +17,7 @@ import {
   pressLogSchema,
   pressSchema,
 } from '#rules/schemas/presses.js'
+import { lastSizeIn } from '../bladders/stints.js'
 import { created } from '../http/replies.js'
 import { listOpenIssuesOnPress } from '../issues/records.js'
 import { editPress } from './editPress.js'
@@ -123,6 +124,18 @@ export default async function pressRoutes(app, { db }) {
     },
     handler: async ({ user, params, query }) =>
       listOpenIssuesOnPress(db, user, (await requirePress(params)).id, query),
+  })
+
+  app.get('/presses/:id/last-size', {
+    config: { permission: 'presses.read' },
+    schema: {
+      summary: 'The size of the last bladder that was installed in it',
+      params: idParams,
+      response: { 200: z.object({ size: z.string().nullable() }) },
+    },
+    handler: async ({ params }) => ({
+      size: await lastSizeIn(db, (await requirePress(params)).id),
+    }),
   })
 
   app.get('/tags', {

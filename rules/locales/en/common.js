@@ -6,6 +6,13 @@ export default {
     too_large: 'That is too large. The limit is %{limit}.',
     too_many_requests: 'Too many attempts. Wait a few minutes and try again.',
     server_error: 'The plant server had a problem. Try again.',
+    connection_needed: 'Connection needed',
+    no_server_there:
+      'No Treadshift server answers there. Check the address, the Wi-Fi, and that this phone trusts the plant certificate.',
+    photo_lost: 'A photo is no longer on this phone.',
+    not_an_address: 'Enter an address, such as treadshift.plant.example:8443.',
+    https_required:
+      'The address must start with https://, so that data is encrypted.',
     invalid: 'Some fields need correcting.',
     required: 'This is required.',
     too_short: 'Use at least %{limit} characters.',

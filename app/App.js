@@ -1,0 +1,33 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { StatusBar } from 'expo-status-bar'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { PaperProvider } from 'react-native-paper'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import ErrorBoundary from './components/ErrorBoundary'
+import Icon from './components/Icon'
+import QuestionHost from './components/QuestionHost'
+import ToastHost from './components/ToastHost'
+import useStartUp from './hooks/useStartUp'
+import RootNavigator from './navigation/RootNavigator'
+import { layout, paperTheme } from './styles/theme'
+import { queryClient } from './services/queryClient'
+
+const paperSettings = { icon: (props) => <Icon {...props} /> }
+
+export default function App() {
+  const isReady = useStartUp()
+  return (
+    <GestureHandlerRootView style={layout.canvas}>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <PaperProvider theme={paperTheme} settings={paperSettings}>
+            <StatusBar style="light" />
+            <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
+            <QuestionHost />
+            <ToastHost />
+          </PaperProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

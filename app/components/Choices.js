@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native'
+import { layout } from '../styles/theme'
+import Chip from './Chip'
+import FieldError from './FieldError'
+
+// Chips of which one is chosen. Each option is `{ value, label, icon?, color? }`.
+//   fill: the chips stretch across the row. columns: at most so many in a row.
+//   optional: a second tap takes the choice back.
+export default function Choices({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  columns,
+  fill = Boolean(columns),
+  optional,
+  children,
+}) {
+  const width = [
+    fill && styles.fill,
+    columns && { minWidth: `${90 / columns}%` },
+  ]
+  return (
+    <View style={layout.stack}>
+      <View role="radiogroup" aria-label={label} style={layout.wrap}>
+        {options.map(({ value: choice, ...chip }) => (
+          <Chip
+            key={String(choice)}
+            role="radio"
+            selected={choice === value}
+            onPress={() =>
+              onChange(optional && choice === value ? null : choice)
+            }
+            style={width}
+            {...chip}
+          />
+        ))}
+        {children}
+      </View>
+      <FieldError message={error} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1, paddingHorizontal: 6 },
+})

@@ -1,0 +1,39 @@
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { layout, space } from '../styles/theme'
+import Chip from './Chip'
+
+// One row of filters that scrolls sideways, out to the page's edges. `children` follow them.
+export default function FilterChips({
+  label,
+  options,
+  value,
+  onChange,
+  children,
+}) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+      contentContainerStyle={styles.content}>
+      <View role="radiogroup" aria-label={label} style={layout.row}>
+        {options.map(({ value: choice, ...chip }) => (
+          <Chip
+            key={String(choice)}
+            role="radio"
+            selected={choice === value}
+            onPress={() => onChange(choice)}
+            {...chip}
+          />
+        ))}
+      </View>
+      {children}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  bleed: { marginHorizontal: -space.lg, flexGrow: 0, flexShrink: 0 },
+  content: { paddingHorizontal: space.lg, gap: space.sm },
+})

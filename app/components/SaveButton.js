@@ -1,0 +1,24 @@
+import { t } from '../contexts/language'
+import Button from './Button'
+import FieldError from './FieldError'
+import Notice from './Notice'
+
+// Submits a `useForm`, and says above itself why the last try did not go through.
+export default function SaveButton({
+  form,
+  label = t('common.save'),
+  ...button
+}) {
+  return (
+    <>
+      {form.failure && <Notice title={form.failure.text} />}
+      {form.hasErrors && <FieldError message={t('common.checkFields')} />}
+      <Button
+        label={label}
+        busy={form.isSaving}
+        onPress={form.submit}
+        {...button}
+      />
+    </>
+  )
+}

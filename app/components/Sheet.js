@@ -1,0 +1,22 @@
+import { Modal } from 'react-native'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import Header from './Header'
+import Page from './Page'
+
+// A full screen over the current one, for picking or scanning. Shown for as long as it is mounted.
+export default function Sheet({ title, actions, onClose, ...page }) {
+  return (
+    <Modal
+      aria-label={title}
+      onRequestClose={onClose}
+      statusBarTranslucent
+      navigationBarTranslucent>
+      <SafeAreaProvider>
+        <Page
+          top={<Header title={title} actions={actions} onBack={onClose} />}
+          {...page}
+        />
+      </SafeAreaProvider>
+    </Modal>
+  )
+}

@@ -1,0 +1,23 @@
+import { Text as NativeText } from 'react-native'
+import { currentLanguage } from '../contexts/language'
+import { fonts, type } from '../styles/theme'
+
+// Fauna One has no Vietnamese letters.
+const vietnameseTitle = { fontFamily: fonts.regular }
+
+export default function Text({ variant = 'body', color, style, ...props }) {
+  const lacksLetters =
+    currentLanguage() === 'vi' && type[variant].fontFamily === fonts.title
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      style={[
+        type[variant],
+        lacksLetters && vietnameseTitle,
+        color && { color },
+        style,
+      ]}
+      {...props}
+    />
+  )
+}

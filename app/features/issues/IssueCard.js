@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+import { unresolvedStatuses } from '#rules/issues.js'
+import Badge from '../../components/Badge'
+import Card from '../../components/Card'
+import Status from '../../components/Status'
+import Text from '../../components/Text'
+import { useUser } from '../../contexts/session'
+import { colors, layout } from '../../styles/theme'
+import { formatMoment } from '../../utils/format'
+import { issueStatusLook, issueTitle, severityLook, unsentLook } from './looks'
+
+export default function IssueCard({ issue }) {
+  const navigation = useNavigation()
+  const isOwn = useUser().id === issue.reporterId
+  const { id, outboxItem } = issue
+  const severity = severityLook(issue.severity)
+  const origin = [!isOwn && issue.reporterName, formatMoment(issue.capturedAt)]
+  return (
+    <Card
+      stripe={
+        unresolvedStatuses.includes(issue.status)
+          ? severity.color
+          : colors.divider
+      }
+      onPress={() =>
+        outboxItem
+          ? navigation.navigate('Outbox')
+          : navigation.navigate('Issue', { id })
+      }>
+      <View style={layout.spread}>
+        <Text variant="strong" style={layout.shrink}>
+          {issueTitle(issue)}
+        </Text>
+        <Badge {...severity} />
+      </View>
+      <Text numberOfLines={2}>{issue.description}</Text>
+      <View style={[layout.spread, styles.foot]}>
+        <Status
+          {...(outboxItem
+            ? unsentLook(outboxItem)
+            : issueStatusLook(issue.status))}
+        />
+        <Text variant="caption" style={layout.shrink}>
+          {origin.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ foot: { flexWrap: 'wrap', rowGap: 2 } })

@@ -1,0 +1,73 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import { issueStatuses, severities } from '#rules/issues.js'
+import Chip from '../../components/Chip'
+import FilterChips from '../../components/FilterChips'
+import { t } from '../../contexts/language'
+import { useMay } from '../../contexts/session'
+import { ask } from '../../services/ask'
+import { layout } from '../../styles/theme'
+import PressPicker from '../presses/PressPicker'
+import usePresses from '../presses/usePresses'
+
+const severityLabel = (severity) =>
+  t(severity ? `severities.${severity}` : 'issues.anySeverity')
+
+export default function IssueFilters({ filters, filter }) {
+  const seesAll = useMay('issues.readAll')
+  const press = usePresses().data?.find(({ id }) => id === filters.pressId)
+  const [isPickingPress, setIsPickingPress] = useState(false)
+  const statusOptions = [
+    { value: null, label: t('common.all') },
+    ...issueStatuses.map((value) => ({
+      value,
+      label: t(`issueStatuses.${value}`),
+    })),
+  ]
+
+  async function pickSeverity() {
+    const severity = await ask({
+      title: t('issues.severity'),
+      answers: [...severities, null].reverse().map((value) => ({
+        value,
+        label: severityLabel(value),
+        kind: value === filters.severity ? 'main' : 'outline',
+      })),
+    })
+    if (severity !== undefined) filter({ severity })
+  }
+
+  return (
+    <>
+      <FilterChips
+        label={t('issues.status')}
+        options={statusOptions}
+        value={filters.status}
+        onChange={(status) => filter({ status })}
+      />
+      {seesAll && (
+        <View style={layout.wrap}>
+          <Chip
+            icon="flame-outline"
+            label={severityLabel(filters.severity)}
+            selected={Boolean(filters.severity)}
+            onPress={pickSeverity}
+          />
+          <Chip
+            icon="grid-outline"
+            label={press?.code ?? t('issues.anyPress')}
+            selected={Boolean(press)}
+            onPress={() => setIsPickingPress(true)}
+          />
+        </View>
+      )}
+      {isPickingPress && (
+        <PressPicker
+          noneLabel={t('issues.anyPress')}
+          onPick={(pressId) => filter({ pressId })}
+          onClose={() => setIsPickingPress(false)}
+        />
+      )}
+    </>
+  )
+}

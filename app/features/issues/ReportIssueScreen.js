@@ -1,0 +1,87 @@
+import { useState } from 'react'
+import { issueCategories, severities } from '#rules/issues.js'
+import Card from '../../components/Card'
+import Choices from '../../components/Choices'
+import SaveButton from '../../components/SaveButton'
+import Screen from '../../components/Screen'
+import Section from '../../components/Section'
+import SwitchRow from '../../components/SwitchRow'
+import { useIsOnline } from '../../contexts/connection'
+import { t } from '../../contexts/language'
+import { colors } from '../../styles/theme'
+import OpenIssuesOnPress from './OpenIssuesOnPress'
+import PhotoField from './PhotoField'
+import PressField from './PressField'
+import SymptomFields from './SymptomFields'
+import { severityLook } from './looks'
+import useReportIssue from './useReportIssue'
+
+export default function ReportIssueScreen({ route }) {
+  const { form, press, canMarkDown } = useReportIssue(route.params ?? {})
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false)
+  const submitLabel = t(useIsOnline() ? 'report.send' : 'report.sendLater')
+  const categoryOptions = issueCategories.map((value) => ({
+    value,
+    label: t(`issueCategories.${value}`),
+  }))
+  const severityOptions = severities.map((value) => ({
+    value,
+    ...severityLook(value),
+  }))
+
+  return (
+    <Screen
+      scroll
+      title={t('issues.report')}
+      footer={
+        <SaveButton
+          form={form}
+          icon="send"
+          label={submitLabel}
+          disabled={isAddingPhoto}
+        />
+      }>
+      <PressField press={press} {...form.field('pressId')} />
+      {press && (
+        <OpenIssuesOnPress
+          pressId={press.id}
+          title={t('report.alreadyOpen', { code: press.code })}
+        />
+      )}
+      <Section title={t('issues.category')}>
+        <Choices
+          columns={3}
+          label={t('issues.category')}
+          options={categoryOptions}
+          {...form.field('category')}
+        />
+      </Section>
+      <Section title={t('issues.severity')}>
+        <Choices
+          columns={4}
+          label={t('issues.severity')}
+          options={severityOptions}
+          {...form.field('severity')}
+        />
+      </Section>
+      <SymptomFields form={form} />
+      <PhotoField
+        isBusy={isAddingPhoto}
+        onBusy={setIsAddingPhoto}
+        {...form.field('photoUris')}
+      />
+      {canMarkDown && (
+        <Card>
+          <SwitchRow
+            icon="alert-circle"
+            iconColor={colors.danger}
+            title={t('report.markDown', { code: press.code })}
+            caption={t('report.markDownHelp')}
+            value={form.values.marksDown}
+            onChange={(marksDown) => form.set({ marksDown })}
+          />
+        </Card>
+      )}
+    </Screen>
+  )
+}

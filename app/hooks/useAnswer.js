@@ -1,0 +1,8 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+
+// Reads `path` from the server, and again whenever its screen returns to view.
+export default function useAnswer(path, params, options) {
+  const queryKey = params ? [path, params] : [path]
+  return useQuery({ queryKey, subscribed: useIsFocused(), ...options })
+}

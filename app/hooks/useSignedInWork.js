@@ -1,0 +1,16 @@
+import { useEffect } from 'react'
+import { useSession } from '../contexts/session'
+import { signedInWork } from '../features'
+
+// Runs the features' background work for as long as one token is in use.
+export default function useSignedInWork() {
+  const workingToken = useSession(({ token, user }) =>
+    user?.mustChangePassword ? null : token
+  )
+  useEffect(() => {
+    const { user } = useSession.getState()
+    if (!workingToken || !user) return
+    const stops = signedInWork.map((start) => start(user))
+    return () => stops.forEach((stop) => stop?.())
+  }, [workingToken])
+}

@@ -1,0 +1,61 @@
+export default {
+  signIn: {
+    tagline: 'Presses, bladders and stock, on the floor',
+    email: 'Work e-mail',
+    password: 'Password',
+    submit: 'Sign in',
+    forgot: 'Forgot password?',
+  },
+  forgot: {
+    title: 'Forgot password',
+    intro: 'We will mail you a link with which to choose a new password.',
+    submit: 'Send the link',
+    backToSignIn: 'Back to sign-in',
+    sent: {
+      title: 'Check your mail',
+      message:
+        'If %{email} is registered, a link is on its way. It works for one hour.',
+    },
+    noMail: {
+      title: 'Contact the information department',
+      message:
+        'This plant sends no mail. They will give you a new starting password.',
+    },
+  },
+  server: {
+    title: 'Plant server',
+    intro: 'The information department has the address, and a QR code of it.',
+    address: 'Address',
+    scan: 'Scan the QR code',
+    submit: 'Connect',
+    saved: 'Connected to the plant server',
+    unreachable:
+      '%{address} does not answer. Check the Wi-Fi and the plant server address.',
+  },
+  password: {
+    first: {
+      title: 'Choose a password',
+      intro: 'Replace your starting password with one that only you know.',
+      current: 'Starting password',
+    },
+    later: {
+      title: 'Change password',
+      intro: 'This signs you out on every other device.',
+      current: 'Current password',
+    },
+    new: 'New password',
+    submit: 'Save password',
+    changed: 'Password changed',
+  },
+  me: {
+    signOut: 'Sign out',
+    unsentTitle: {
+      one: '1 item is not sent yet',
+      other: '%{count} items are not sent yet',
+    },
+    unsentMessage:
+      'What is unsent stays on this phone, hidden from others, until you sign in on it again.',
+    staySignedIn: 'Stay signed in',
+    signOutAnyway: 'Sign out anyway',
+  },
+}

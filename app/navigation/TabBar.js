@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Icon from '../components/Icon'
+import Text from '../components/Text'
+import Touchable from '../components/Touchable'
+import { t } from '../contexts/language'
+import { colors } from '../styles/theme'
+
+export default function TabBar({ tabs, current, onChange }) {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+      {tabs.map(({ key, icon, panes: [{ Badge }] }) => {
+        const isCurrent = key === current
+        const color = isCurrent ? colors.actionText : colors.muted
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isCurrent}
+            onPress={() => onChange(key)}
+            style={styles.tab}>
+            <View>
+              <Icon
+                name={isCurrent ? icon : `${icon}-outline`}
+                size={24}
+                color={color}
+              />
+              {Badge && (
+                <View style={styles.badge}>
+                  <Badge />
+                </View>
+              )}
+            </View>
+            <Text
+              variant={isCurrent ? 'badge' : 'small'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}>
+              {t(`tabs.${key}`)}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    backgroundColor: colors.bar,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: 56,
+    maxWidth: 160,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    left: 14,
+    width: 40,
+    alignItems: 'flex-start',
+  },
+})

@@ -1,0 +1,2 @@
+// A phone's camera module brings its own decoder.
+export async function prepareDecoder() {}

@@ -1,0 +1,70 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { endSession, useSession } from '../contexts/session'
+import { api } from './api'
+import { emptyCacheStorage, storeMakingRoom } from './cacheStorage'
+import { queryClient } from './queryClient'
+import tokenStore from './tokenStore'
+
+const USER_KEY = 'session.user'
+const SERVER_KEY = 'device.serverUrl'
+
+const wipers = [
+  () => queryClient.clear(),
+  () => AsyncStorage.removeItem(USER_KEY),
+  tokenStore.erase,
+  emptyCacheStorage,
+]
+let wiping
+
+// For a feature that keeps a cache of its own.
+export const wipeAtSignOut = (wipe) => wipers.push(wipe)
+
+const wipeAll = () => Promise.allSettled(wipers.map(async (wipe) => wipe()))
+
+useSession.subscribe((session, before) => {
+  if (before.token && !session.token) wiping = wipeAll()
+})
+
+export async function restoreSession() {
+  const [token, user, serverUrl] = await Promise.all([
+    tokenStore.read(),
+    AsyncStorage.getItem(USER_KEY),
+    AsyncStorage.getItem(SERVER_KEY),
+  ])
+  if (serverUrl) useSession.setState({ serverUrl })
+  if (token && user) useSession.setState({ token, user: JSON.parse(user) })
+}
+
+async function keepSession({ token, user }) {
+  await tokenStore.write(token)
+  await storeMakingRoom(USER_KEY, JSON.stringify(user))
+  useSession.setState({ token, user, endedBy: null })
+}
+
+export async function keepUser(user) {
+  useSession.setState({ user })
+  await storeMakingRoom(USER_KEY, JSON.stringify(user))
+}
+
+export const refreshUser = async () => keepUser(await api.get('/me'))
+
+export async function signIn(credentials) {
+  const session = await api.post('/auth/login', credentials)
+  // Wiped again, in case the app was closed half way through a sign-out.
+  await Promise.all([wiping, wipeAll()])
+  await keepSession(session)
+}
+
+export const changePassword = async (passwords) =>
+  keepSession(await api.post('/auth/password', passwords))
+
+export function signOut() {
+  // With no connection the server is not told, but the phone forgets the token.
+  api.post('/auth/logout').catch(() => {})
+  endSession()
+}
+
+export async function chooseServer(serverUrl) {
+  await storeMakingRoom(SERVER_KEY, serverUrl)
+  useSession.setState({ serverUrl })
+}

@@ -1,0 +1,92 @@
+import { DarkTheme } from '@react-navigation/native'
+import { StyleSheet } from 'react-native'
+import { MD3DarkTheme, configureFonts } from 'react-native-paper'
+import { colors, radii } from '#rules/theme.js'
+
+export * from '#rules/theme.js'
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 }
+export const sizes = { touch: 48, mainAction: 56, stripe: 6, column: 720 }
+
+export const fonts = {
+  title: 'FaunaOne',
+  regular: 'InterRegular',
+  strong: 'InterSemiBold',
+  bold: 'InterBold',
+}
+
+const face = (fontFamily, fontSize, lineHeight, color = colors.text) => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  color,
+})
+
+export const type = StyleSheet.create({
+  brand: face(fonts.title, 38, 48),
+  title: face(fonts.title, 22, 29),
+  heading: face(fonts.title, 15, 21, colors.heading),
+  figure: face(fonts.bold, 24, 30),
+  code: face(fonts.bold, 18, 24),
+  strong: face(fonts.strong, 15, 21),
+  body: face(fonts.regular, 15, 21),
+  label: face(fonts.strong, 14, 19),
+  caption: face(fonts.regular, 13, 18, colors.muted),
+  small: face(fonts.regular, 12, 16, colors.muted),
+  badge: face(fonts.bold, 12, 16, colors.ink),
+})
+
+const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' }
+
+export const layout = StyleSheet.create({
+  canvas: { flex: 1, backgroundColor: colors.canvas },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  centerText: { textAlign: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  spread: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  stack: { gap: space.sm },
+  // Keeps a page readable on a tablet.
+  column,
+  page: { ...column, padding: space.lg, gap: space.lg },
+  pressed: { opacity: 0.7 },
+})
+
+export const paperTheme = {
+  ...MD3DarkTheme,
+  roundness: radii.card / 4,
+  fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colors.actionText,
+    onPrimary: colors.ink,
+    background: colors.canvas,
+    surface: colors.card,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+    secondaryContainer: colors.raised,
+    outline: colors.outline,
+    outlineVariant: colors.divider,
+    error: colors.danger,
+    onError: colors.ink,
+    backdrop: colors.scrim,
+  },
+}
+
+export const navigationTheme = {
+  ...DarkTheme,
+  colors: {
+    primary: colors.actionText,
+    background: colors.canvas,
+    card: colors.bar,
+    text: colors.text,
+    border: colors.divider,
+    notification: colors.danger,
+  },
+}

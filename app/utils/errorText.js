@@ -1,0 +1,7 @@
+import { isErrorCode } from '#rules/words.js'
+import { t } from '../contexts/language'
+
+export const errorText = (error) =>
+  isErrorCode(error.code)
+    ? t(`errors.${error.code}`, error.params)
+    : t('common.deviceError')

@@ -1,0 +1,116 @@
+import {
+  Anchor,
+  Button,
+  Card,
+  Group,
+  Table,
+  Text,
+  TextInput,
+} from '@mantine/core'
+import { IconSearch } from '@tabler/icons-react'
+import useTable from '../hooks/useTable.js'
+import { t } from '../services/words.js'
+import LoadState from './LoadState.jsx'
+import SortHeading from './SortHeading.jsx'
+
+// The list at `path`, searched, sorted and paged by the server.
+// Each column is `{ title, cell(record), sort?, align? }`. `children` are filter controls.
+export default function RecordTable({
+  path,
+  filters = {},
+  columns,
+  sorting,
+  searchLabel,
+  emptyText,
+  onOpen,
+  children,
+}) {
+  const table = useTable(
+    path,
+    filters,
+    sorting ?? { sort: columns[0].sort, order: 'asc' }
+  )
+  const records = table.query.isError ? undefined : table.query.data?.items
+  const isNarrowed = table.search || Object.values(filters).some(Boolean)
+
+  // The first cell holds a button, so that a keyboard can open the row too.
+  const drawCell = (record, { cell }, index) =>
+    onOpen && index === 0 ? (
+      <Anchor component="button" fw={600} fz="sm" ta="left">
+        {cell(record)}
+      </Anchor>
+    ) : (
+      cell(record)
+    )
+
+  return (
+    <Card padding={0}>
+      <Group p="md" gap="sm">
+        <TextInput
+          type="search"
+          aria-label={searchLabel}
+          placeholder={searchLabel}
+          leftSection={<IconSearch aria-hidden size={16} />}
+          maxLength={200}
+          value={table.search}
+          onChange={(event) => table.setSearch(event.target.value)}
+          flex={1}
+          miw={220}
+          maw={380}
+        />
+        {children}
+      </Group>
+      <Table.ScrollContainer minWidth={600} type="native">
+        <Table
+          highlightOnHover={Boolean(onOpen)}
+          horizontalSpacing="md"
+          verticalSpacing={10}
+          tabularNums>
+          <Table.Thead>
+            <Table.Tr>
+              {columns.map((column) => (
+                <SortHeading key={column.title} column={column} table={table} />
+              ))}
+            </Table.Tr>
+          </Table.Thead>
+          <Table.Tbody>
+            {records?.map((record, place) => (
+              <Table.Tr
+                key={record.id ?? place}
+                onClick={() => onOpen?.(record)}
+                style={onOpen && { cursor: 'pointer' }}>
+                {columns.map((column, index) => (
+                  <Table.Td key={column.title} ta={column.align}>
+                    {drawCell(record, column, index)}
+                  </Table.Td>
+                ))}
+              </Table.Tr>
+            ))}
+          </Table.Tbody>
+        </Table>
+      </Table.ScrollContainer>
+      {!records && <LoadState query={table.query} />}
+      {records?.length === 0 && (
+        <Text c="dimmed" ta="center" p={48}>
+          {isNarrowed ? t('table.noMatch') : emptyText}
+        </Text>
+      )}
+      {(table.goBack || table.goOn) && (
+        <Group justify="flex-end" p="md" gap="sm">
+          <Text c="dimmed" size="sm">
+            {t('table.page', { number: table.pageNumber })}
+          </Text>
+          <Button
+            variant="default"
+            disabled={!table.goBack}
+            onClick={table.goBack}>
+            {t('table.previous')}
+          </Button>
+          <Button variant="default" disabled={!table.goOn} onClick={table.goOn}>
+            {t('table.next')}
+          </Button>
+        </Group>
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,86 @@
+export default {
+  common: {
+    backOffice: 'Back office',
+    save: 'Save',
+    saved: '%{name} saved',
+    cancel: 'Cancel',
+    close: 'Close',
+    retry: 'Retry',
+    loading: 'Loading',
+    code: 'Code',
+    retired: 'Retired',
+    timeZone: 'Time zone',
+    unreachable:
+      'The server does not answer. Check the connection and try again.',
+  },
+  table: {
+    noMatch: 'Nothing matches. Try other words or filters.',
+    page: 'Page %{number}',
+    previous: 'Previous',
+    next: 'Next',
+  },
+  menu: {
+    title: 'Menu',
+    groups: { plant: 'Plant', tools: 'Tools', system: 'System' },
+    home: 'Home',
+    users: 'Users',
+    presses: 'Presses',
+    bladders: 'Bladders',
+    products: 'Products',
+    locations: 'Locations',
+    imports: 'Import and export',
+    labels: 'Labels',
+    phones: 'Connect a phone',
+    plant: 'Plant settings',
+    keys: 'API keys',
+    mail: 'Mail',
+    audit: 'Audit log',
+  },
+  access: {
+    signIn: 'Sign in',
+    signOut: 'Sign out',
+    signInIntro: 'For the information department.',
+    adminsOnly:
+      'The back office is for admins. Use the Treadshift app instead.',
+    email: 'Work e-mail',
+    password: 'Password',
+    newPassword: 'New password',
+    savePassword: 'Save password',
+    backToSignIn: 'Back to sign-in',
+    askAgain: 'Ask for a new link',
+    firstPasswordIntro:
+      'Replace your starting password with one that only you know.',
+    setup: {
+      title: 'Set up your plant',
+      intro: 'You become its first admin, and register everyone else.',
+      noCode:
+        'Open the whole set-up link that the server printed when it started.',
+      plantName: 'Plant name',
+      yourName: 'Your name',
+      submit: 'Create the plant',
+    },
+    welcome: {
+      title: 'Welcome',
+      intro: 'Choose the password that you will sign in with.',
+    },
+    reset: {
+      title: 'Choose a new password',
+      intro: 'This signs you out on every device.',
+    },
+    done: {
+      title: 'Password saved',
+      intro: 'Sign in with your work e-mail and this password.',
+      app: 'Open the app',
+      office: 'Admins: open the back office',
+    },
+    forgot: {
+      link: 'Forgot password?',
+      title: 'Forgot password',
+      intro: 'We will mail you a link with which to choose a new password.',
+      submit: 'Send the link',
+      sent: 'If that address is registered, a link is on its way. It works for one hour.',
+      noMail:
+        'This plant sends no mail. Contact the information department for a new starting password.',
+    },
+  },
+}

@@ -1,0 +1,37 @@
+export default {
+  users: {
+    intro: 'Only people who are registered here, and active, can sign in.',
+    add: 'Register user',
+    search: 'Search name, number or e-mail',
+    name: 'Name',
+    number: 'No.',
+    employeeNo: 'Employee number',
+    role: 'Role',
+    byRole: 'Filter by role',
+    anyRole: 'Any role',
+    language: 'Language of their mail',
+    supervisor: 'Supervisor',
+    supervisorHelp: 'Gets their leave messages.',
+    noSupervisor: 'None',
+    noLeads: 'No active supervisor or manager found',
+    access: 'Access',
+    states: {
+      active: 'Active',
+      inactive: 'Deactivated',
+      noPassword: 'No password yet',
+      starting: 'Starting password',
+    },
+    activeHelp:
+      'A deactivated user is signed out at once. Their history stays.',
+    startingPassword: 'Starting password',
+    passwordHelp: {
+      invite: 'Leave it empty to mail them an invitation instead.',
+      noMail:
+        'No mail server is set, so they need this to sign in. They must then change it.',
+      replace:
+        'Only to replace a forgotten password. It signs them out everywhere.',
+    },
+    invite: 'Mail an invitation',
+    invited: 'Invitation on its way to %{email}',
+  },
+}

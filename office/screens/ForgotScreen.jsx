@@ -1,0 +1,46 @@
+import { Anchor, TextInput } from '@mantine/core'
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { Link } from 'react-router'
+import { forgotInput } from '#rules/schemas/accounts.js'
+import useApiForm from '../hooks/useApiForm.js'
+import { api } from '../services/api.js'
+import { t } from '../services/words.js'
+import AccessCard from './AccessCard.jsx'
+
+export default function ForgotScreen() {
+  const health = useQuery({ queryKey: ['/health'] })
+  const [isSent, setIsSent] = useState(false)
+  const form = useApiForm({
+    defaults: { email: '' },
+    schema: forgotInput,
+    save: (input) =>
+      api.post('/auth/forgot', input).then(() => setIsSent(true)),
+  })
+  const frame = {
+    title: t('access.forgot.title'),
+    footer: (
+      <Anchor component={Link} to="/" size="sm">
+        {t('access.backToSignIn')}
+      </Anchor>
+    ),
+  }
+  if (health.data?.sendsMail === false)
+    return <AccessCard {...frame} intro={t('access.forgot.noMail')} />
+  if (isSent) return <AccessCard {...frame} intro={t('access.forgot.sent')} />
+  return (
+    <AccessCard
+      {...frame}
+      intro={t('access.forgot.intro')}
+      form={form}
+      submitLabel={t('access.forgot.submit')}>
+      <TextInput
+        type="email"
+        label={t('access.email')}
+        autoComplete="username"
+        autoFocus
+        {...form.field('email')}
+      />
+    </AccessCard>
+  )
+}

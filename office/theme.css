@@ -1,0 +1,23 @@
+body {
+  background: var(--canvas);
+}
+
+/* Mantine draws controls and dividers in one grey, and a control's edge needs more contrast. */
+:root .mantine-Input-wrapper:not([data-error]) {
+  --input-bd: var(--outline);
+}
+.mantine-Button-root[data-variant='default'],
+.mantine-Checkbox-input:not(:checked),
+.mantine-Radio-radio:not(:checked) {
+  border-color: var(--outline);
+}
+
+.mantine-Drawer-title,
+.mantine-Modal-title {
+  font: 22px var(--mantine-font-family-headings);
+}
+
+.mantine-NavLink-root {
+  border-radius: var(--mantine-radius-default);
+  padding-block: 6px;
+}

@@ -1,0 +1,51 @@
+import { colorsTuple, createTheme } from '@mantine/core'
+import { colors, radii } from '#rules/theme.js'
+import { t } from './services/words.js'
+
+const closable = {
+  defaultProps: { closeButtonProps: { 'aria-label': t('common.close') } },
+}
+
+export const theme = createTheme({
+  fontFamily: 'Inter, sans-serif',
+  headings: { fontFamily: '"Fauna One", Inter, serif', fontWeight: '400' },
+  defaultRadius: radii.control,
+  primaryColor: 'action',
+  primaryShade: 6,
+  // Every fill is light enough to take the dark ink.
+  autoContrast: true,
+  luminanceThreshold: 0.15,
+  black: colors.ink,
+  cursorType: 'pointer',
+  respectReducedMotion: true,
+  colors: {
+    action: colorsTuple(colors.actionText).with(6, colors.action),
+    red: colorsTuple(colors.danger),
+    dark: [
+      colors.text,
+      colors.muted,
+      colors.muted,
+      colors.muted,
+      colors.divider,
+      colors.raised,
+      colors.card,
+      colors.bar,
+      colors.canvas,
+      colors.ink,
+    ],
+  },
+  components: {
+    Card: { defaultProps: { radius: radii.card, padding: 'lg' } },
+    Drawer: closable,
+    Modal: closable,
+    Notification: closable,
+  },
+})
+
+export const cssVariables = () => ({
+  variables: Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [`--${name}`, color])
+  ),
+  light: {},
+  dark: { '--mantine-color-bright': colors.text },
+})

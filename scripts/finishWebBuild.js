@@ -1,0 +1,28 @@
+// Adds to Expo's web export what lets it start and scan with no connection.
+import { copyFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { generateSW } from 'workbox-build'
+import { precompress } from './precompress.js'
+import { root } from './steps.js'
+
+const dist = join(root, 'app/dist')
+
+await copyFile(
+  new URL(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm')),
+  join(dist, 'zxing_reader.wasm')
+)
+await generateSW({
+  globDirectory: dist,
+  globPatterns: ['**/*.{html,js,css,ttf,png,ico,wasm,webmanifest}'],
+  // Expo files its fonts under assets/node_modules, which Workbox skips by default.
+  globIgnores: [],
+  maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/(api|office)\b/],
+  swDest: join(dist, 'service-worker.js'),
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  clientsClaim: true,
+  skipWaiting: true,
+})
+await precompress(dist)

@@ -1,0 +1,45 @@
+import { configure } from '@testing-library/react-native'
+import 'react-native-gesture-handler/jestSetup'
+
+configure({ asyncUtilTimeout: 30_000 })
+
+// A real server answers when it likes, outside any act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false))
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+)
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock')
+)
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+)
+
+// Nothing has a size here, so FlashList would draw no rows.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: require('react-native').FlatList,
+}))
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    expoConfig: {
+      version: require('../../package.json').version,
+      scheme: 'treadshift',
+    },
+  },
+}))
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('crypto').randomUUID }))
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map()
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  }
+})

@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict'
+import { chromium } from 'playwright-core'
+import { chromiumPath } from './chromium.js'
+
+const PATIENCE = 45_000
+
+// Gives a function that opens a page with storage of its own, as on another phone.
+// All close when the test `t` ends, which fails if a page threw or called another host.
+export async function launchBrowser(t, args = []) {
+  const browser = await chromium.launch({
+    executablePath: chromiumPath,
+    args: ['--disable-gpu', ...args],
+  })
+  const faults = []
+  t.after(async () => {
+    await browser.close()
+    assert.deepEqual(faults, [])
+  })
+
+  return async function openPage(url, options) {
+    const context = await browser.newContext({
+      viewport: { width: 390, height: 844 },
+      locale: 'en-GB',
+      reducedMotion: 'reduce',
+      serviceWorkers: 'block',
+      ...options,
+    })
+    context.setDefaultTimeout(PATIENCE)
+    context.on('weberror', (error) => faults.push(error.error().stack))
+    context.on('request', (request) => {
+      const { protocol, hostname } = new URL(request.url())
+      if (protocol.startsWith('http') && hostname !== new URL(url).hostname)
+        faults.push(`Called ${request.url()}`)
+    })
+    const page = await context.newPage()
+    await page.goto(url)
+    return page
+  }
+}
