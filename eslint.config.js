@@ -46,7 +46,7 @@ export default [
     files: [
       '{bin,server,dev,test,bench,scripts}/**',
       '**/*.{config,test}.js',
-      '**/*.{cjs,mjs}',
+      'app/plugins/*',
     ],
     languageOptions: { globals: globals.node },
   },

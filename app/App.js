@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { PaperProvider } from 'react-native-paper'
+import { PaperProvider, Portal } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import ErrorBoundary from './components/ErrorBoundary'
 import Icon from './components/Icon'
@@ -9,8 +9,9 @@ import QuestionHost from './components/QuestionHost'
 import ToastHost from './components/ToastHost'
 import useStartUp from './hooks/useStartUp'
 import RootNavigator from './navigation/RootNavigator'
-import { layout, paperTheme } from './styles/theme'
+import LockGate from './screens/LockGate'
 import { queryClient } from './services/queryClient'
+import { layout, paperTheme } from './styles/theme'
 
 const paperSettings = { icon: (props) => <Icon {...props} /> }
 
@@ -22,9 +23,13 @@ export default function App() {
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={paperTheme} settings={paperSettings}>
             <StatusBar style="light" />
-            <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
-            <QuestionHost />
-            <ToastHost />
+            <LockGate>
+              <Portal.Host>
+                <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
+                <QuestionHost />
+              </Portal.Host>
+              <ToastHost />
+            </LockGate>
           </PaperProvider>
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -1,29 +1,68 @@
 const { version } = require('../package.json')
 const { colors } = require('../rules/theme.js')
+const permissionTexts = require('./locales/permissions.json')
 
 const appId = process.env.TREADSHIFT_APP_ID ?? 'com.treadshift.app'
-const cameraPermission =
-  'Treadshift uses the camera to scan labels and to photograph faults.'
 
 module.exports = {
   name: 'Treadshift',
   slug: 'treadshift',
   scheme: 'treadshift',
   version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: colors.canvas,
-  ios: { bundleIdentifier: appId, supportsTablet: true },
-  android: { package: appId, allowBackup: false },
+  locales: Object.fromEntries(
+    Object.entries(permissionTexts).map(([language, ios]) => [
+      language,
+      { ios },
+    ])
+  ),
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: permissionTexts.en,
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: colors.canvas,
+    },
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
+  },
   web: { output: 'single', themeColor: colors.bar },
   plugins: [
+    // The first plugin's changes are made last.
+    './plugins/withoutRemotePush',
+    './plugins/withPlantCertificate',
+    './plugins/withLargeStorage',
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     [
-      'expo-camera',
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: colors.action },
+    ],
+    [
+      'expo-splash-screen',
       {
-        cameraPermission,
-        microphonePermission: false,
-        recordAudioAndroid: false,
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: colors.canvas,
       },
     ],
+    ['expo-dev-client', { addGeneratedScheme: false }],
+    'expo-background-task',
+    'expo-local-authentication',
+    'expo-secure-store',
   ],
   extra: { serverUrl: process.env.TREADSHIFT_APP_SERVER_URL },
 }

@@ -1,5 +1,6 @@
 import { Modal } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { useIsLocked } from '../contexts/lock'
 import Header from './Header'
 import Page from './Page'
 
@@ -7,6 +8,7 @@ import Page from './Page'
 export default function Sheet({ title, actions, onClose, ...page }) {
   return (
     <Modal
+      visible={!useIsLocked()}
       aria-label={title}
       onRequestClose={onClose}
       statusBarTranslucent

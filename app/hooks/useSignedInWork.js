@@ -1,6 +1,7 @@
 import { useEffect } from 'react'
 import { useSession } from '../contexts/session'
 import { signedInWork } from '../features'
+import { shareLanguage } from '../services/language'
 
 // Runs the features' background work for as long as one token is in use.
 export default function useSignedInWork() {
@@ -10,7 +11,7 @@ export default function useSignedInWork() {
   useEffect(() => {
     const { user } = useSession.getState()
     if (!workingToken || !user) return
-    const stops = signedInWork.map((start) => start(user))
+    const stops = [shareLanguage, ...signedInWork].map((start) => start(user))
     return () => stops.forEach((stop) => stop?.())
   }, [workingToken])
 }

@@ -1,60 +1,68 @@
 import { useNavigation } from '@react-navigation/native'
 import { ScrollView } from 'react-native'
+import { languageNames } from '#rules/translator.js'
 import Button from '../components/Button'
 import Card from '../components/Card'
 import Row from '../components/Row'
-import { t } from '../contexts/language'
-import { useUser } from '../contexts/session'
-import { ask } from '../services/ask'
+import Section from '../components/Section'
+import Text from '../components/Text'
+import { appVersion } from '../config/settings'
+import { currentLanguage, t } from '../contexts/language'
+import { useMay, useSession } from '../contexts/session'
+import { askForLanguage } from '../services/language'
 import { useOutbox } from '../services/outbox'
-import { signOut } from '../services/session'
 import { layout } from '../styles/theme'
-
-async function signOutAfterWarning(unsent) {
-  const isSure =
-    unsent === 0 ||
-    (await ask({
-      title: t('me.unsentTitle', { count: unsent }),
-      message: t('me.unsentMessage'),
-      answers: [
-        { label: t('me.staySignedIn'), value: false },
-        { label: t('me.signOutAnyway'), value: true, kind: 'outline' },
-      ],
-    }))
-  if (isSure) signOut()
-}
+import LockSetting from './LockSetting'
+import ProfileCard from './ProfileCard'
+import signOutAfterWarning from './signOutAfterWarning'
 
 export default function MePane() {
   const navigation = useNavigation()
-  const user = useUser()
+  const { user, serverUrl } = useSession()
   const unsent = useOutbox(({ items }) => items.length)
+  const hasOutbox = useMay('issues.report')
   return (
     <ScrollView contentContainerStyle={layout.page}>
-      <Card>
-        <Row
-          icon="person-circle-outline"
-          title={user.displayName}
-          caption={`${t(`roles.${user.role}`)} · ${user.email}`}
-        />
-      </Card>
-      <Card>
-        <Row
-          icon="cloud-upload-outline"
-          title={t('outbox.title')}
-          onPress={() => navigation.navigate('Outbox')}
-        />
-        <Row
-          icon="key-outline"
-          title={t('password.later.title')}
-          onPress={() => navigation.navigate('Password')}
-        />
-      </Card>
+      <ProfileCard user={user} />
+      <Section title={t('me.settings')}>
+        <Card>
+          <Row
+            icon="language"
+            title={t('me.language')}
+            caption={languageNames[currentLanguage()]}
+            onPress={askForLanguage}
+          />
+          <LockSetting />
+          <Row
+            icon="key-outline"
+            title={t('password.later.title')}
+            onPress={() => navigation.navigate('Password')}
+          />
+          {hasOutbox && (
+            <Row
+              icon="cloud-upload-outline"
+              title={t('outbox.title')}
+              caption={
+                unsent > 0
+                  ? t('me.unsentTitle', { count: unsent })
+                  : t('outbox.emptyTitle')
+              }
+              onPress={() => navigation.navigate('Outbox')}
+            />
+          )}
+        </Card>
+      </Section>
       <Button
         kind="outline"
         icon="log-out-outline"
         label={t('me.signOut')}
-        onPress={() => signOutAfterWarning(unsent)}
+        onPress={signOutAfterWarning}
       />
+      <Text
+        variant="caption"
+        style={
+          layout.centerText
+        }>{`Treadshift ${appVersion}\n${serverUrl}`}</Text>
     </ScrollView>
   )
 }

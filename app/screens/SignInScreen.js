@@ -2,6 +2,7 @@ import { useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { signInInput } from '#rules/schemas/accounts.js'
+import { languageNames } from '#rules/translator.js'
 import Button from '../components/Button'
 import Entrance from '../components/Entrance'
 import Logo from '../components/Logo'
@@ -9,9 +10,10 @@ import Notice from '../components/Notice'
 import Page from '../components/Page'
 import PasswordField from '../components/PasswordField'
 import Text from '../components/Text'
-import { t } from '../contexts/language'
+import { currentLanguage, t } from '../contexts/language'
 import { useSession } from '../contexts/session'
 import useForm from '../hooks/useForm'
+import { askForLanguage } from '../services/language'
 import { signIn } from '../services/session'
 import { colors, layout, space } from '../styles/theme'
 import { errorText } from '../utils/errorText'
@@ -91,6 +93,12 @@ export default function SignInScreen({ navigation }) {
           label={t('server.title')}
           onPress={() => navigation.navigate('Server')}
         />
+        <Button
+          kind="link"
+          icon="language"
+          label={languageNames[currentLanguage()]}
+          onPress={askForLanguage}
+        />
       </View>
     </Page>
   )
@@ -107,5 +115,5 @@ const styles = StyleSheet.create({
   middle: { ...column, flexGrow: 1, justifyContent: 'center', gap: space.lg },
   brand: { alignItems: 'center', gap: space.xs, marginBottom: space.xl },
   actions: { gap: space.sm, marginTop: space.sm },
-  foot: column,
+  foot: { ...column, flexWrap: 'wrap', rowGap: 0 },
 })

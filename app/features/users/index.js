@@ -1,1 +1,5 @@
-export default {}
+import UserListPane from './UserListPane'
+
+export default {
+  panes: [{ tab: 'Users', name: 'users', component: UserListPane }],
+}

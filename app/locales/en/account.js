@@ -47,7 +47,28 @@ export default {
     submit: 'Save password',
     changed: 'Password changed',
   },
+  lock: {
+    title: 'App lock',
+    help: 'Asks for your fingerprint, face or passcode after 5 minutes away',
+    installedOnly: 'Only in the installed phone app',
+    needsScreenLock: "Set a screen lock in the phone's settings first.",
+    prompt: 'Unlock Treadshift',
+    locked: 'Treadshift is locked',
+    howToUnlock: "Use your fingerprint, your face or the phone's passcode.",
+    unlock: 'Unlock',
+    usePassword: 'Sign in with a password instead',
+  },
+  users: {
+    search: 'Name, number or e-mail',
+    readOnly: 'Register and change users in the back office.',
+    noMatch: 'Nobody matches',
+    inactive: 'Deactivated',
+  },
   me: {
+    settings: 'Settings',
+    language: 'Language',
+    supervisor: 'Supervisor: %{name}',
+    noSupervisor: 'No supervisor assigned',
     signOut: 'Sign out',
     unsentTitle: {
       one: '1 item is not sent yet',

@@ -1,0 +1,36 @@
+import { keepPreviousData } from '@tanstack/react-query'
+import { useState } from 'react'
+import List from '../../components/List'
+import SearchField from '../../components/SearchField'
+import Text from '../../components/Text'
+import { t } from '../../contexts/language'
+import usePages from '../../hooks/usePages'
+import useSettled from '../../hooks/useSettled'
+import UserCard from './UserCard'
+
+export default function UserListPane() {
+  const [search, setSearch] = useState('')
+  const q = useSettled(search.trim())
+  const query = usePages(
+    '/users',
+    { q },
+    { placeholderData: keepPreviousData, ...(q && { persister: undefined }) }
+  )
+  return (
+    <List
+      query={query}
+      renderItem={({ item }) => <UserCard user={item} />}
+      header={
+        <>
+          <SearchField
+            label={t('users.search')}
+            value={search}
+            onChange={setSearch}
+          />
+          <Text variant="caption">{t('users.readOnly')}</Text>
+        </>
+      }
+      empty={{ icon: 'search', title: t('users.noMatch') }}
+    />
+  )
+}

@@ -1,0 +1,47 @@
+import { useEffect } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Button from '../components/Button'
+import Logo from '../components/Logo'
+import Page from '../components/Page'
+import Text from '../components/Text'
+import { t } from '../contexts/language'
+import { unlock } from '../services/appLock'
+import { signOut } from '../services/session'
+import { colors, layout, space } from '../styles/theme'
+
+export default function LockScreen() {
+  useEffect(() => void unlock(), [])
+  return (
+    <Page
+      footer={
+        <>
+          <Button
+            icon="finger-print"
+            label={t('lock.unlock')}
+            onPress={unlock}
+          />
+          <Button kind="link" label={t('lock.usePassword')} onPress={signOut} />
+        </>
+      }>
+      <View style={styles.middle}>
+        <Logo />
+        <Text role="heading" variant="title">
+          {t('lock.locked')}
+        </Text>
+        <Text color={colors.muted} style={layout.centerText}>
+          {t('lock.howToUnlock')}
+        </Text>
+      </View>
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  middle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.xl,
+  },
+})
