@@ -1,26 +1,32 @@
-import { once } from 'node:events'
-import { Worker } from 'node:worker_threads'
-import { Semaphore } from 'es-toolkit'
+import { once } from 'es-toolkit'
 import { Refusal } from '#rules/errors.js'
+import { SECOND } from '#rules/time.js'
 
-const threads = new Semaphore(3)
+// A thread outlives its task long enough for a reader's next report, and then
+// gives its memory back.
+const openPool = once(async () => {
+  const { Piscina } = await import('piscina')
+  return new Piscina({
+    filename: new URL('./worker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 3,
+    idleTimeout: 20 * SECOND,
+    // An idle thread must still run its event loop, to finish closing its database.
+    atomics: 'disabled',
+    recordTiming: false,
+  })
+})
 
-// Runs the default export of the module at `url` as `task(db, input)` on a
-// thread of its own, so that long work holds up no request. The thread ends
-// with the task, which gives its memory back.
+// Runs the default export of the module at `url` as `task(db, input)` on
+// another thread, so that long work holds up no request.
 export async function runTask(db, url, input) {
   // No other thread can open a database that lives in this one's memory.
   if (db.location === ':memory:') return (await import(url)).default(db, input)
 
-  await threads.acquire()
-  try {
-    const worker = new Worker(new URL('./worker.js', import.meta.url), {
-      workerData: { location: db.location, url: String(url), input },
-    })
-    const [{ result, refused }] = await once(worker, 'message')
-    if (refused) throw new Refusal(refused)
-    return result
-  } finally {
-    threads.release()
-  }
+  const pool = await openPool()
+  const task = { location: db.location, url: String(url), input }
+  const { result, refused, failed } = await pool.run(task)
+  if (refused) throw new Refusal(refused)
+  if (failed) throw Object.assign(new Error(), failed)
+  return result
 }

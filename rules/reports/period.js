@@ -1,0 +1,47 @@
+import { DAY, SECOND } from '../time.js'
+
+export const MAX_RANGE_DAYS = 1096
+export const DEFAULT_RANGE_DAYS = 7
+
+// Gives the broken rule as `{ code, field, params }`, or null.
+export function rangeProblem({ from, to }) {
+  if (to < from) return { code: 'range_backwards', field: 'to' }
+  if (daysInRange({ from, to }) <= MAX_RANGE_DAYS) return null
+  const params = { limit: MAX_RANGE_DAYS }
+  return { code: 'range_too_long', field: 'from', params }
+}
+
+export const daysInRange = ({ from, to }) =>
+  (Date.parse(to) - Date.parse(from)) / DAY + 1
+
+// The time that `shifts`, oldest first, cover between them. Under a shift filter it has holes.
+export function periodOf(shifts) {
+  // Each moment is rounded, never a length, so that parts add up to their whole.
+  const seconds = (ms) => Math.floor(ms / SECOND)
+  const coveredBefore = [0]
+  for (const { start, end } of shifts)
+    coveredBefore.push(coveredBefore.at(-1) + seconds(end) - seconds(start))
+
+  function firstEndingAfter(at) {
+    let [low, high] = [0, shifts.length]
+    while (low < high) {
+      const middle = (low + high) >> 1
+      if (shifts[middle].end > at) high = middle
+      else low = middle + 1
+    }
+    return low
+  }
+
+  function coveredBy(at) {
+    const index = firstEndingAfter(at)
+    const start = Math.min(shifts[index]?.start ?? at, at)
+    return coveredBefore[index] + seconds(at) - seconds(start)
+  }
+
+  return {
+    start: shifts[0]?.start ?? 0,
+    end: shifts.at(-1)?.end ?? 0,
+    includes: (at) => shifts[firstEndingAfter(at)]?.start <= at,
+    secondsBetween: (start, end) => coveredBy(end) - coveredBy(start),
+  }
+}
