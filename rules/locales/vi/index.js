@@ -9,7 +9,6 @@ import stock from './stock.js'
 import counts from './counts.js'
 import dashboard from './dashboard.js'
 import imports from './imports.js'
-import office from './office.js'
 import operations from './operations.js'
 
 export default [
@@ -24,6 +23,5 @@ export default [
   counts,
   dashboard,
   imports,
-  office,
   operations,
 ]

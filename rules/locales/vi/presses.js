@@ -1,1 +1,46 @@
-export default {}
+export default {
+  errors: {
+    press_changed: 'Người khác đã thay đổi máy này',
+    press_retired: '%{press} đã ngừng sử dụng.',
+    press_not_empty: 'Hãy tháo màng khỏi %{press} trước khi ngừng sử dụng.',
+    unknown_press: 'Máy này chưa được đăng ký.',
+    unknown_bladder: 'Màng này chưa được đăng ký.',
+    no_bladder_to_remove: '%{press} không có màng để tháo.',
+    press_occupied: '%{press} đang có màng. Hãy trả về kho hoặc loại bỏ.',
+    bladder_scrapped: '%{bladder} đã bị loại bỏ nên không thể lắp.',
+    bladder_in_use: '%{bladder} đang được lắp trong một máy.',
+    bladder_worn: '%{bladder} đã đạt giới hạn lượt lưu hóa nên không thể lắp.',
+    running_needs_bladder:
+      '%{press} không thể chạy khi chưa có màng. Hãy lắp màng hoặc chọn trạng thái khác.',
+    reason_required: 'Hãy nêu lý do dừng máy.',
+    changed_too_early:
+      'Thời điểm này trước lần thay đổi gần nhất của máy hoặc màng.',
+  },
+  pressStatuses: {
+    running: 'Đang chạy',
+    idle: 'Đang chờ',
+    down: 'Dừng do hỏng',
+    bladder_change: 'Thay màng',
+    maintenance: 'Bảo trì',
+  },
+  bladderStates: {
+    stock: 'Trong kho',
+    installed: 'Đã lắp',
+    scrapped: 'Đã loại bỏ',
+  },
+  reasons: {
+    bladder_leak: 'Rò màng',
+    steam_leak: 'Rò hơi',
+    low_platen_temperature: 'Nhiệt độ mâm thấp',
+    stuck_steam_trap: 'Kẹt bẫy hơi',
+    vacuum_fault: 'Lỗi chân không',
+    loader_jam: 'Kẹt tay nạp',
+    hydraulic_leak: 'Rò thủy lực',
+    life_reached: 'Hết tuổi thọ',
+    pinhole_leak: 'Thủng lỗ kim',
+    deformed: 'Biến dạng',
+    burst: 'Nổ màng',
+    crease: 'Nếp gấp',
+    clamp_tear: 'Rách vòng kẹp',
+  },
+}

@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict'
+import { execSync } from 'node:child_process'
+import { cpSync, readFileSync, rmSync } from 'node:fs'
+import { join } from 'node:path'
+import { after, before, describe, it } from 'node:test'
+import { expoEnv } from '../scripts/builds.js'
+import { root } from '../scripts/steps.js'
+
+// A copy, so that a developer's own android/ and ios/ stay untouched.
+const copy = join(root, '.cache/prebuild')
+const read = (path) => readFileSync(join(copy, 'app', path), 'utf8')
+const allOf = (pattern, text) =>
+  [...text.matchAll(pattern)].map((match) => match[1]).sort()
+const removeCopy = () => rmSync(copy, { recursive: true, force: true })
+
+describe('the native projects that expo prebuild writes', () => {
+  before(() => {
+    removeCopy()
+    const appParts = [
+      'package.json',
+      'app.config.js',
+      'assets',
+      'locales',
+      'plugins',
+    ].map((part) => `app/${part}`)
+    for (const part of ['package.json', 'rules', ...appParts]) {
+      cpSync(join(root, part), join(copy, part), { recursive: true })
+    }
+    execSync(
+      `node "${join(root, 'node_modules/expo/bin/cli')}" prebuild --no-install`,
+      {
+        cwd: join(copy, 'app'),
+        env: { ...process.env, ...expoEnv, CI: '1' },
+        stdio: 'pipe',
+      }
+    )
+  })
+  after(removeCopy)
+
+  it('ask Android only for what the app uses, with no backup', () => {
+    const manifest = read('android/app/src/main/AndroidManifest.xml')
+    assert.deepEqual(allOf(/permission\.(\w+)"\/>/g, manifest), [
+      'CAMERA',
+      'INTERNET',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+    ])
+    for (const part of [
+      'allowBackup="false"',
+      'scheme="treadshift"',
+      '@drawable/notification_icon',
+      '@xml/network_security_config',
+    ]) {
+      assert.ok(manifest.includes(part), part)
+    }
+    assert.match(
+      read('android/gradle.properties'),
+      /AsyncStorage_db_size_in_MB=128/
+    )
+  })
+
+  it("let Android trust the plant's CA, and refuse plain HTTP in a release", () => {
+    const policy = read(
+      'android/app/src/main/res/xml/network_security_config.xml'
+    )
+    assert.match(policy, /cleartextTrafficPermitted="false"/)
+    assert.match(policy, /certificates src="user"/)
+  })
+
+  it('ask iOS only for what the app uses, each with its reason', () => {
+    const info = read('ios/Treadshift/Info.plist')
+    const explained = allOf(
+      /NS(\w+)UsageDescription<\/key>\s*<string>Treadshift /g,
+      info
+    )
+    assert.deepEqual(explained, [
+      'Camera',
+      'FaceID',
+      'LocalNetwork',
+      'PhotoLibrary',
+    ])
+    assert.deepEqual(allOf(/NS(\w+)UsageDescription/g, info), explained)
+    assert.doesNotMatch(info, /<string>(audio|remote-notification)</)
+    assert.match(info, /NSAllowsArbitraryLoads<\/key>\s*<false/)
+    assert.doesNotMatch(
+      read('ios/Treadshift/Treadshift.entitlements'),
+      /aps-environment/
+    )
+  })
+})
