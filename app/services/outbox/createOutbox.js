@@ -1,8 +1,7 @@
-// The outbox's logic. It imports nothing, so that tests can run it against a real server.
+// The outbox's logic. It needs nothing of the phone, so that tests can run it against a real server.
+import { createLane } from './createLane.js'
 
 const FORMAT = 1
-const FIRST_DELAY = 1000
-const LONGEST_DELAY = 60_000
 
 const isRefusal = ({ status, code }) =>
   code === 'forbidden' ||
@@ -10,16 +9,14 @@ const isRefusal = ({ status, code }) =>
   ([400, 404, 409, 413, 422].includes(status) &&
     code !== 'password_change_required')
 
-export const retryDelay = (failures, chance) =>
-  Math.min(LONGEST_DELAY, FIRST_DELAY * 2 ** (failures - 1)) *
-  (0.75 + chance / 2)
-
 const isDelivered = (item) => item.record && item.photoIds.length === 0
+const groupOf = (item) => item.group ?? item.id
 
 // One user's queue of writes. An item is
-//   { id, kind, path, body, group?, photoIds, details?, queuedAt, record?, problem? }
-// Items of one `group` go in order. `record` is the server's answer, once the
-// body has arrived. An item with a `problem` waits for its author.
+//   { id, kind, path, body, group?, goesLast?, photoIds, details?, queuedAt, record?, problem? }
+// Items of one `group` go in order. One that `goesLast` waits for all others of
+// its group, refused ones too. `record` is the server's answer, once the body
+// has arrived. An item with a `problem` waits for its author.
 export function createOutbox({
   userId,
   storage,
@@ -29,172 +26,174 @@ export function createOutbox({
   onDelivered,
 }) {
   const prefix = `outbox.${userId}.`
-  const retries = new Map()
-  let items = []
+  const items = new Map()
+  const groups = new Map()
   let lastOrder = 0
+  let lastChange = Promise.resolve()
   let isStopped = false
 
-  const find = (id) => items.find((item) => item.id === id)
+  const publish = () => isStopped || onChange([...items.values()])
+  const removePhotos = (ids = []) =>
+    Promise.allSettled(ids.map((id) => photos.remove(id)))
 
-  function publish(next) {
-    items = next.sort((a, b) => a.order - b.order)
-    if (!isStopped) onChange(items)
+  // Changes take turns, so that the disk and the list agree, in order too.
+  function inTurn(change) {
+    const done = lastChange.then(change)
+    lastChange = done.catch(() => {})
+    return done
+  }
+
+  function hold(item) {
+    const group = groupOf(item)
+    items.set(item.id, item)
+    groups.set(group, (groups.get(group) ?? new Set()).add(item.id))
   }
 
   async function save(item) {
     await storage.setItem(prefix + item.id, JSON.stringify(item))
-    publish([...items.filter(({ id }) => id !== item.id), item])
+    hold(item)
+    publish()
+    proceed(item)
   }
 
   // Leaves alone an item that was discarded while it was being sent.
-  const amend = (id, changes) => find(id) && save({ ...find(id), ...changes })
+  const amend = (id, changes) =>
+    inTurn(() => items.has(id) && save({ ...items.get(id), ...changes }))
 
-  async function remove(id) {
-    const photoIds = find(id)?.photoIds ?? []
-    await storage.removeItem(prefix + id)
-    retries.delete(id)
-    publish(items.filter((item) => item.id !== id))
-    await Promise.all(photoIds.map(photos.remove))
-  }
+  const remove = (id) =>
+    inTurn(async () => {
+      const item = items.get(id)
+      if (!item) return
+      await storage.removeItem(prefix + id)
+      const group = groupOf(item)
+      items.delete(id)
+      groups.get(group).delete(id)
+      if (groups.get(group).size === 0) groups.delete(group)
+      if (groups.get(group)?.size === 1) bodyLane.offer(group)
+      publish()
+      await removePhotos(item.photoIds)
+    })
 
   // It stays listed until the screens have its record, so that no row blinks out.
-  const finish = (item) =>
-    Promise.resolve(isStopped || onDelivered(item))
-      .finally(() => remove(item.id))
-      .catch(() => {})
+  async function finish(item) {
+    try {
+      if (!isStopped) await onDelivered(item)
+    } finally {
+      await remove(item.id)
+    }
+  }
+
+  function proceed(item) {
+    if (isDelivered(item)) finish(item).catch(() => {})
+    else if (item.record) photoLane.offer(groupOf(item))
+    else bodyLane.offer(groupOf(item))
+  }
 
   async function sendBody({ id, path, body }) {
     await amend(id, { record: (await post(path, body)) || {} })
   }
 
-  async function sendPhoto({ id, path, record, photoIds: [photoId, ...rest] }) {
-    const { url } = await photos.upload(photoId)
-    if (isStopped) return
-    const updated = await post(`${path}/${record.id}/photos`, { url })
-    await amend(id, { record: updated, photoIds: rest })
-    await photos.remove(photoId)
+  // A photo that is refused does not keep the report's other photos back.
+  async function sendPhotos({ id, path, record, photoIds }) {
+    let left = photoIds
+    let refused
+    for (const photoId of photoIds) {
+      if (isStopped || !items.has(id)) break
+      try {
+        const { url } = await photos.upload(photoId)
+        if (isStopped) break
+        const updated = await post(`${path}/${record.id}/photos`, { url })
+        left = left.filter((other) => other !== photoId)
+        await amend(id, { record: updated, photoIds: left })
+        await photos.remove(photoId)
+      } catch (error) {
+        if (!isRefusal(error)) throw error
+        refused = error
+      }
+    }
+    if (refused) throw refused
   }
 
-  async function attempt(item, send) {
-    try {
-      await send(item).catch((error) => {
+  function laneFor(isItsWork, send) {
+    function nextOf(group) {
+      const ids = groups.get(group)
+      if (isStopped || !ids) return null
+      for (const id of ids) {
+        const item = items.get(id)
+        const isHeld = item.problem || (item.goesLast && ids.size > 1)
+        if (!isHeld && isItsWork(item)) return item
+      }
+      return null
+    }
+    return createLane(nextOf, (item) =>
+      send(item).catch((error) => {
         if (!isRefusal(error)) throw error
         return amend(item.id, { problem: { ...error, message: error.message } })
       })
-      retries.delete(item.id)
-    } catch {
-      const failures = (retries.get(item.id)?.failures ?? 0) + 1
-      retries.set(item.id, {
-        failures,
-        at: Date.now() + retryDelay(failures, Math.random()),
-      })
-    }
-    const latest = find(item.id)
-    if (latest && isDelivered(latest)) finish(latest)
+    )
   }
 
-  function createLane(isItsWork, send) {
-    let running = null
-    let timer
-
-    function firstOfEachGroup() {
-      const firsts = new Map()
-      for (const item of items) {
-        const group = item.group ?? item.id
-        if (isItsWork(item) && !item.problem && !firsts.has(group))
-          firsts.set(group, item)
-      }
-      return [...firsts.values()]
-    }
-
-    async function drain() {
-      const dueAt = ({ id }) => retries.get(id)?.at ?? 0
-      for (;;) {
-        const waiting = isStopped ? [] : firstOfEachGroup()
-        const next = waiting.find((item) => dueAt(item) <= Date.now())
-        if (next) {
-          await attempt(next, send)
-          continue
-        }
-        if (waiting.length > 0)
-          timer = setTimeout(wake, Math.min(...waiting.map(dueAt)) - Date.now())
-        running = null
-        return
-      }
-    }
-
-    function wake() {
-      clearTimeout(timer)
-      running ??= Promise.resolve().then(drain)
-      return running
-    }
-    return wake
-  }
-
+  const bodyLane = laneFor((item) => !item.record, sendBody)
   // Photos have a lane of their own, so that a slow upload never holds back an alarm.
-  const wakePhotos = createLane(
-    (item) => item.record && item.photoIds.length > 0,
-    sendPhoto
+  const photoLane = laneFor(
+    (item) => item.record && !isDelivered(item),
+    sendPhotos
   )
-  const wakeBodies = createLane(
-    (item) => !item.record,
-    (item) => sendBody(item).then(() => void wakePhotos())
-  )
-  const wake = () => Promise.all([wakeBodies(), wakePhotos()])
+  const sendNow = () => Promise.all([bodyLane.flush(), photoLane.flush()])
 
-  async function load() {
+  const loaded = inTurn(async () => {
     const keys = (await storage.getAllKeys()).filter((key) =>
       key.startsWith(prefix)
     )
-    const stored = await Promise.all(keys.map((key) => storage.getItem(key)))
-    publish(stored.filter(Boolean).map((text) => JSON.parse(text)))
-    lastOrder = items.at(-1)?.order ?? 0
-    items.filter(isDelivered).forEach(finish)
-    wake()
-  }
-  const loaded = load()
+    const stored = (await Promise.all(keys.map((key) => storage.getItem(key))))
+      .filter(Boolean)
+      .map((text) => JSON.parse(text))
+      .sort((a, b) => a.order - b.order)
+    lastOrder = stored.at(-1)?.order ?? 0
+    stored.forEach(hold)
+    publish()
+    stored.forEach(proceed)
+  })
 
   return {
     loaded,
 
     // Settles once the item is on disk. With the id of a refused item, it takes that one's place.
-    async add({ photoUris = [], ...fields }) {
-      await loaded
-      const replaced = find(fields.id)
-      const order = replaced?.order ?? ++lastOrder
-      const photoIds = await Promise.all(
-        photoUris.map((uri) => photos.keep(uri))
-      )
-      await save({
-        format: FORMAT,
-        order,
-        queuedAt: Date.now(),
-        ...fields,
-        photoIds,
-      })
-      await Promise.all((replaced?.photoIds ?? []).map(photos.remove))
-      wake()
-    },
+    add: ({ photoUris = [], ...fields }) =>
+      inTurn(async () => {
+        const replaced = items.get(fields.id)
+        const photoIds = []
+        try {
+          for (const uri of photoUris) photoIds.push(await photos.keep(uri))
+          await save({
+            format: FORMAT,
+            order: replaced?.order ?? ++lastOrder,
+            queuedAt: Date.now(),
+            ...fields,
+            photoIds,
+          })
+        } catch (error) {
+          await removePhotos(photoIds)
+          throw error
+        }
+        await removePhotos(replaced?.photoIds)
+      }),
 
     // Sends a refused item again, with any `changes` to its body.
-    async retry(id, changes) {
-      await amend(id, {
+    retry: (id, changes) =>
+      amend(id, {
         problem: undefined,
-        body: { ...find(id)?.body, ...changes },
-      })
-      wake()
-    },
+        body: { ...items.get(id)?.body, ...changes },
+      }),
 
     discard: remove,
+    sendNow,
 
-    sendNow() {
-      for (const retry of retries.values()) retry.at = 0
-      return wake()
-    },
-
-    stop() {
+    // Settles once what was under way has ended.
+    async stop() {
       isStopped = true
-      return wake()
+      await sendNow()
+      await lastChange
     },
   }
 }
