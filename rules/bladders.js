@@ -23,9 +23,29 @@ export function wearOf(bladder) {
   return wearPercent(bladder) >= DUE_PERCENT ? 'due' : 'ok'
 }
 
+// The threshold that `added` cures have just taken a bladder past, or null.
+// One that was told of before, as `alertedWear`, is not told again.
+export function wearToAlert(bladder, added) {
+  const before = wearOf({ ...bladder, cureCount: bladder.cureCount - added })
+  const wear = wearOf(bladder)
+  const isPast = (level) => wearLevels.indexOf(wear) > wearLevels.indexOf(level)
+  return isPast(before) && isPast(bladder.alertedWear) ? wear : null
+}
+
 // Gives the error code that keeps a bladder out of a press, or null.
 export function installObstacle(bladder) {
   if (bladder.state === 'scrapped') return 'bladder_scrapped'
   if (bladder.state === 'installed') return 'bladder_in_use'
   return wearOf(bladder) === 'over' ? 'bladder_worn' : null
+}
+
+// Counts up from the number that ends `firstCode`, keeping its leading zeros.
+export function batchCodes({ firstCode, quantity }) {
+  const [, prefix, digits] = firstCode.match(/^([^]*?)(\d+)$/)
+  return Array.from(
+    { length: quantity },
+    (_, index) =>
+      prefix +
+      String(BigInt(digits) + BigInt(index)).padStart(digits.length, '0')
+  )
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { line } from './fields.js'
+import { date, line, time } from './fields.js'
 
 function isTimeZone(name) {
   try {
@@ -11,6 +11,9 @@ function isTimeZone(name) {
 
 export const timeZone = line(64).refine(isTimeZone, 'not_a_time_zone')
 
+const goesOnceRoundTheClock = (starts) =>
+  starts.filter((start, index) => start <= starts.at(index - 1)).length === 1
+
 const delaySeconds = z.int().min(1).max(86_400)
 
 export const plantChangeInput = z
@@ -20,7 +23,8 @@ export const plantChangeInput = z
     shiftStarts: z
       .array(z.iso.time({ precision: -1, error: 'not_a_clock_time' }))
       .min(1)
-      .max(4),
+      .max(4)
+      .refine(goesOnceRoundTheClock, 'shifts_out_of_order'),
     mailAfterSeconds: delaySeconds,
     escalateAfterSeconds: z
       .array(delaySeconds)
@@ -33,6 +37,18 @@ export const plantSchema = z.object({
   name: z.string(),
   timeZone: z.string(),
   shiftStarts: z.array(z.string()),
+  shiftsApplyFrom: date
+    .nullable()
+    .describe(
+      'The production date from which a changed zone or shifts will apply.'
+    ),
   mailAfterSeconds: z.int(),
   escalateAfterSeconds: z.array(z.int()),
+})
+
+export const shiftSchema = z.object({
+  date,
+  shift: z.int(),
+  from: time,
+  to: time,
 })

@@ -1,10 +1,11 @@
 import * as z from 'zod'
 import { bladderStates, scrapReasons, wearLevels } from '../bladders.js'
 import { downReasons, pressStatuses } from '../presses.js'
-import { code, id, text, time, timeInput } from './fields.js'
+import { code, id, line, text, time, timeInput } from './fields.js'
 
 const reason = text(0, 300).nullish()
 const cures = z.int().max(1_000_000)
+export const cureCount = cures.min(0)
 
 export const newPressInput = z.object({ code, line: code })
 
@@ -32,10 +33,21 @@ export const pressEditInput = z.object({
 const bladderFields = z.object({ code, size: code, cureLimit: cures.min(1) })
 
 export const newBladderInput = bladderFields.extend({
-  cureCount: cures.min(0).default(0),
+  cureCount: cureCount.default(0),
 })
 
 export const bladderChangeInput = bladderFields.partial()
+
+export const bladderBatchInput = z.object({
+  // Shorter than other codes, so that the number has room to grow.
+  firstCode: line(37).regex(/\d$/, 'code_needs_number'),
+  quantity: z.int().min(1).max(500),
+  ...bladderFields.omit({ code: true }).shape,
+})
+
+export const undoScrapInput = z.object({ reason: text(1, 300) })
+
+export const countCorrectionInput = undoScrapInput.extend({ cureCount })
 
 export const bladderSchema = z.object({
   id,

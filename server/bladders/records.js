@@ -35,6 +35,9 @@ export async function findBladder(db, id) {
   return row && toBladder(row)
 }
 
+export const onlyInstallable = (query) =>
+  query.where('state', '=', 'stock').whereRef('cureCount', '<', 'cureLimit')
+
 export function listBladders(
   db,
   { q, state, size, installable, sort, ...page }
@@ -42,8 +45,6 @@ export function listBladders(
   const query = selectBladders(db)
     .$call(holdingWords('bladders.searchText', q))
     .$call(matching({ state, size }))
-    .$if(Boolean(installable), (all) =>
-      all.where('state', '=', 'stock').whereRef('cureCount', '<', 'cureLimit')
-    )
+    .$if(Boolean(installable), onlyInstallable)
   return readPage(query, { ...page, by: bladderSorts[sort], toItem: toBladder })
 }

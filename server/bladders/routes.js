@@ -1,5 +1,11 @@
+import * as z from 'zod'
 import { bladderStates } from '#rules/bladders.js'
 import { found } from '#rules/errors.js'
+import {
+  bladderHistorySchema,
+  bladdersDueSchema,
+  sparesSchema,
+} from '#rules/schemas/cures.js'
 import {
   choices,
   code,
@@ -9,13 +15,21 @@ import {
   tableQuery,
 } from '#rules/schemas/fields.js'
 import {
+  bladderBatchInput,
   bladderChangeInput,
   bladderRecordSchema,
+  countCorrectionInput,
   newBladderInput,
+  undoScrapInput,
 } from '#rules/schemas/presses.js'
 import { created } from '../http/replies.js'
+import { correctCount, undoScrap } from './corrections.js'
+import { readBladdersDue } from './due.js'
+import { readBladderHistory } from './history.js'
 import { bladderSorts, findBladder, listBladders } from './records.js'
+import { registerBatch } from './registerBatch.js'
 import { insertBladder, updateBladder } from './saveBladder.js'
+import { listSpares } from './spares.js'
 
 const bladderQuery = tableQuery(Object.keys(bladderSorts)).extend({
   state: choices(bladderStates).optional(),
@@ -24,6 +38,8 @@ const bladderQuery = tableQuery(Object.keys(bladderSorts)).extend({
 })
 
 export default async function bladderRoutes(app, { db }) {
+  const requireBladder = async ({ id }) => found(await findBladder(db, id))
+
   app.get('/bladders', {
     config: { permission: 'presses.read' },
     schema: {
@@ -33,10 +49,39 @@ export default async function bladderRoutes(app, { db }) {
     handler: ({ query }) => listBladders(db, query),
   })
 
+  app.get('/bladders/due', {
+    config: { permission: 'presses.read' },
+    schema: {
+      summary: 'The bladders that reach their limit this shift or next',
+      response: { 200: bladdersDueSchema },
+    },
+    handler: () => readBladdersDue(db),
+  })
+
+  app.get('/bladders/spares', {
+    config: { permission: 'presses.read' },
+    schema: {
+      summary: 'How many days the spares of each size will last',
+      response: { 200: pageOf(sparesSchema) },
+    },
+    handler: async () => ({ items: await listSpares(db), next: null }),
+  })
+
   app.get('/bladders/:id', {
     config: { permission: 'presses.read' },
     schema: { params: idParams, response: { 200: bladderRecordSchema } },
-    handler: async ({ params }) => found(await findBladder(db, params.id)),
+    handler: ({ params }) => requireBladder(params),
+  })
+
+  app.get('/bladders/:id/history', {
+    config: { permission: 'presses.read' },
+    schema: {
+      summary: 'The presses that it sat in, and the other changes to its count',
+      params: idParams,
+      response: { 200: bladderHistorySchema },
+    },
+    handler: async ({ params }) =>
+      readBladderHistory(db, (await requireBladder(params)).id),
   })
 
   app.post('/bladders', {
@@ -56,4 +101,31 @@ export default async function bladderRoutes(app, { db }) {
     handler: ({ user, params, body }) =>
       db.write((trx) => updateBladder(trx, user, params.id, body)),
   })
+
+  app.post('/bladders/batch', {
+    config: { permission: 'plant.manage' },
+    schema: {
+      summary: 'Register new bladders with codes that count up',
+      body: bladderBatchInput,
+      response: { 201: z.object({ codes: z.array(z.string()) }) },
+    },
+    handler: async ({ user, body }, reply) =>
+      created(reply, await db.write((trx) => registerBatch(trx, user, body))),
+  })
+
+  for (const [path, input, change] of [
+    ['correct-count', countCorrectionInput, correctCount],
+    ['undo-scrap', undoScrapInput, undoScrap],
+  ]) {
+    app.post(`/bladders/:id/${path}`, {
+      config: { permission: 'plant.manage' },
+      schema: {
+        params: idParams,
+        body: input,
+        response: { 200: bladderRecordSchema },
+      },
+      handler: ({ user, params, body }) =>
+        db.write((trx) => change(trx, user, params.id, body)),
+    })
+  }
 }

@@ -1,8 +1,11 @@
+import { memoize } from 'es-toolkit'
 import { found } from '#rules/errors.js'
-import { searchTextOf } from '#rules/text.js'
+import { identityKey, searchTextOf } from '#rules/text.js'
 import { recordChange } from '../audit/recordChange.js'
+import { appendToLedger } from '../cures/appendToLedger.js'
 import { codeColumns, refuseTakenCode } from '../db/codes.js'
 import { newId } from '../db/ids.js'
+import { insertRows } from '../db/insertRows.js'
 import { findBladder } from './records.js'
 
 const columnsOf = ({ code, size, cureLimit }) => ({
@@ -11,6 +14,18 @@ const columnsOf = ({ code, size, cureLimit }) => ({
   cureLimit,
   searchText: searchTextOf(code, size),
 })
+
+// "pcr-15" is the size that is already registered as "PCR-15".
+async function sizeSpeller(trx) {
+  const known = await trx
+    .selectFrom('bladders')
+    .select('size')
+    .distinct()
+    .execute()
+  const spell = memoize((size) => size, { getCacheKey: identityKey })
+  for (const { size } of known) spell(size)
+  return spell
+}
 
 async function audit(trx, admin, id, before) {
   const after = await findBladder(trx, id)
@@ -25,28 +40,51 @@ async function audit(trx, admin, id, before) {
   return after
 }
 
+// Adds bladders to stock, each with its opening count in the ledger, and gives
+// their ids in order. The caller has checked the codes, and writes the audit log.
+export async function insertBladders(trx, admin, inputs, at = Date.now()) {
+  const spell = await sizeSpeller(trx)
+  const rows = inputs.map((input) => ({
+    id: newId(),
+    ...columnsOf({ ...input, size: spell(input.size) }),
+    cureCount: input.cureCount ?? 0,
+    state: 'stock',
+  }))
+  await insertRows(trx, 'bladders', rows)
+  await appendToLedger(
+    trx,
+    rows
+      .filter(({ cureCount }) => cureCount > 0)
+      .map(({ id, cureCount }) => ({
+        kind: 'opening',
+        bladderId: id,
+        at,
+        count: cureCount,
+        userId: admin.id,
+      }))
+  )
+  return rows.map(({ id }) => id)
+}
+
 export async function insertBladder(trx, admin, input) {
-  const id = newId()
   await refuseTakenCode(trx, 'bladders', input)
-  await trx
-    .insertInto('bladders')
-    .values({
-      id,
-      ...columnsOf(input),
-      cureCount: input.cureCount,
-      state: 'stock',
-    })
-    .execute()
+  const [id] = await insertBladders(trx, admin, [input])
   return audit(trx, admin, id)
 }
 
 export async function updateBladder(trx, admin, id, changes) {
   const before = found(await findBladder(trx, id))
   const bladder = { ...before, ...changes }
+  if (bladder.size !== before.size)
+    bladder.size = (await sizeSpeller(trx))(bladder.size)
   await refuseTakenCode(trx, 'bladders', bladder)
   await trx
     .updateTable('bladders')
-    .set(columnsOf(bladder))
+    .set({
+      ...columnsOf(bladder),
+      // A new limit has new thresholds to alert at.
+      alertedWear: bladder.cureLimit === before.cureLimit ? undefined : 'ok',
+    })
     .where('id', '=', id)
     .execute()
   if (bladder.pressId) trx.signal('presses', [bladder.pressId])

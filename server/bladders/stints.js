@@ -1,3 +1,4 @@
+import { groupBy, sortBy } from 'es-toolkit'
 import { refusal } from '#rules/errors.js'
 import { prepared } from '../db/prepared.js'
 
@@ -15,6 +16,21 @@ const stintBegunBy = prepared((db, slot) =>
 export async function bladderIdInPressAt(db, pressId, at) {
   const [stint] = await stintBegunBy(db, { pressId, at })
   return stint && at < (stint.removedAt ?? Infinity) ? stint.bladderId : null
+}
+
+// Each press's stints that touch the time `from` to `to`, oldest first.
+// `pressIds` is a list or a query.
+export async function stintsByPress(db, pressIds, { from, to }) {
+  const inPresses = db
+    .selectFrom('bladderStints')
+    .selectAll()
+    .where('pressId', 'in', pressIds)
+  const stints = await inPresses
+    .where('removedAt', '>', from)
+    .unionAll(inPresses.where('removedAt', 'is', null))
+    .execute()
+  const touching = stints.filter(({ installedAt }) => installedAt < to)
+  return groupBy(sortBy(touching, ['seq']), ({ pressId }) => pressId)
 }
 
 export async function lastSizeIn(db, pressId) {
@@ -59,7 +75,7 @@ export async function takeOutBladder(
     .execute()
   await trx
     .updateTable('bladderStints')
-    .set({ removedAt: at })
+    .set({ removedAt: at, removalEnteredAt: Date.now() })
     .where('bladderId', '=', bladderId)
     .where('removedAt', 'is', null)
     .execute()
@@ -77,6 +93,11 @@ export async function putInBladder(trx, bladder, pressId, at) {
     throw refusal('bladder_in_use', { params: { bladder: bladder.code } })
   await trx
     .insertInto('bladderStints')
-    .values({ bladderId: bladder.id, pressId, installedAt: at })
+    .values({
+      bladderId: bladder.id,
+      pressId,
+      installedAt: at,
+      installEnteredAt: Date.now(),
+    })
     .execute()
 }

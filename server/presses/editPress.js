@@ -10,6 +10,7 @@ import { cappedAt, isoTime } from '#rules/time.js'
 import { raiseAlert } from '../alerts/raiseAlert.js'
 import { findBladder } from '../bladders/records.js'
 import { lastSwapAt, putInBladder, takeOutBladder } from '../bladders/stints.js'
+import { moveCures } from '../cures/moveCures.js'
 import { newId } from '../db/ids.js'
 import { lastLogEntry } from './pressLog.js'
 import { findPress } from './records.js'
@@ -114,6 +115,7 @@ export async function editPress(trx, user, id, input) {
     .where('id', '=', id)
     .execute()
   await logEdit(trx, user, press, edit, times)
+  if (movesBladder(edit)) await moveCures(trx, user, press, times.at)
   if (changesStatus && needsReason(edit.status)) {
     await alertOfStop(trx, user, press, edit, times.statusAt)
   }

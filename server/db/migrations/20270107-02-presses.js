@@ -10,15 +10,18 @@ export async function up(db) {
       "sortKey" ${key} not null,
       "searchText" ${key} not null,
       size ${key} not null,
-      "cureCount" integer not null default 0,
+      "cureCount" bigint not null default 0,
       "cureLimit" integer not null check ("cureLimit" > 0),
       state ${key} not null check (state in ('stock', 'installed', 'scrapped')),
+      "alertedWear" text not null default 'ok',
       "scrappedAt" bigint,
       "scrapReasonCode" text,
       "scrapReason" text
     )`,
     `create index bladders_by_code on bladders ("sortKey", id)`,
     `create index bladders_by_state on bladders (state, "sortKey", id)`,
+    `create index bladders_by_size on bladders (size)`,
+    `create index bladders_by_scrapping on bladders ("scrappedAt")`,
     // The link is stored on this side only, and is unique: one bladder, one press.
     `create table presses (
       id ${key} primary key,
@@ -64,15 +67,20 @@ export async function up(db) {
       unique ("clientId", "userId", "pressId")
     )`,
     `create index press_log_by_press on "pressLog" ("pressId", at, seq)`,
-    // One row for each stay of a bladder in a press.
+    // One row for each stay of a bladder in a press. A change can be entered
+    // later than it was made, so each end has both times.
     `create table "bladderStints" (
       ${seq},
       "bladderId" ${key} not null references bladders,
       "pressId" ${key} not null references presses,
       "installedAt" bigint not null,
-      "removedAt" bigint check ("removedAt" >= "installedAt")
+      "removedAt" bigint check ("removedAt" >= "installedAt"),
+      "installEnteredAt" bigint not null default 0,
+      "removalEnteredAt" bigint,
+      cures bigint not null default 0
     )`,
     `create index stints_by_press on "bladderStints" ("pressId", "installedAt", seq)`,
+    `create index stints_by_removal on "bladderStints" ("pressId", "removedAt")`,
     `create index stints_by_bladder on "bladderStints" ("bladderId", seq)`,
     `create unique index one_open_stint_per_press
       on "bladderStints" ("pressId") where "removedAt" is null`,
