@@ -1,3 +1,4 @@
+import cors from '@fastify/cors'
 import { buildApp } from '#server/app.js'
 import { openDatabase } from '#server/db/database.js'
 import { migrate } from '#server/db/migrate.js'
@@ -18,6 +19,12 @@ export async function buildStandIn({
     { db, settings },
     { logger: { level: 'error' }, forceCloseConnections: true }
   )
+  // Under `npm run app`, Expo serves the web version from a port of its own.
+  app.register(cors, {
+    origin: /^http:\/\/localhost:\d+$/,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: '*',
+  })
   app.addHook('onClose', () => db.close())
   return { ...plant, app, settings, faults: addFaultSwitches(app) }
 }

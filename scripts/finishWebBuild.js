@@ -18,7 +18,7 @@ await generateSW({
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/(api|office)\b/],
+  navigateFallbackDenylist: [/^\/(api|office|dev)\b/],
   swDest: join(dist, 'service-worker.js'),
   inlineWorkboxRuntime: true,
   sourcemap: false,

@@ -1,6 +1,7 @@
 // Runs before anything is installed, so it may import only Node's own modules.
-import { spawnSync } from 'node:child_process'
+import { spawn } from 'node:child_process'
 import { createHash } from 'node:crypto'
+import { once } from 'node:events'
 import {
   existsSync,
   mkdirSync,
@@ -16,14 +17,35 @@ export const root = fileURLToPath(new URL('..', import.meta.url))
 
 const NOT_SOURCE = /^(node_modules|dist|android|ios|\..*|.*\.test\.js)$/
 
-export function run(command, { cwd = '.', env } = {}) {
-  const { status } = spawnSync(command, {
+// A step that failed and has said why: shown with no stack.
+export class StepError extends Error {}
+
+export function exitPlainly(error) {
+  console.error(error instanceof StepError ? `\n✗ ${error.message}` : error)
+  process.exit(1)
+}
+
+export async function run(
+  command,
+  { cwd = '.', env, minutes = 15, title = command } = {}
+) {
+  const child = spawn(command, {
     cwd: join(root, cwd),
     env: { ...process.env, ...env },
     shell: true,
     stdio: 'inherit',
+    timeout: minutes * 60_000,
   })
-  if (status !== 0) throw new Error(`"${command}" failed`)
+  const [status] = await once(child, 'exit')
+  if (child.killed)
+    throw new StepError(`"${title}" ran over ${minutes} minutes`)
+  if (status !== 0) throw new StepError(`"${title}" failed`)
+}
+
+// Like Promise.all, but a failure leaves nothing running behind it.
+export async function together(promises) {
+  await Promise.allSettled(promises)
+  return Promise.all(promises)
 }
 
 function addToHash(hash, path) {

@@ -8,18 +8,18 @@ export class StartError extends Error {}
 
 const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/
 const url = (protocol, error) => z.url({ protocol, error }).optional()
-const portError = 'must be a whole number from 1 to 65535'
+const logLevels = ['error', 'warn', 'info', 'debug']
+
+function wholeNumber(min, max) {
+  const error = `must be a whole number from ${min} to ${max}`
+  return z.coerce.number(error).int(error).min(min, error).max(max, error)
+}
 
 const variables = z.object({
   TREADSHIFT_DATA_DIR: z.string().default('./data'),
   TREADSHIFT_DATABASE_URL: url(/^postgres(ql)?$/, 'must be a postgres:// URL'),
   TREADSHIFT_HOST: z.string().optional(),
-  TREADSHIFT_PORT: z.coerce
-    .number(portError)
-    .int(portError)
-    .min(1, portError)
-    .max(65535, portError)
-    .default(8443),
+  TREADSHIFT_PORT: wholeNumber(1, 65535).default(8443),
   TREADSHIFT_PUBLIC_URL: url(/^https$/, 'must be an https:// URL'),
   TREADSHIFT_TLS_CERT: z.string().optional(),
   TREADSHIFT_TLS_KEY: z.string().optional(),
@@ -31,6 +31,13 @@ const variables = z.object({
     .string()
     .regex(/^[^\r\n]+@[^\r\n]+$/, 'must be an e-mail address')
     .optional(),
+  TREADSHIFT_BACKUP_DIR: z.string().optional(),
+  TREADSHIFT_BACKUPS_KEPT: wholeNumber(0, 365).default(7),
+  TREADSHIFT_LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(logLevels, `must be one of ${logLevels.join(', ')}`))
+    .default('info'),
 })
 
 function conflictsIn(settings) {
@@ -67,6 +74,9 @@ export function readSettings(env) {
     behindProxy,
     smtpUrl: data.TREADSHIFT_SMTP_URL,
     mailFrom: data.TREADSHIFT_MAIL_FROM,
+    backupDir: resolve(data.TREADSHIFT_BACKUP_DIR ?? join(dataDir, 'backups')),
+    backupsKept: data.TREADSHIFT_BACKUPS_KEPT,
+    logLevel: data.TREADSHIFT_LOG_LEVEL,
   }
   const conflicts = conflictsIn(settings)
   if (conflicts.length > 0) throw new StartError(conflicts.join('\n'))

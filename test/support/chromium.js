@@ -1,10 +1,5 @@
-import { existsSync } from 'node:fs'
-import { delimiter, join } from 'node:path'
-
-const names = ['chromium', 'chromium-browser', 'google-chrome']
+import { findProgram } from './programs.js'
 
 export const chromiumPath =
   process.env.CHROMIUM_PATH ??
-  process.env.PATH.split(delimiter)
-    .flatMap((folder) => names.map((name) => join(folder, name)))
-    .find(existsSync)
+  findProgram(['chromium', 'chromium-browser', 'google-chrome'])
