@@ -1,15 +1,34 @@
+import { leaveDates } from './leave.js'
 import { reasonText } from './presses.js'
+import { SECOND } from './time.js'
+
+// The badge counts no further.
+export const UNREAD_COUNT_LIMIT = 100
+// How often a quiet event stream shows that it is still open.
+export const HEARTBEAT_EVERY = 10 * SECOND
 
 const supervisors = () => ['supervisor']
 const onPress = (key, { pressCode }) => (pressCode ? `${key}OnPress` : key)
+const urgentIf = (isUrgent) => (isUrgent ? 'urgent' : 'normal')
+
+const figure = (value, language) =>
+  value.toLocaleString(language, { maximumFractionDigits: 3 }).replace('-', '−')
 
 // One row for each type of alert.
+//   topic: the filter that lists it.
 //   roles: who gets it. Without it, the caller names the reader.
 //   includesActor: the person who caused it gets it too.
+//   tone: "urgent", "quiet" or, without it, "normal".
+//   insists: no setting silences it, and it is mailed at once.
+//   followUps: the `followUpSteps` that are taken while nobody answers.
 //   wording: its title and body, from its stored params.
 export const alertTypes = {
   issue_new: {
+    topic: 'issues',
     roles: supervisors,
+    tone: ({ severity }) => urgentIf(['high', 'critical'].includes(severity)),
+    followUps: ({ severity }) =>
+      severity === 'critical' ? ['mail', 'managers', 'executives'] : [],
     wording: (t, params) => ({
       title: t(onPress('alertText.issueNew', params), {
         ...params,
@@ -18,47 +37,109 @@ export const alertTypes = {
       body: params.excerpt,
     }),
   },
+  issue_escalated: {
+    topic: 'issues',
+    roles: ({ role }) => [role],
+    tone: () => 'urgent',
+    insists: true,
+    wording: (t, params) => ({
+      title: t(onPress('alertText.escalated', params), params),
+      body: t('alertText.escalatedBody', params),
+    }),
+  },
   issue_update: {
+    topic: 'issues',
     wording: (t, params) => ({
       title: t(onPress(`alertText.${params.status}`, params), params),
       body: [params.actorName, params.note].filter(Boolean).join(': '),
     }),
   },
   press_down: {
+    topic: 'presses',
     roles: supervisors,
+    tone: ({ status }) => urgentIf(status === 'down'),
+    followUps: ({ status }) => (status === 'down' ? ['mail'] : []),
     wording: (t, params) => ({
       title: t(`alertText.${params.status}`, params),
       body: reasonText(t, params.reasonCode, params.reason),
     }),
   },
   bladder_due: {
+    topic: 'presses',
     roles: ({ wear }) =>
       wear === 'over' ? ['technician', 'supervisor'] : ['technician'],
     includesActor: true,
+    tone: ({ wear }) => (wear === 'over' ? 'normal' : 'quiet'),
     wording: (t, params) => ({
       title: t(`alertText.bladder.${params.wear}`, params),
       body: t('alertText.bladder.body', params),
     }),
   },
   low_stock: {
+    topic: 'stock',
     roles: () => ['manager'],
     includesActor: true,
-    wording: (t, params) => ({
+    wording: (t, params, language) => ({
       title: t('alertText.lowStock.title', params),
-      body: t('alertText.lowStock.body', params),
+      body: t('alertText.lowStock.body', {
+        ...params,
+        qty: figure(params.qty, language),
+        minLevel: figure(params.minLevel, language),
+      }),
     }),
   },
   count_submitted: {
+    topic: 'stock',
     roles: supervisors,
     wording: (t, params) => ({
       title: t('alertText.countSubmitted.title'),
       body: t('alertText.countSubmitted.body', params),
     }),
   },
+  // The message's own text may be private, and a notification shows on a locked phone.
+  leave_message: {
+    topic: 'leave',
+    wording: (t, params, language) => ({
+      title: t('alertText.leaveMessage', params),
+      body: leaveDates(t, language, params),
+    }),
+  },
 }
 
-export const alertText = (t, { type, params }) =>
-  alertTypes[type].wording(t, params)
+export const alertTopics = [
+  ...new Set(Object.values(alertTypes).map(({ topic }) => topic)),
+]
+
+export const typesOfTopic = (topic) =>
+  Object.keys(alertTypes).filter((type) => alertTypes[type].topic === topic)
+
+// A step with a `role` escalates to it. The other one mails the alert to its readers.
+export const followUpSteps = {
+  mail: { afterSeconds: (plant) => plant.mailAfterSeconds },
+  managers: {
+    role: 'manager',
+    afterSeconds: (plant) => plant.escalateAfterSeconds[0],
+  },
+  executives: {
+    role: 'executive',
+    afterSeconds: (plant) => plant.escalateAfterSeconds[1],
+  },
+}
+
+export const alertText = (t, { type, params }, language) =>
+  alertTypes[type].wording(t, params, language)
+
+export const alertTone = ({ type, params }) =>
+  alertTypes[type].tone?.(params) ?? 'normal'
+
+// Whether its reader's settings hold back its notification and mail. No lines means all of them.
+export function isSilenced({ type, params, createdAt }, settings) {
+  if (alertTypes[type].insists) return false
+  const { lines, offShiftUntil } = settings
+  const isOnOtherLine =
+    lines.length > 0 && Boolean(params.line) && !lines.includes(params.line)
+  return isOnOtherLine || createdAt < (offShiftUntil ?? 0)
+}
 
 // `staff` are the active users who might get it, as `{ id, role }`.
 export function alertReaders(type, { params, actorId, readerId }, staff) {

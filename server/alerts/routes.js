@@ -1,14 +1,37 @@
-import { alertSchema } from '#rules/schemas/alerts.js'
-import { idParams, pageOf, pageQuery } from '#rules/schemas/fields.js'
-import { listAlerts, markAlertRead } from './records.js'
+import { UNREAD_COUNT_LIMIT } from '#rules/alerts.js'
+import { userSchema } from '#rules/schemas/accounts.js'
+import {
+  alertQuery,
+  alertSchema,
+  alertSettingsInput,
+  alertSettingsSchema,
+  pushEndpointInput,
+  readAllInput,
+  unreadAlertsSchema,
+} from '#rules/schemas/alerts.js'
+import { idParams, pageOf } from '#rules/schemas/fields.js'
+import { noContent } from '../http/replies.js'
+import { changeAlertSettings, readAlertSettings } from './alertSettings.js'
+import { markAlertRead, markAlertsRead } from './markRead.js'
+import { listAlerts, unreadSeqs } from './records.js'
+import { savePushEndpoint } from './savePushEndpoint.js'
 
 const config = { permission: 'alerts.read' }
 
 export default async function alertRoutes(app, { db }) {
   app.get('/alerts', {
     config,
-    schema: { querystring: pageQuery, response: { 200: pageOf(alertSchema) } },
+    schema: { querystring: alertQuery, response: { 200: pageOf(alertSchema) } },
     handler: ({ user, query }) => listAlerts(db, user, query),
+  })
+
+  app.get('/alerts/unread', {
+    config,
+    schema: {
+      summary: `The seq of each of the newest ${UNREAD_COUNT_LIMIT} unread alerts`,
+      response: { 200: unreadAlertsSchema },
+    },
+    handler: async ({ user }) => ({ seqs: await unreadSeqs(db, user.id) }),
   })
 
   app.post('/alerts/:id/read', {
@@ -16,5 +39,37 @@ export default async function alertRoutes(app, { db }) {
     schema: { params: idParams, response: { 200: alertSchema } },
     handler: ({ user, params }) =>
       db.write((trx) => markAlertRead(trx, user, params.id)),
+  })
+
+  app.post('/alerts/read', {
+    config,
+    schema: { summary: 'Mark all alerts read', body: readAllInput },
+    async handler({ user, body }, reply) {
+      await db.write((trx) => markAlertsRead(trx, user.id, body))
+      return noContent(reply)
+    },
+  })
+
+  app.get('/me/alert-settings', {
+    config,
+    schema: { response: { 200: alertSettingsSchema } },
+    handler: ({ user }) => readAlertSettings(db, user.id),
+  })
+
+  app.patch('/me/alert-settings', {
+    config,
+    schema: {
+      body: alertSettingsInput,
+      response: { 200: alertSettingsSchema },
+    },
+    handler: ({ user, body }) =>
+      db.write((trx) => changeAlertSettings(trx, user.id, body)),
+  })
+
+  app.put('/me/push-endpoint', {
+    config,
+    schema: { body: pushEndpointInput, response: { 200: userSchema } },
+    handler: ({ user, body }) =>
+      db.write((trx) => savePushEndpoint(trx, user, body)),
   })
 }

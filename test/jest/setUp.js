@@ -43,3 +43,19 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   }
 })
+
+// Node's own HTTP client streams in place of the phone's, from the real server.
+jest.mock('expo/fetch', () => ({
+  fetch: (url, { headers, signal }) =>
+    new Promise((resolve, reject) => {
+      const request = require('http').get(url, { headers }, (response) => {
+        const chunks = response[Symbol.asyncIterator]()
+        resolve({
+          ok: response.statusCode === 200,
+          body: { getReader: () => ({ read: () => chunks.next() }) },
+        })
+      })
+      request.on('error', reject)
+      signal.addEventListener('abort', () => request.destroy())
+    }),
+}))

@@ -1,1 +1,4 @@
-export default {}
+import { runEventStream } from '../../services/eventStream'
+import keepAnswersCurrent from './keepAnswersCurrent'
+
+export default { whileSignedIn: [keepAnswersCurrent, runEventStream] }

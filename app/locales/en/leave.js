@@ -1,1 +1,1 @@
-export default {}
+export default { dateField: { choose: 'Choose a date' } }

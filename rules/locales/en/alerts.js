@@ -1,6 +1,10 @@
 export default {
   errors: {
     escalation_order: 'Executives cannot be told before managers.',
+    off_shift_too_long: 'Choose a time within %{days} days.',
+    mail_server_missing: 'No mail server is set.',
+    mail_not_sent: 'The mail server did not take it: %{reason}',
+    mail_given_up: 'This mail was given up on, and its text is no longer kept.',
   },
   alertText: {
     issueOfSeverity: {
@@ -11,6 +15,9 @@ export default {
     },
     issueNew: '%{issue} reported',
     issueNewOnPress: '%{issue} on %{pressCode}',
+    escalated: 'Escalated: critical issue',
+    escalatedOnPress: 'Escalated: critical issue on %{pressCode}',
+    escalatedBody: 'Not acknowledged after %{minutes} min. %{excerpt}',
     acknowledged: 'Your issue was acknowledged',
     acknowledgedOnPress: 'Your issue on %{pressCode} was acknowledged',
     resolved: 'Your issue was resolved',
@@ -32,5 +39,15 @@ export default {
       title: 'Count submitted',
       body: '%{locationName} · %{lines} counted, %{differing} different',
     },
+    leaveMessage: 'Leave message from %{senderName}',
+  },
+  alertMail: {
+    issues:
+      'Nobody has acknowledged this report from %{reporterName}. Open it:',
+    presses: 'The press is still down, and nobody has read its alert. Open it:',
+  },
+  testMail: {
+    subject: 'Treadshift test mail',
+    text: 'Mail from your plant server reaches you.',
   },
 }

@@ -13,7 +13,20 @@ export async function up(db) {
       read integer not null default 0,
       "createdAt" bigint not null
     )`,
-    `create index alerts_by_user on alerts ("userId", seq)`,
+    // One index serves the list, the badge and the stream, as each report pays for it.
+    `create index alerts_by_user on alerts ("userId", read, seq)`,
+    `create table "alertSettings" (
+      "userId" ${key} primary key references users,
+      lines text not null default '[]',
+      "offShiftUntil" bigint
+    )`,
+    // A row is deleted in the transaction that fires it.
+    `create table "alertTimers" (
+      ${seq},
+      "dueAt" bigint not null,
+      task text not null
+    )`,
+    `create index timers_by_due on "alertTimers" ("dueAt", seq)`,
     // A row is deleted once it is sent. "dueAt" is null once it is given up on.
     `create table mails (
       id ${key} primary key,
@@ -24,6 +37,7 @@ export async function up(db) {
       "lastError" text,
       "createdAt" bigint not null,
       "dueAt" bigint
-    )`
+    )`,
+    `create index mails_by_due on mails ("dueAt")`
   )
 }

@@ -1,0 +1,51 @@
+import debounce from 'lodash.debounce'
+import { alertTypes } from '#rules/alerts.js'
+import { SECOND } from '#rules/time.js'
+import { onLiveEvent } from '../../services/liveEvents'
+import { refresh } from '../../services/queryClient'
+
+const pathsOfTopic = {
+  issues: ['/issues'],
+  presses: ['/presses/'],
+  stock: ['/products/', '/count-sessions'],
+  leave: ['/leave-messages'],
+}
+
+// Reloads what the server's events have made stale, once for a whole burst of them.
+export default function keepAnswersCurrent() {
+  const stalePaths = new Set()
+  const reload = debounce(
+    () => {
+      refresh(...stalePaths)
+      stalePaths.clear()
+    },
+    100,
+    { maxWait: SECOND }
+  )
+  function markStale(...paths) {
+    for (const path of paths) stalePaths.add(path)
+    reload()
+  }
+
+  // An edit may settle a press's alert. Cures, which come far more often, never do.
+  const lastEdits = new Map()
+  function notePress({ id, updatedAt }) {
+    if (lastEdits.get(id) !== updatedAt) markStale('/alerts')
+    lastEdits.set(id, updatedAt)
+  }
+
+  const stops = [
+    reload.cancel,
+    onLiveEvent('connected', () =>
+      markStale('/alerts', '/issues', '/leave-messages')
+    ),
+    onLiveEvent('alert', ({ type }) =>
+      markStale('/alerts', ...(pathsOfTopic[alertTypes[type]?.topic] ?? []))
+    ),
+    onLiveEvent('issue', () => markStale('/alerts', '/issues')),
+    onLiveEvent('read', () => markStale('/alerts')),
+    onLiveEvent('leave', () => markStale('/leave-messages')),
+    onLiveEvent('press', notePress),
+  ]
+  return () => stops.forEach((stop) => stop())
+}

@@ -1,0 +1,102 @@
+import { createParser } from 'eventsource-parser'
+import { fetch } from 'expo/fetch'
+import { AppState } from 'react-native'
+import { HEARTBEAT_EVERY } from '#rules/alerts.js'
+import { useConnection } from '../contexts/connection'
+import { useSession } from '../contexts/session'
+import { emitLiveEvent } from './liveEvents'
+import { retryDelay } from './outbox/createOutbox'
+import { moveAlertCursor, readAlertCursor } from './push/alertCursor'
+import { probeServer } from './watchConnection'
+
+// A phone that walks out of Wi-Fi gets no error, only silence.
+const LONGEST_SILENCE = 2.5 * HEARTBEAT_EVERY
+// The wait between tries stops growing here, at about 8 seconds.
+const MAX_COUNTED_FAILURES = 4
+
+const setLive = (isLive) => useConnection.setState({ isLive })
+
+async function readEvents({ serverUrl, token }, signal, onHeard) {
+  const cursor = await readAlertCursor()
+  const response = await fetch(`${serverUrl}/api/events`, {
+    signal,
+    headers: {
+      Accept: 'text/event-stream',
+      Authorization: `Bearer ${token}`,
+      ...(cursor !== null && { 'Last-Event-ID': String(cursor) }),
+    },
+  })
+  if (!response.ok) return
+
+  const parser = createParser({
+    onEvent({ event, id, data }) {
+      if (event !== 'ready') return emitLiveEvent(event, JSON.parse(data))
+      if (Number(id) !== cursor) moveAlertCursor(Number(id))
+      setLive(true)
+      emitLiveEvent('connected')
+    },
+  })
+  const reader = response.body.getReader()
+  const decoder = new TextDecoder()
+  for (;;) {
+    const { done, value } = await reader.read()
+    if (done || useSession.getState().token !== token) return
+    onHeard()
+    parser.feed(decoder.decode(value, { stream: true }))
+  }
+}
+
+// Keeps GET /events open for the signed-in user, and feeds liveEvents.
+// Gives a function that stops it.
+export function runEventStream() {
+  const session = useSession.getState()
+  let connection = null
+  let timer
+  let failures = 0
+  let lastHeardAt = 0
+  let isStopped = false
+
+  function expectWord() {
+    lastHeardAt = Date.now()
+    clearTimeout(timer)
+    timer = setTimeout(() => connection?.abort(), LONGEST_SILENCE)
+  }
+
+  async function connect() {
+    if (connection || isStopped) return
+    connection = new AbortController()
+    expectWord()
+    // Whatever the cause, the answer is to ask the server and to try again.
+    await readEvents(session, connection.signal, expectWord).catch(() => {})
+    connection.abort()
+    connection = null
+    clearTimeout(timer)
+    if (isStopped) return
+    const wasLive = useConnection.getState().isLive
+    failures = wasLive ? 1 : Math.min(failures + 1, MAX_COUNTED_FAILURES)
+    setLive(false)
+    probeServer()
+    timer = setTimeout(connect, retryDelay(failures, Math.random()))
+  }
+
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return
+    // Timers stand still while the app is suspended.
+    if (Date.now() - lastHeardAt > LONGEST_SILENCE) connection?.abort()
+    connect()
+  })
+  const stopWatching = useConnection.subscribe(({ isOnline }, before) => {
+    if (isOnline && !before.isOnline) connect()
+    if (!isOnline && before.isOnline) connection?.abort()
+  })
+  connect()
+
+  return () => {
+    isStopped = true
+    appState.remove()
+    stopWatching()
+    clearTimeout(timer)
+    connection?.abort()
+    setLive(false)
+  }
+}
