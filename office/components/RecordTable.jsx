@@ -1,16 +1,9 @@
-import {
-  Anchor,
-  Button,
-  Card,
-  Group,
-  Table,
-  Text,
-  TextInput,
-} from '@mantine/core'
+import { Anchor, Card, Group, Table, Text, TextInput } from '@mantine/core'
 import { IconSearch } from '@tabler/icons-react'
 import useTable from '../hooks/useTable.js'
 import { t } from '../services/words.js'
 import LoadState from './LoadState.jsx'
+import Pager from './Pager.jsx'
 import SortHeading from './SortHeading.jsx'
 
 // The list at `path`, searched, sorted and paged by the server.
@@ -95,22 +88,7 @@ export default function RecordTable({
           {isNarrowed ? t('table.noMatch') : emptyText}
         </Text>
       )}
-      {(table.goBack || table.goOn) && (
-        <Group justify="flex-end" p="md" gap="sm">
-          <Text c="dimmed" size="sm">
-            {t('table.page', { number: table.pageNumber })}
-          </Text>
-          <Button
-            variant="default"
-            disabled={!table.goBack}
-            onClick={table.goBack}>
-            {t('table.previous')}
-          </Button>
-          <Button variant="default" disabled={!table.goOn} onClick={table.goOn}>
-            {t('table.next')}
-          </Button>
-        </Group>
-      )}
+      <Pager table={table} p="md" />
     </Card>
   )
 }

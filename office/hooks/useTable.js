@@ -17,7 +17,7 @@ export default function useTable(path, filters, firstSorting) {
   const cursors = trail.view === view ? trail.cursors : []
 
   const query = useQuery({
-    queryKey: [path, { ...params, limit: PAGE_SIZE, after: cursors.at(-1) }],
+    queryKey: [path, { limit: PAGE_SIZE, ...params, after: cursors.at(-1) }],
     placeholderData: keepPreviousData,
   })
   const next = !query.isPlaceholderData && query.data?.next

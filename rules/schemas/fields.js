@@ -39,11 +39,11 @@ export const pageQuery = z.object({
 })
 
 // The query of a table that searches and sorts. The first sort is the default.
-export const tableQuery = (sorts) =>
+export const tableQuery = (sorts, order = 'asc') =>
   pageQuery.extend({
     q: z.string().max(200).optional(),
     sort: z.enum(sorts).default(sorts[0]),
-    order: z.enum(['asc', 'desc']).default('asc'),
+    order: z.enum(['asc', 'desc']).default(order),
   })
 
 export const flag = z.stringbool()

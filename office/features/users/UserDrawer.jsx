@@ -1,5 +1,6 @@
 import { Button, Select, Switch, TextInput } from '@mantine/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
+import { canSupervise } from '#rules/permissions.js'
 import { newUserInput, userChangeInput } from '#rules/schemas/accounts.js'
 import { languageNames } from '#rules/translator.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
@@ -9,6 +10,7 @@ import useApiForm from '../../hooks/useApiForm.js'
 import { api } from '../../services/api.js'
 import { announceChange, saveRecord } from '../../services/saveRecord.js'
 import { t } from '../../services/words.js'
+import ReportsWarning from './ReportsWarning.jsx'
 import SupervisorSelect from './SupervisorSelect.jsx'
 import { roleOptions } from './roleOptions.js'
 
@@ -97,6 +99,9 @@ export default function UserDrawer({ user, onClose }) {
           description={t('users.activeHelp')}
           {...form.field('active', { type: 'checkbox' })}
         />
+      )}
+      {canSupervise(user) && !canSupervise(form.values) && (
+        <ReportsWarning supervisor={user} />
       )}
     </FormDrawer>
   )

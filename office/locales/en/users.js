@@ -14,6 +14,11 @@ export default {
     supervisorHelp: 'Gets their leave messages.',
     noSupervisor: 'None',
     noLeads: 'No active supervisor or manager found',
+    leftBehind: {
+      one: '%{names} reports to them, and can send no leave message until given a new supervisor.',
+      other:
+        '%{count} people report to them, and can send no leave message until given a new supervisor: %{names}.',
+    },
     access: 'Access',
     states: {
       active: 'Active',

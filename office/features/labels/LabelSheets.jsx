@@ -1,0 +1,55 @@
+import { colors } from '#rules/theme.js'
+import Barcode, { fitsInBars } from '../../components/Barcode.jsx'
+import { papers } from './labelKinds.js'
+import './labels.css'
+
+const LONG_CODE = 8
+
+function sheetStyle({
+  width,
+  height,
+  columns,
+  rows,
+  labelWidth,
+  labelHeight,
+  gap,
+}) {
+  return {
+    width: `${width}mm`,
+    height: `${height}mm`,
+    gridTemplate: `repeat(${rows}, ${labelHeight}mm) / repeat(${columns}, ${labelWidth}mm)`,
+    columnGap: `${gap}mm`,
+    color: colors.ink,
+    background: colors.paper,
+  }
+}
+
+function Label({ code, text, note, symbol: wanted }) {
+  const symbol = fitsInBars(text) ? wanted : 'qr'
+  return (
+    <figure aria-label={code} className={`label label-${symbol}`}>
+      <Barcode symbol={symbol} text={text} />
+      <figcaption>
+        <strong data-long={code.length > LONG_CODE}>{code}</strong>
+        <span>{note}</span>
+      </figcaption>
+    </figure>
+  )
+}
+
+export default function LabelSheets({ labels, paper, symbol }) {
+  const perSheet = papers[paper].columns * papers[paper].rows
+  return Array.from(
+    { length: Math.ceil(labels.length / perSheet) },
+    (_, sheet) => (
+      <div
+        key={sheet}
+        className="label-sheet"
+        style={sheetStyle(papers[paper])}>
+        {labels.slice(sheet * perSheet, (sheet + 1) * perSheet).map((label) => (
+          <Label key={label.code} symbol={symbol} {...label} />
+        ))}
+      </div>
+    )
+  )
+}

@@ -1,0 +1,94 @@
+.label-sheet {
+  display: grid;
+  place-content: center;
+  overflow: hidden;
+  break-inside: avoid;
+}
+.label {
+  display: flex;
+  align-items: center;
+  margin: 0;
+  overflow: hidden;
+  line-height: 1.15;
+}
+.label figcaption {
+  display: flex;
+  min-width: 0;
+  max-width: 100%;
+}
+.label span {
+  overflow: hidden;
+  font-size: 9pt;
+}
+
+.label-qr {
+  gap: 4mm;
+  padding: 3mm 3mm 3mm 4mm;
+}
+.label-qr img {
+  height: min(24mm, 100%);
+  aspect-ratio: 1;
+}
+.label-qr figcaption {
+  flex-direction: column;
+  overflow-wrap: anywhere;
+}
+.label-qr strong {
+  font-size: 16pt;
+}
+.label-qr strong[data-long='true'] {
+  font-size: 10pt;
+}
+.label-qr span {
+  max-height: 3lh;
+}
+
+.label-bars {
+  flex-direction: column;
+  justify-content: center;
+  gap: 1mm;
+  padding: 0 6mm;
+}
+.label-bars img {
+  width: 100%;
+  height: 48%;
+}
+.label-bars figcaption {
+  align-items: baseline;
+  gap: 2mm;
+  white-space: nowrap;
+}
+.label-bars span {
+  text-overflow: ellipsis;
+}
+
+.label-preview {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 24px;
+  zoom: 0.7;
+}
+.label-preview .label-sheet {
+  border-radius: 6px;
+}
+.label-preview .label {
+  border: 1px dashed var(--muted);
+  border-radius: 6px;
+}
+.label-print {
+  display: none;
+}
+
+@media print {
+  :root:has(.label-print),
+  body:has(.label-print) {
+    color-scheme: light;
+    background: var(--paper);
+  }
+  body:has(.label-print) > :not(.label-print) {
+    display: none;
+  }
+  .label-print {
+    display: block;
+  }
+}

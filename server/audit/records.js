@@ -1,0 +1,20 @@
+import { isoTime } from '#rules/time.js'
+import { holdingWords, matching } from '../db/filters.js'
+import { readPage } from '../db/paging.js'
+
+const toEntry = (row) => ({
+  ...row,
+  changes: JSON.parse(row.changes),
+  at: isoTime(row.at),
+})
+
+export function listAuditLog(db, { q, kind, ...page }) {
+  const query = db
+    .selectFrom('auditLog')
+    .leftJoin('users', 'users.id', 'auditLog.userId')
+    .selectAll('auditLog')
+    .select('displayName as userName')
+    .$call(holdingWords('auditLog.searchText', q))
+    .$call(matching({ kind }))
+  return readPage(query, { ...page, by: ['seq'], toItem: toEntry })
+}
