@@ -2,17 +2,19 @@ import { createParser } from 'eventsource-parser'
 import { fetch } from 'expo/fetch'
 import { AppState } from 'react-native'
 import { HEARTBEAT_EVERY } from '#rules/alerts.js'
+import { SECOND } from '#rules/time.js'
 import { useConnection } from '../contexts/connection'
 import { useSession } from '../contexts/session'
 import { emitLiveEvent } from './liveEvents'
-import { retryDelay } from './outbox/createOutbox'
 import { moveAlertCursor, readAlertCursor } from './push/alertCursor'
 import { probeServer } from './watchConnection'
 
 // A phone that walks out of Wi-Fi gets no error, only silence.
 const LONGEST_SILENCE = 2.5 * HEARTBEAT_EVERY
-// The wait between tries stops growing here, at about 8 seconds.
-const MAX_COUNTED_FAILURES = 4
+
+// Short, as an alert may be waiting, and uneven, so that a plant's phones do not all return together.
+const pauseAfter = (failures) =>
+  Math.min(failures, 8) * SECOND * (0.25 + Math.random())
 
 const setLive = (isLive) => useConnection.setState({ isLive })
 
@@ -72,11 +74,10 @@ export function runEventStream() {
     connection = null
     clearTimeout(timer)
     if (isStopped) return
-    const wasLive = useConnection.getState().isLive
-    failures = wasLive ? 1 : Math.min(failures + 1, MAX_COUNTED_FAILURES)
+    failures = useConnection.getState().isLive ? 1 : failures + 1
     setLive(false)
     probeServer()
-    timer = setTimeout(connect, retryDelay(failures, Math.random()))
+    timer = setTimeout(connect, pauseAfter(failures))
   }
 
   const appState = AppState.addEventListener('change', (state) => {
