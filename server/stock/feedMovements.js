@@ -1,0 +1,62 @@
+import { refusal } from '#rules/errors.js'
+import { toThousandths } from '#rules/quantities.js'
+import { MINUTE } from '#rules/time.js'
+import { atGivenPlaces, placeTypes } from './books.js'
+import { locationsByCode, productsByCode } from './byCode.js'
+import { overRows } from './given.js'
+import { postEntries } from './postEntries.js'
+
+// A movement dated later would be added to every count until that date.
+const MAX_MINUTES_AHEAD = 5
+
+const identityOf = ({ productId, locationId, at, clientId }) =>
+  [productId, locationId, at, clientId].join()
+
+async function toMovements(trx, items) {
+  const codes = (field) => items.map((item) => item[field])
+  const productOf = await productsByCode(trx, codes('productCode'))
+  const locationOf = await locationsByCode(trx, codes('locationCode'))
+  const latest = Date.now() + MAX_MINUTES_AHEAD * MINUTE
+
+  return items.map((item, index) => {
+    const refused = (code, field) =>
+      refusal(code, {
+        field: `items.${index}.${field}`,
+        params: { ...item, minutes: MAX_MINUTES_AHEAD },
+      })
+    const product = productOf(item.productCode)
+    const location = locationOf(item.locationCode)
+    if (!product) throw refused('unknown_product', 'productCode')
+    if (!location) throw refused('unknown_location', 'locationCode')
+    if (item.at > latest) throw refused('movement_ahead', 'at')
+    return {
+      kind: 'movement',
+      productId: product.id,
+      locationId: location.id,
+      change: toThousandths(item.change),
+      at: item.at,
+      clientId: item.clientId,
+    }
+  })
+}
+
+export async function feedMovements(trx, items) {
+  const movements = await toMovements(trx, items)
+  const stored = await overRows(
+    trx,
+    { ...placeTypes, at: 'bigint', clientId: 'text' },
+    movements,
+    (given) =>
+      atGivenPlaces(trx, given, 'stockMovements')
+        .whereRef('stockMovements.at', '=', 'given.at')
+        .whereRef('stockMovements.clientId', '=', 'given.clientId')
+        .select(['given.at', 'given.clientId'])
+  )
+  const seen = new Set(stored.map(identityOf))
+  const fresh = movements.filter((movement) => {
+    const identity = identityOf(movement)
+    return !seen.has(identity) && seen.add(identity)
+  })
+  await postEntries(trx, fresh)
+  return { created: fresh.length, repeated: items.length - fresh.length }
+}

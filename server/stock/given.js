@@ -1,0 +1,68 @@
+import { chunk } from 'es-toolkit'
+import { sql } from 'kysely'
+
+const ROWS_PER_STATEMENT = 5000
+const unpack = { sqlite: sql`jsonb_each`, postgres: sql`jsonb_array_elements` }
+
+// Runs `build(given)` over the rows, some thousands at a time, and joins the
+// answers. `given` is a table of that name, with the columns and SQL types of
+// `types`. The rows travel as one JSON value, so the SQL is short and always the same.
+export async function overRows(db, types, rows, build) {
+  const names = Object.keys(types)
+  const columns = sql.raw(
+    names
+      .map((name, at) => `cast(value ->> ${at} as ${types[name]}) as "${name}"`)
+      .join(', ')
+  )
+  const answers = []
+  for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
+    const json = JSON.stringify(
+      part.map((row) => names.map((name) => row[name]))
+    )
+    const given = sql`(select ${columns} from ${unpack[db.engine]}(${json}))`
+    answers.push(await build(given.as('given')).execute())
+  }
+  return answers.flat()
+}
+
+// The same for plain texts. `build` gets a subquery to use with "in".
+export const overTexts = (db, texts, build) =>
+  overRows(
+    db,
+    { text: 'text' },
+    [...new Set(texts)].map((text) => ({ text })),
+    (given) => build(db.selectFrom(given).select('given.text'))
+  )
+
+// With `unique`, a row that has those columns' values already is overwritten.
+export function writeRows(trx, table, types, rows, { unique, returning } = {}) {
+  const names = Object.keys(types)
+  const overwritten = Object.fromEntries(
+    names
+      .filter((name) => !unique?.includes(name))
+      .map((name) => [name, sql.ref(`excluded.${name}`)])
+  )
+  return overRows(trx, types, rows, (given) =>
+    trx
+      .insertInto(table)
+      .columns(names)
+      // Without a "where", SQLite reads "on conflict" as part of a join.
+      .expression(
+        trx
+          .selectFrom(given)
+          .selectAll()
+          .where(sql`true`)
+      )
+      .$if(Boolean(unique), (insert) =>
+        insert.onConflict((clash) =>
+          clash.columns(unique).doUpdateSet(overwritten)
+        )
+      )
+      .$if(Boolean(returning), (insert) => insert.returning(returning))
+  )
+}
+
+// Selects from `given` and `table`, in an order that makes SQLite look each
+// given row up in the table's index, and never the other way round.
+export const fromGiven = (db, given, table) =>
+  db.selectFrom(given).crossJoin(table)

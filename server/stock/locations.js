@@ -1,0 +1,115 @@
+import { found, refusal } from '#rules/errors.js'
+import { naturalKey, searchTextOf } from '#rules/text.js'
+import { recordChange } from '../audit/recordChange.js'
+import { codeColumns, refuseTakenCode } from '../db/codes.js'
+import { holdingWords, matching } from '../db/filters.js'
+import { newId } from '../db/ids.js'
+import { readPage } from '../db/paging.js'
+import { overTexts, writeRows } from './given.js'
+import { nextVersion, summariseProducts } from './summarise.js'
+
+export const locationSorts = {
+  code: ['sortKey', 'id'],
+  name: ['nameKey', 'id'],
+}
+
+const locationTypes = {
+  id: 'text',
+  code: 'text',
+  codeKey: 'text',
+  sortKey: 'text',
+  name: 'text',
+  nameKey: 'text',
+  searchText: 'text',
+  retired: 'integer',
+}
+
+const selectLocations = (db) =>
+  db.selectFrom('locations').select(['id', 'code', 'name', 'retired'])
+
+const toLocation = (row) => row && { ...row, retired: Boolean(row.retired) }
+
+export const findLocation = async (db, id) =>
+  toLocation(await selectLocations(db).where('id', '=', id).executeTakeFirst())
+
+export function listLocations(db, { q, retired = false, sort, ...page }) {
+  const query = selectLocations(db)
+    .$call(holdingWords('searchText', q))
+    .$call(matching({ retired }))
+  return readPage(query, {
+    ...page,
+    by: locationSorts[sort],
+    toItem: toLocation,
+  })
+}
+
+// A phone keeps a location's name with each product that is kept there.
+async function resendProductsIn(trx, locationIds) {
+  const version = await nextVersion(trx)
+  await overTexts(trx, locationIds, (ids) =>
+    trx
+      .updateTable('products')
+      .set({ version })
+      .where(
+        'id',
+        'in',
+        trx
+          .selectFrom('stockLevels')
+          .select('productId')
+          .where('locationId', 'in', ids)
+      )
+  )
+}
+
+// Adds the locations that have no `id`, and overwrites the others. Gives their ids.
+export async function saveLocations(trx, locations) {
+  const rows = locations.map(({ id, code, name, retired = false }) => ({
+    id: id ?? newId(),
+    ...codeColumns(code),
+    name,
+    nameKey: naturalKey(name),
+    searchText: searchTextOf(code, name),
+    retired: Number(retired),
+  }))
+  await writeRows(trx, 'locations', locationTypes, rows, { unique: ['id'] })
+  await resendProductsIn(trx, locations.map(({ id }) => id).filter(Boolean))
+  return rows.map(({ id }) => id)
+}
+
+async function saveOne(trx, admin, location, before) {
+  await refuseTakenCode(trx, 'locations', location)
+  const [id] = await saveLocations(trx, [location])
+  const after = await findLocation(trx, id)
+  await recordChange(trx, admin, {
+    kind: 'location',
+    label: after.code,
+    before,
+    after,
+    fields: ['code', 'name', 'retired'],
+  })
+  return after
+}
+
+// A retired location keeps nothing, so that no product stays low there for ever.
+async function clearOut(trx, { id, name }) {
+  const levels = await trx
+    .deleteFrom('stockLevels')
+    .where('locationId', '=', id)
+    .returning(['productId', 'qty'])
+    .execute()
+  if (levels.some(({ qty }) => qty !== 0)) {
+    throw refusal('location_not_empty', { field: 'retired', params: { name } })
+  }
+  await summariseProducts(
+    trx,
+    levels.map(({ productId }) => productId)
+  )
+}
+
+export const insertLocation = (trx, admin, input) => saveOne(trx, admin, input)
+
+export async function updateLocation(trx, admin, id, changes) {
+  const before = found(await findLocation(trx, id))
+  if (changes.retired && !before.retired) await clearOut(trx, before)
+  return saveOne(trx, admin, { ...before, ...changes }, before)
+}

@@ -1,0 +1,123 @@
+import { refusal } from '#rules/errors.js'
+import { fromThousandths, MAX_QUANTITY } from '#rules/quantities.js'
+import { enter, raisesLowStock } from '#rules/stock.js'
+import { raiseAlert } from '../alerts/raiseAlert.js'
+import { openBooks, placeTypes } from './books.js'
+import { overTexts, writeRows } from './given.js'
+import { summariseProducts } from './summarise.js'
+
+const entryTypes = {
+  ...placeTypes,
+  kind: 'text',
+  change: 'bigint',
+  qty: 'bigint',
+  superseded: 'integer',
+  at: 'bigint',
+  clientId: 'text',
+  refId: 'text',
+  reason: 'text',
+  userId: 'text',
+  createdAt: 'bigint',
+}
+
+const levelTypes = {
+  ...placeTypes,
+  qty: 'bigint',
+  checkpointAt: 'bigint',
+  updatedAt: 'bigint',
+}
+
+async function readById(trx, table, columns, ids) {
+  const rows = await overTexts(trx, ids, (wanted) =>
+    trx
+      .selectFrom(table)
+      .select(['id', 'code', 'name', ...columns])
+      .where('id', 'in', wanted)
+  )
+  return new Map(rows.map((row) => [row.id, row]))
+}
+
+const isImportedAgain = (book, { kind, at, qty }) =>
+  kind === 'import' &&
+  book.entries.findLast((old) => old.kind === kind && old.at === at)?.qty ===
+    qty
+
+const alertLowStock = (trx, product, location, qty, at) =>
+  raiseAlert(trx, 'low_stock', {
+    refId: product.id,
+    at,
+    params: {
+      productName: product.name,
+      productCode: product.code,
+      locationName: location.name,
+      qty: fromThousandths(qty),
+      minLevel: fromThousandths(product.minLevel),
+      unit: product.unit,
+    },
+  })
+
+// The one way into the ledger. Each entry is `{ kind, productId, locationId, at }`
+// with a movement's `change` or a checkpoint's `qty` in thousandths, and any of
+// `clientId`, `refId`, `reason` and `userId`. Gives each entry's level
+// `{ before, after }`, with null for a level that is not kept.
+export async function postEntries(trx, entries, now = Date.now()) {
+  const { books, bookOf } = await openBooks(trx, entries)
+  const products = await readById(
+    trx,
+    'products',
+    ['unit', 'minLevel', 'retired'],
+    books.map((book) => book.productId)
+  )
+  const locations = await readById(
+    trx,
+    'locations',
+    [],
+    books.map((book) => book.locationId)
+  )
+
+  const rows = []
+  const levels = []
+  const changedIds = []
+  for (const entry of entries) {
+    const book = bookOf(entry)
+    const before = book.isKept ? book.qty : null
+    if (isImportedAgain(book, entry)) {
+      levels.push({ before, after: before })
+      continue
+    }
+    const row = enter(book, entry)
+    book.isKept ||= !row.superseded
+    const after = book.isKept ? book.qty : null
+    const product = products.get(entry.productId)
+    const location = locations.get(entry.locationId)
+    if (Math.abs(fromThousandths(book.qty)) > MAX_QUANTITY) {
+      throw refusal('level_too_large', {
+        params: { product: product.code, location: location.code },
+      })
+    }
+    if (after !== before) book.updatedAt = now
+    if (after !== before || row.change !== 0 || row.kind !== 'import') {
+      changedIds.push(product.id)
+    }
+    rows.push({ ...row, superseded: Number(row.superseded), createdAt: now })
+    levels.push({ before, after })
+
+    const { kind } = entry
+    const { minLevel } = product
+    const isWatched = book.isKept && !product.retired
+    if (isWatched && raisesLowStock({ kind, before, after, minLevel })) {
+      await alertLowStock(trx, product, location, after, now)
+    }
+  }
+
+  await writeRows(trx, 'stockMovements', entryTypes, rows)
+  await writeRows(
+    trx,
+    'stockLevels',
+    levelTypes,
+    books.filter((book) => book.isKept),
+    { unique: Object.keys(placeTypes) }
+  )
+  await summariseProducts(trx, changedIds, now)
+  return levels
+}

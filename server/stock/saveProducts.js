@@ -1,0 +1,111 @@
+import { found, refusal } from '#rules/errors.js'
+import { barcodeKey } from '#rules/barcodes.js'
+import { searchKeys } from '#rules/productSearch.js'
+import { toThousandths } from '#rules/quantities.js'
+import { naturalKey } from '#rules/text.js'
+import { recordChange } from '../audit/recordChange.js'
+import { refuseTakenCode } from '../db/codes.js'
+import { newId } from '../db/ids.js'
+import { overTexts, writeRows } from './given.js'
+import { findProduct } from './records.js'
+import { searchIndexOf } from './searchIndex.js'
+import { nextVersion, summariseProducts } from './summarise.js'
+
+const productTypes = {
+  id: 'text',
+  code: 'text',
+  codeKey: 'text',
+  sortKey: 'text',
+  barcode: 'text',
+  barcodeKey: 'text',
+  name: 'text',
+  nameKey: 'text',
+  searchText: 'text',
+  unit: 'text',
+  minLevel: 'bigint',
+  retired: 'integer',
+  version: 'bigint',
+}
+
+// Gives `{ index, error }` for each product whose barcode would be another's once
+// all were saved. Two products may swap theirs.
+export async function barcodeClashes(db, products) {
+  const keys = products.map(({ barcode }) => barcode && barcodeKey(barcode))
+  const stored = await overTexts(db, keys.filter(Boolean), (wanted) =>
+    db
+      .selectFrom('products')
+      .select(['id', 'code', 'name', 'barcodeKey'])
+      .where('barcodeKey', 'in', wanted)
+  )
+  const changing = new Set(products.map(({ id }) => id))
+  const holders = new Map(
+    stored
+      .filter(({ id }) => !changing.has(id))
+      .map((holder) => [holder.barcodeKey, holder])
+  )
+  return products.flatMap((product, index) => {
+    if (!keys[index]) return []
+    const holder = holders.get(keys[index])
+    if (!holder) {
+      holders.set(keys[index], product)
+      return []
+    }
+    const params = { code: holder.code, name: holder.name }
+    return {
+      index,
+      error: refusal('barcode_taken', { field: 'barcode', params }),
+    }
+  })
+}
+
+// Adds the products that have no `id`, and overwrites the others. Each is whole,
+// as the API takes it, with no clash of code or barcode. Gives their ids.
+export async function saveProducts(trx, products) {
+  const version = await nextVersion(trx)
+  const rows = products.map((product) => ({
+    id: product.id ?? newId(),
+    code: product.code,
+    sortKey: naturalKey(product.code),
+    barcode: product.barcode || null,
+    name: product.name,
+    unit: product.unit,
+    minLevel: toThousandths(product.minLevel),
+    retired: Number(product.retired ?? false),
+    version,
+    ...searchKeys(product),
+  }))
+  const changedIds = products.map(({ id }) => id).filter(Boolean)
+  await overTexts(trx, changedIds, (ids) =>
+    trx.updateTable('products').set({ barcodeKey: null }).where('id', 'in', ids)
+  )
+  const saved = await writeRows(trx, 'products', productTypes, rows, {
+    unique: ['id'],
+    returning: ['seq', 'searchText'],
+  })
+  await searchIndexOf(trx).add(trx, saved)
+  await summariseProducts(trx, changedIds)
+  return rows.map(({ id }) => id)
+}
+
+async function saveOne(trx, admin, product, before) {
+  await refuseTakenCode(trx, 'products', product)
+  const [clash] = await barcodeClashes(trx, [product])
+  if (clash) throw clash.error
+  const [id] = await saveProducts(trx, [product])
+  const after = await findProduct(trx, id)
+  await recordChange(trx, admin, {
+    kind: 'product',
+    label: after.code,
+    before,
+    after,
+    fields: ['code', 'barcode', 'name', 'unit', 'minLevel', 'retired'],
+  })
+  return after
+}
+
+export const insertProduct = (trx, admin, input) => saveOne(trx, admin, input)
+
+export async function updateProduct(trx, admin, id, changes) {
+  const before = found(await findProduct(trx, id))
+  return saveOne(trx, admin, { ...before, ...changes }, before)
+}
