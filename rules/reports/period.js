@@ -19,14 +19,14 @@ export function periodOf(shifts) {
   // Each moment is rounded, never a length, so that parts add up to their whole.
   const seconds = (ms) => Math.floor(ms / SECOND)
   const coveredBefore = [0]
-  for (const { start, end } of shifts)
-    coveredBefore.push(coveredBefore.at(-1) + seconds(end) - seconds(start))
+  for (const { from, to } of shifts)
+    coveredBefore.push(coveredBefore.at(-1) + seconds(to) - seconds(from))
 
   function firstEndingAfter(at) {
     let [low, high] = [0, shifts.length]
     while (low < high) {
       const middle = (low + high) >> 1
-      if (shifts[middle].end > at) high = middle
+      if (shifts[middle].to > at) high = middle
       else low = middle + 1
     }
     return low
@@ -34,14 +34,14 @@ export function periodOf(shifts) {
 
   function coveredBy(at) {
     const index = firstEndingAfter(at)
-    const start = Math.min(shifts[index]?.start ?? at, at)
+    const start = Math.min(shifts[index]?.from ?? at, at)
     return coveredBefore[index] + seconds(at) - seconds(start)
   }
 
   return {
-    start: shifts[0]?.start ?? 0,
-    end: shifts.at(-1)?.end ?? 0,
-    includes: (at) => shifts[firstEndingAfter(at)]?.start <= at,
+    from: shifts[0]?.from ?? 0,
+    to: shifts.at(-1)?.to ?? 0,
+    includes: (at) => shifts[firstEndingAfter(at)]?.from <= at,
     secondsBetween: (start, end) => coveredBy(end) - coveredBy(start),
   }
 }

@@ -8,8 +8,6 @@ export async function up(db) {
       on "pressLog" ("pressId", "statusAt", seq)`,
     `create index swaps_by_time on "pressLog" (at)
       where "bladderOutId" is not null or "bladderInId" is not null`,
-    `create index bladders_by_scrap_time on bladders ("scrappedAt")
-      where "scrappedAt" is not null`,
     `create index issues_by_capture_time on issues ("capturedAt")`
   )
 }

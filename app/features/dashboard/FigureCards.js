@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native'
+import Card from '../../components/Card'
+import Icon from '../../components/Icon'
+import Text from '../../components/Text'
+import { layout } from '../../styles/theme'
+
+// Two to a row. Each is `{ label, value, note?, icon?, color?, onPress? }`.
+export default function FigureCards({ figures }) {
+  return (
+    <View style={styles.grid}>
+      {figures.map(({ label, value, note, icon, color, onPress }) => (
+        <Card key={label} style={styles.card} onPress={onPress}>
+          <View style={[layout.spread, styles.head]}>
+            <Text variant="caption" style={layout.shrink}>
+              {label}
+            </Text>
+            {icon && <Icon name={icon} size={18} color={color} />}
+          </View>
+          <Text variant="figure" style={value.length > 8 && styles.long}>
+            {value}
+          </Text>
+          {note && (
+            <Text variant="caption" color={color}>
+              {note}
+            </Text>
+          )}
+        </Card>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  card: { flexGrow: 1, flexBasis: '40%', gap: 0 },
+  head: { alignItems: 'flex-start', gap: 2 },
+  long: { fontSize: 20 },
+})

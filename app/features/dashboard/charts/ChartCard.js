@@ -1,0 +1,87 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Svg from 'react-native-svg'
+import Card from '../../../components/Card'
+import Section from '../../../components/Section'
+import { t } from '../../../contexts/language'
+import { dateLabel, scopeLabel } from '../filters/labels'
+import Axes from './Axes'
+import Readout from './Readout'
+import geometry from './geometry'
+
+function datePattern({ step, groups }) {
+  if (step === 'fourWeeks') return 'month'
+  return groups.length <= 7 ? 'weekdayAndDay' : 'day'
+}
+
+// The frame of a chart: its axes, the summary for a screen reader, and the
+// figures of the bar that was touched. `draw(plot, chosen)` gives the marks.
+export default function ChartCard({
+  title,
+  aside,
+  overall,
+  data,
+  bars,
+  valueOf,
+  valueText,
+  leastTop,
+  height,
+  draw,
+}) {
+  const [width, setWidth] = useState(0)
+  const [chosenKey, setChosenKey] = useState(null)
+  const chosen = bars.find(({ key }) => key === chosenKey)
+  const ranked = [...bars].sort((left, right) => valueOf(left) - valueOf(right))
+  const plot = geometry({
+    width,
+    height,
+    highest: Math.max(valueOf(ranked.at(-1)), leastTop),
+    tickText: valueText,
+    dateLabels: data.groups.map(({ from }) =>
+      dateLabel(from, datePattern(data))
+    ),
+    slotCount: data.slotCount,
+  })
+
+  function chooseNearest({ nativeEvent: { locationX } }) {
+    const distance = (bar) => Math.abs(plot.xOf(bar) - locationX)
+    const [nearest] = [...bars].sort((a, b) => distance(a) - distance(b))
+    setChosenKey(nearest === chosen ? null : nearest.key)
+  }
+
+  const describe = (bar) => `${valueText(valueOf(bar))} (${scopeLabel(bar)})`
+  const summary = t('dashboard.charts.summary', {
+    title,
+    overall,
+    highest: describe(ranked.at(-1)),
+    lowest: describe(ranked[0]),
+  })
+  return (
+    <Card>
+      <Section title={title} aside={aside} style={styles.section}>
+        <View
+          accessible
+          role="img"
+          aria-label={summary}
+          style={[styles.plot, { height }]}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={chooseNearest}>
+          {width > 0 && (
+            <Svg width={width} height={height}>
+              <Axes plot={plot} width={width} />
+              {draw(plot, chosen)}
+            </Svg>
+          )}
+        </View>
+      </Section>
+      {chosen && <Readout bars={bars} bar={chosen} onChoose={setChosenKey} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 2 },
+  // A touch is measured from the plot's edge, not from the mark under it.
+  plot: { pointerEvents: 'box-only' },
+})

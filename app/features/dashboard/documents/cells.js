@@ -1,0 +1,63 @@
+// The screen, the PDF and the CSV are all made from one document:
+//   { name, title, subtitle?, scope, takenAt, totals, figures, tables }
+// `figures` names columns of `totals`. A table is { title, columns, rows, none?, meter? }.
+// The ending of a column's name says what it holds: Seconds, Percent or At.
+import { t } from '../../../contexts/language'
+import { formatDay, formatNumber } from '../../../utils/format'
+import { NO_FIGURE, hoursText, percentText, rounded } from '../figureText'
+
+const clocks = {}
+
+// By the plant's clock, wherever the reader is.
+export function plantTime(time, timeZone) {
+  clocks[timeZone] ??= new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  })
+  const [day, month, year, hour, minute] = clocks[timeZone]
+    .format(new Date(time))
+    .match(/\d+/g)
+  return { date: `${year}-${month}-${day}`, clock: `${hour}:${minute}` }
+}
+
+export function columnLabel(column, { short } = {}) {
+  const label = t(`reports.columns.${column}`)
+  return short
+    ? t(`reports.shortColumns.${column}`, { defaultValue: label })
+    : label
+}
+
+export function cellText({ scope }, column, row) {
+  const value = row[column]
+  if (value == null) return NO_FIGURE
+  if (column.endsWith('Seconds')) return hoursText(value)
+  if (column.endsWith('Percent')) return percentText(value)
+  if (column.endsWith('At')) {
+    const { date, clock } = plantTime(value, scope.timeZone)
+    return date === scope.to ? clock : `${formatDay(date)} ${clock}`
+  }
+  return typeof value === 'number' ? formatNumber(Math.round(value)) : value
+}
+
+// A spreadsheet gets numbers that it can add, with their unit in the heading.
+export function sheetLabel(column) {
+  const label = columnLabel(column)
+  if (column.endsWith('Seconds')) return t('reports.inMinutes', { label })
+  return column.endsWith('Percent') ? `${label} (%)` : label
+}
+
+export function sheetValue({ scope }, column, row) {
+  const value = row[column]
+  if (value == null) return ''
+  if (column.endsWith('At')) {
+    const { date, clock } = plantTime(value, scope.timeZone)
+    return `${date} ${clock}`
+  }
+  if (typeof value !== 'number') return value
+  return rounded(column.endsWith('Seconds') ? value / 60 : value, 2)
+}

@@ -1,0 +1,43 @@
+import { rangeProblem } from '#rules/reports/period.js'
+import { rangeInput } from '#rules/schemas/dashboard.js'
+import Button from '../../../components/Button'
+import Choices from '../../../components/Choices'
+import DateField from '../../../components/DateField'
+import Dialog from '../../../components/Dialog'
+import { t } from '../../../contexts/language'
+import useForm from '../../../hooks/useForm'
+import { presetLabel } from './labels'
+
+const presets = [1, 7, 14, 30, 90, 365]
+
+export default function RangeDialog({ filter, scope, onChoose, onClose }) {
+  const { shift } = filter
+  const { from = '', to = '' } = { ...scope, ...filter }
+  const form = useForm({
+    defaults: { from, to },
+    schema: rangeInput,
+    check: rangeProblem,
+    save: (dates) => onChoose({ ...dates, shift }),
+  })
+  const title = t('dashboard.filters.dates')
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Choices
+        label={title}
+        columns={2}
+        options={presets.map((value) => ({ value, label: presetLabel(value) }))}
+        value={filter.days}
+        onChange={(days) => onChoose({ days, shift })}
+      />
+      {['from', 'to'].map((name) => (
+        <DateField
+          key={name}
+          label={t(`dashboard.filters.${name}`)}
+          max={scope?.today}
+          {...form.field(name)}
+        />
+      ))}
+      <Button label={t('dashboard.filters.show')} onPress={form.submit} />
+    </Dialog>
+  )
+}

@@ -1,0 +1,32 @@
+import dayjs from 'dayjs'
+import { currentLanguage, t } from '../../../contexts/language'
+import { formatDay } from '../../../utils/format'
+
+export const dateLabel = (date, pattern) =>
+  dayjs(date)
+    .locale(currentLanguage())
+    .format(t(`dashboard.datePatterns.${pattern}`))
+
+export function rangeLabel({ from, to }) {
+  if (from === to) return `${dateLabel(to, 'weekday')} ${formatDay(to)}`
+  const first = dayjs(from).isSame(to, 'month')
+    ? dayjs(from).date()
+    : formatDay(from)
+  return t('dashboard.filters.range', { from: first, to: formatDay(to) })
+}
+
+export const presetLabel = (days) =>
+  days === 1
+    ? t('dashboard.filters.today')
+    : t('dashboard.filters.lastDays', { days })
+
+export const shiftLabel = (shift) =>
+  shift
+    ? t('dashboard.filters.shift', { shift })
+    : t('dashboard.filters.allShifts')
+
+export const scopeLabel = (scope) =>
+  `${rangeLabel(scope)} · ${shiftLabel(scope.shift)}`
+
+export const shiftNumbers = ({ shiftCount }) =>
+  Array.from({ length: shiftCount }, (_, index) => index + 1)

@@ -1,0 +1,20 @@
+import { unresolvedStatuses } from '#rules/issues.js'
+import List from '../../../components/List'
+import Screen from '../../../components/Screen'
+import { t } from '../../../contexts/language'
+import usePages from '../../../hooks/usePages'
+import IssueCard from '../../issues/IssueCard'
+
+const mostUrgentFirst = { status: unresolvedStatuses.join(), sort: 'urgent' }
+
+export default function OpenIssuesScreen() {
+  return (
+    <Screen title={t('dashboard.kpis.openIssues')}>
+      <List
+        query={usePages('/issues', mostUrgentFirst)}
+        renderItem={({ item }) => <IssueCard issue={item} />}
+        empty={{ icon: 'checkmark-done', title: t('handover.noIssues') }}
+      />
+    </Screen>
+  )
+}
