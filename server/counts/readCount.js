@@ -1,0 +1,54 @@
+import { isRunning } from '#rules/counts.js'
+import { fromThousandths } from '#rules/quantities.js'
+import { bookLevelsAt } from '../stock/books.js'
+import { readLateEntries } from './lateEntries.js'
+import {
+  countedLines,
+  currentLines,
+  linesChangedSince,
+  productColumns,
+} from './lines.js'
+import { readSession } from './sessions.js'
+
+async function readUncounted(db, session, lines) {
+  const counted = new Set(lines.map(({ productId }) => productId))
+  const kept = await db
+    .selectFrom('stockLevels')
+    .leftJoin('products', 'products.id', 'productId')
+    .select(['productId', 'locationId', 'qty', ...productColumns])
+    .where('locationId', '=', session.locationId)
+    .orderBy('sortKey')
+    .execute()
+  const rows = kept.filter(({ productId }) => !counted.has(productId))
+  const at = Date.parse(session.closedAt)
+  const levels = isRunning(session)
+    ? rows.map(({ qty }) => qty)
+    : await bookLevelsAt(
+        db,
+        rows.map((row) => ({ ...row, at }))
+      )
+  return rows
+    .map((row, index) => ({
+      ...row,
+      expectedQty: fromThousandths(levels[index]),
+    }))
+    .filter(({ expectedQty }) => expectedQty !== 0)
+}
+
+// The session is read first, so that its revision never claims more than the lines show.
+export async function readCount(db, sessionId) {
+  const session = await readSession(db, sessionId)
+  const rows = await countedLines(db, { sessionId })
+  return {
+    ...session,
+    lines: await currentLines(db, session, rows),
+    uncounted: await readUncounted(db, session, rows),
+    lateEntries: await readLateEntries(db, session),
+  }
+}
+
+export async function readChanges(db, sessionId, since) {
+  const session = await readSession(db, sessionId)
+  const rows = await linesChangedSince(db, { sessionId, since })
+  return { ...session, lines: await currentLines(db, session, rows) }
+}
