@@ -57,6 +57,8 @@ function stopOnSignal(app) {
 }
 
 export default async function serveCommand(settings) {
+  // A log that cannot be written, as on a full disk, must not stop the plant.
+  process.stdout.on('error', () => {})
   const server = await serve(settings)
   stopOnSignal(server.app)
   console.log(greeting(settings, server))

@@ -41,8 +41,24 @@ program
   .command('serve')
   .description('serve the API, the back office and the web version of the app')
   .action(from('./serve.js'))
+program
+  .command('backup')
+  .argument('<file>')
+  .description('write the database, photos and plant certificate to one file')
+  .action(from('./backup.js'))
+program
+  .command('restore')
+  .argument('<file>')
+  .description('fill an empty data folder and database from a backup')
+  .action(from('./restore.js'))
+program
+  .command('reset-admin')
+  .argument('[email]')
+  .description('print a link that lets a locked-out admin choose a password')
+  .action(from('./resetAdmin.js'))
 
 await program.parseAsync().catch((error) => {
-  if (!(error instanceof StartError)) throw error
+  // A failed system call, such as a missing file, names its own cause.
+  if (!(error instanceof StartError || error.syscall)) throw error
   program.error(error.message)
 })

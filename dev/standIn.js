@@ -6,6 +6,14 @@ import { readSettings } from '#server/settings.js'
 import { addFaultSwitches } from './faults.js'
 import { seedDemoPlant } from './plant/index.js'
 
+// Under `npm run app`, Expo serves the web version from a port of its own.
+const allowExpo = (app) =>
+  app.register(cors, {
+    origin: /^http:\/\/localhost:\d+$/,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: '*',
+  })
+
 // The real server on an in-memory demo plant, with fault switches. It does not listen yet.
 export async function buildStandIn({
   settings: overrides,
@@ -17,14 +25,12 @@ export async function buildStandIn({
   const plant = await seedDemoPlant(db, seedOptions)
   const app = buildApp(
     { db, settings },
-    { logger: { level: 'error' }, forceCloseConnections: true }
+    {
+      logger: { level: 'error' },
+      forceCloseConnections: true,
+      beforeRoutes: allowExpo,
+    }
   )
-  // Under `npm run app`, Expo serves the web version from a port of its own.
-  app.register(cors, {
-    origin: /^http:\/\/localhost:\d+$/,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: '*',
-  })
   app.addHook('onClose', () => db.close())
   return { ...plant, app, settings, faults: addFaultSwitches(app) }
 }

@@ -6,7 +6,7 @@ import { webApps } from './http/webApps.js'
 
 // `context` is `{ db, settings }`. The command, the demo and the tests all
 // build the server here, and each listens in its own way.
-export function buildApp(context, fastifyOptions) {
+export function buildApp(context, { beforeRoutes, ...fastifyOptions } = {}) {
   const app = Fastify({
     trustProxy: context.settings.behindProxy && 'loopback',
     routerOptions: { maxParamLength: 1000 },
@@ -14,6 +14,7 @@ export function buildApp(context, fastifyOptions) {
   })
   answerErrors(app)
   securityHeaders(app)
+  beforeRoutes?.(app)
   app.register(api, { prefix: '/api', context })
   app.register(webApps)
   return app

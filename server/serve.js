@@ -1,6 +1,7 @@
 import { HOUR } from '#rules/time.js'
 import { openSetup } from './accounts/firstAdmin.js'
 import { buildApp } from './app.js'
+import { backUpDaily } from './backup/dailyBackup.js'
 import { migrate } from './db/migrate.js'
 import { RequestLog, loggerOptions } from './operations/logging.js'
 import { openStorage } from './operations/openStorage.js'
@@ -58,6 +59,8 @@ export async function serve(settings) {
       app.server.setSecureContext((await loadTls()).credentials)
     )
   }
+
+  backUpDaily(app, { db, settings })
 
   await listen(app, settings)
   return {

@@ -53,6 +53,8 @@ function conflictsIn(settings) {
   ].filter(Boolean)
 }
 
+export const sqliteFileIn = (dataDir) => join(dataDir, 'treadshift.db')
+
 export function readSettings(env) {
   const { data, error } = variables.safeParse(pickBy({ ...env }, Boolean))
   if (error) {
@@ -63,7 +65,7 @@ export function readSettings(env) {
   const { TREADSHIFT_PORT: port, TREADSHIFT_BEHIND_PROXY: behindProxy } = data
   const settings = {
     dataDir,
-    database: data.TREADSHIFT_DATABASE_URL ?? join(dataDir, 'treadshift.db'),
+    database: data.TREADSHIFT_DATABASE_URL ?? sqliteFileIn(dataDir),
     host: data.TREADSHIFT_HOST ?? (behindProxy ? '127.0.0.1' : '0.0.0.0'),
     port,
     publicUrl: new URL(

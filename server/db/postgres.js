@@ -13,7 +13,15 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number)
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number)
 
 export function postgresEngine(connectionString, deliver) {
-  const config = { connectionString, connectionTimeoutMillis: 10_000 }
+  const config = {
+    connectionString,
+    application_name: 'treadshift',
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // Else a server that loses power in mid-write would hold up the others for hours.
+    idle_in_transaction_session_timeout: 60_000,
+  }
   const pool = new pg.Pool(config)
   // A lost connection fails its own query, and the pool opens another.
   const ignore = () => {}
@@ -24,7 +32,7 @@ export function postgresEngine(connectionString, deliver) {
   let reconnect
 
   async function listen() {
-    listener = new pg.Client({ ...config, keepAlive: true })
+    listener = new pg.Client(config)
     listener.on('error', ignore)
     listener.on('notification', ({ payload }) => deliver([JSON.parse(payload)]))
     listener.once('end', () => {

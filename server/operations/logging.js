@@ -6,6 +6,7 @@ const WATCHED_STATUSES = new Set([401, 403, 429])
 
 export const loggerOptions = ({ logLevel }) => ({
   level: logLevel,
+  stream: process.stdout,
   timestamp: () => `,"time":"${new Date().toISOString()}"`,
   formatters: { level: (level) => ({ level }) },
   serializers: {
