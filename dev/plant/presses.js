@@ -1,101 +1,94 @@
 import { range } from 'es-toolkit'
-import { HOUR } from '#rules/time.js'
-import { insertBladder } from '#server/bladders/saveBladder.js'
+import { addDays } from '#rules/shifts.js'
+import { MINUTE } from '#rules/time.js'
+import { insertBladders } from '#server/bladders/saveBladder.js'
+import { readCalendar } from '#server/plant/plant.js'
 import { editPress } from '#server/presses/editPress.js'
-import { insertPress } from '#server/presses/savePress.js'
+import { findPress } from '#server/presses/records.js'
+import { imaginePast } from './imaginePast.js'
+import { lines } from './lines.js'
+import { storePast } from './storePast.js'
 
-export const lines = [
-  {
-    line: 'A',
-    first: 1,
-    last: 20,
-    size: 'PCR-15',
-    cureLimit: 450,
-    minutes: 11,
-  },
-  {
-    line: 'B',
-    first: 21,
-    last: 40,
-    size: 'PCR-16',
-    cureLimit: 420,
-    minutes: 13,
-  },
-  {
-    line: 'C',
-    first: 41,
-    last: 56,
-    size: 'SUV-18',
-    cureLimit: 400,
-    minutes: 15,
-  },
-  {
-    line: 'D',
-    first: 57,
-    last: 68,
-    size: 'LT-16',
-    cureLimit: 350,
-    minutes: 20,
-  },
-  {
-    line: 'E',
-    first: 69,
-    last: 80,
-    size: 'TBR-22.5',
-    cureLimit: 280,
-    minutes: 48,
-  },
-]
+const wornOut = { to: 'scrapped', reasonCode: 'life_reached' }
 
 // The presses that the browser tests rely on. All others are running.
 const notable = {
-  'P-10': { status: 'down', reasonCode: 'steam_leak' },
-  'P-11': { status: 'bladder_change', bladder: null },
-  'P-12': { bladder: { code: 'B-204', cureCount: 412 } },
-  'P-13': { status: 'maintenance', statusReason: 'Platen seals, planned' },
-  'P-14': { bladder: { code: 'B-163', cureCount: 449 } },
-  'P-15': { status: 'idle' },
-  'P-47': { status: 'down', reasonCode: 'loader_jam' },
+  'P-10': { minutesAgo: 3, stop: { status: 'down', reasonCode: 'steam_leak' } },
+  'P-11': {
+    cures: 446,
+    minutesAgo: 18,
+    stop: { status: 'bladder_change', bladderOut: wornOut },
+  },
+  'P-12': { bladderCode: 'B-204', cures: 412, alerts: true },
+  'P-13': {
+    minutesAgo: 200,
+    stop: { status: 'maintenance', statusReason: 'Platen seals, planned' },
+  },
+  'P-14': { bladderCode: 'B-163', cures: 451, alerts: true },
+  'P-15': { minutesAgo: 75, stop: { status: 'idle' } },
+  'P-47': {
+    minutesAgo: 178,
+    stop: { status: 'down', reasonCode: 'loader_jam' },
+  },
 }
 
 const lineASpares = { 'B-231': 0, 'B-232': 0, 'B-152': 210, 'B-118': 450 }
 
-export const seedPresses = ({ db, users, now }) =>
-  db.write(async (trx) => {
-    const presses = {}
-    let serial = 300
-    const addBladder = ({ size, cureLimit }, fields) =>
-      insertBladder(trx, users.admin, {
-        code: `B-${++serial}`,
-        size,
-        cureLimit,
-        cureCount: 0,
-        ...fields,
-      })
+const codesAfter = (serial) => () => `B-${++serial}`
 
-    for (const spec of lines) {
-      for (const number of range(spec.first, spec.last + 1)) {
-        const code = `P-${String(number).padStart(2, '0')}`
-        const {
-          bladder = { cureCount: (number * 137) % spec.cureLimit },
-          ...edit
-        } = notable[code] ?? {}
-        const press = await insertPress(trx, users.admin, {
-          code,
-          line: spec.line,
-        })
-        presses[code] = await editPress(trx, users.technician, press.id, {
-          updatedAt: Date.parse(press.updatedAt),
-          status: 'running',
-          bladderInId: bladder && (await addBladder(spec, bladder)).id,
-          changedAt: now - 3 * HOUR,
-          ...edit,
-        })
-      }
-      await addBladder(spec)
+async function seedPress(trx, { users, now }, number, from, nextCode) {
+  const code = `P-${String(number).padStart(2, '0')}`
+  const line = lines.find(({ last }) => number <= last)
+  const {
+    bladderCode = `B-${300 + number}`,
+    cures = (number * 137) % line.cureLimit,
+    minutesAgo = 0,
+    stop,
+    alerts,
+  } = notable[code] ?? {}
+  const press = { ...line, code, alerts }
+  const changedAt = now - minutesAgo * MINUTE
+
+  const past = imaginePast(press, { from, to: changedAt - 1, cures })
+  for (const stay of past.stays)
+    stay.code = stay.removedAt ? nextCode() : bladderCode
+  const { id, updatedAt } = await storePast(trx, users, press, past)
+  if (stop)
+    await editPress(trx, users.technician, id, {
+      ...stop,
+      updatedAt,
+      changedAt,
+    })
+  return findPress(trx, id)
+}
+
+function seedSpares(trx, admin, at) {
+  const nextCode = codesAfter(400)
+  const fresh = lines.flatMap((line) =>
+    range(line.spares).map(() => ({ ...line, code: nextCode() }))
+  )
+  const known = Object.entries(lineASpares).map(([code, cureCount]) => ({
+    ...lines[0],
+    code,
+    cureCount,
+  }))
+  return insertBladders(trx, admin, [...known, ...fresh], at)
+}
+
+export const seedPresses = (plant) =>
+  plant.db.write(async (trx) => {
+    const calendar = await readCalendar(trx)
+    const firstDay = addDays(
+      calendar.shiftAt(plant.now).date,
+      -Math.max(1, plant.days)
+    )
+    const [{ from }] = calendar.shiftsBetween(firstDay, firstDay)
+    const nextCode = codesAfter(1000)
+    const presses = {}
+    for (const number of range(1, lines.at(-1).last + 1)) {
+      const press = await seedPress(trx, plant, number, from, nextCode)
+      presses[press.code] = press
     }
-    for (const [code, cureCount] of Object.entries(lineASpares)) {
-      await addBladder(lines[0], { code, cureCount })
-    }
+    await seedSpares(trx, plant.users.admin, from)
     return { presses }
   })
