@@ -26,13 +26,29 @@ function gtinIn(text) {
   return scanned && checksOut(scanned) ? scanned : null
 }
 
+// A UPC-E is a UPC-A with a run of zeros left out. Its sixth digit says where.
+const UPC_E_FORMS = [
+  [/^0{7}(\d\d)(\d{3})([0-2])(\d)$/, '$1$3-0000-$2$4'],
+  [/^0{7}(\d{3})(\d\d)3(\d)$/, '$1-00000-$2$3'],
+  [/^0{7}(\d{4})(\d)4(\d)$/, '$1-00000-$2$3'],
+  [/^0{7}(\d{5})([5-9])(\d)$/, '$1-0000-$2$3'],
+]
+
+function gtin14(gtin) {
+  const padded = gtin.padStart(14, '0')
+  const form = UPC_E_FORMS.find(([short]) => short.test(padded))
+  const expanded = form && `000${padded.replace(...form).replace(/-/g, '')}`
+  return expanded && checksOut(expanded) ? expanded : padded
+}
+
 const payloadOf = (scan) => scan.trim().replace(SYMBOLOGY, '')
 const textKey = (text) => identityKey(text.replace(/\p{Cc}/gu, ' '))
 
 // The same for every form of one barcode.
 export function barcodeKey(barcode) {
   const payload = payloadOf(barcode)
-  return gtinIn(payload)?.padStart(14, '0') ?? textKey(payload)
+  const gtin = gtinIn(payload)
+  return gtin ? gtin14(gtin) : textKey(payload)
 }
 
 // A scan is tried as a barcode, and then as a product code.

@@ -48,3 +48,9 @@ export function raisesLowStock({ kind, before, after, minLevel }) {
   if (!isLow(after, minLevel)) return false
   return kind === 'count' || (before !== null && !isLow(before, minLevel))
 }
+
+// The name under which people know an entry: a key of `stockMovements` in locales/.
+export function movementName(entry) {
+  if (isCheckpoint(entry)) return entry.kind
+  return entry.change < 0 ? 'issued' : 'received'
+}

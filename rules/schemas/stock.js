@@ -1,7 +1,8 @@
 import * as z from 'zod'
+import { CATALOGUE_LIMIT } from '../catalogue.js'
 import { quantity, signedQuantity } from '../quantities.js'
 import { ledgerKinds } from '../stock.js'
-import { code, id, line, text, time, timeInput } from './fields.js'
+import { code, id, line, pageQuery, text, time, timeInput } from './fields.js'
 
 const productFields = z.object({
   code,
@@ -101,4 +102,22 @@ export const productDetailSchema = productSchema.extend({
     z.object({ ...place, qty: z.number(), low: z.boolean(), updatedAt: time })
   ),
   lastMovement: movementSchema.nullable(),
+})
+
+export const catalogueQuery = pageQuery.extend({
+  room: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(CATALOGUE_LIMIT)
+    .default(CATALOGUE_LIMIT)
+    .describe('How many products the caller can hold.'),
+})
+
+export const cataloguePageSchema = z.object({
+  packed: z.unknown().describe('The changed products, in the app’s own form.'),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+  skipped: z.boolean().describe('More changed than there is room for.'),
+  restarted: z.boolean().describe('The cursor is of another database.'),
 })

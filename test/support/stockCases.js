@@ -13,7 +13,7 @@ export const awkwardProducts = [
   product('V-10', 'Tandem roller bearing'),
   product('V-1', 'Válvula de vapor', '036000291452'),
   product('BL-1', 'Màng lưu hóa', '96385074'),
-  product('SE-1', 'Đệm kín'),
+  product('SE-1', 'Đệm kín', '042100005264'),
   product('SE-2', 'Clamp ring, 15" "heavy"'),
   product('MO-1', 'Mould segment', 'MLD/205-55 #2?'),
   product('CH-1', 'Silica 50% blend'),
@@ -75,6 +75,7 @@ export const scanCases = [
     'V-1'
   ),
   ['00000096385074', 'BL-1'],
+  ['04252614', 'SE-1'],
   ['MLD/205-55 #2?', 'MO-1'],
   ...each(['36000291452', '4006381333931', 'V-', '%', '\0'], undefined),
 ]

@@ -1,1 +1,55 @@
-export default {}
+export default {
+  panes: { search: 'Buscar' },
+  products: {
+    search: 'Código o nombre',
+    lowOnly: 'Solo bajos',
+    low: 'Bajo',
+    lowStock: 'Existencias bajas',
+    recent: 'Recientes',
+    all: 'Todos los productos',
+    onPhone: '%{number} en el teléfono',
+    waiting: 'Esperando al servidor de la planta…',
+    partial:
+      'Este teléfono solo guarda parte de los productos. El resto necesita conexión.',
+    choose: 'Elija un producto',
+    scan: 'Escanear',
+    scanTitle: 'Escanear un producto',
+    scanned: 'El código era %{code}. Inténtelo de nuevo o busque por nombre.',
+    product: 'Producto',
+    retired: 'Retirado',
+    onHand: 'Existencias totales',
+    minimum: 'Mínimo por ubicación',
+    byLocation: 'Por ubicación',
+    below: '%{amount} bajo el mínimo',
+    noStock: 'Ninguna ubicación guarda este producto.',
+    lastMovements: 'Últimos movimientos',
+    movements: 'Movimientos',
+    noMovements: 'Aún no hay movimientos',
+    setTo: 'Fijado en %{amount}',
+    superseded: 'Llegó tarde. El nivel ya lo incluía.',
+    empty: {
+      none: {
+        title: 'Aún no hay productos',
+        message: 'El departamento de informática los añade desde la oficina.',
+      },
+      noMatch: {
+        title: 'Producto no encontrado',
+        message:
+          'Pruebe con menos palabras o parte del código, o escanee la etiqueta.',
+      },
+      noneLow: {
+        title: 'No falta nada',
+        message: 'Todas las ubicaciones tienen al menos el mínimo.',
+      },
+      noLowMatch: {
+        title: 'Ningún producto bajo coincide',
+        message: 'Desactive «Solo bajos» para buscar en todos.',
+      },
+      mayMiss: {
+        title: 'No está en este teléfono',
+        message:
+          'Solo guarda parte de los productos, así que esta búsqueda puede necesitar conexión.',
+      },
+    },
+  },
+}

@@ -1,1 +1,54 @@
-export default {}
+export default {
+  panes: { search: 'Tra cứu' },
+  products: {
+    search: 'Mã hoặc tên',
+    lowOnly: 'Sắp hết',
+    low: 'Sắp hết',
+    lowStock: 'Tồn kho thấp',
+    recent: 'Gần đây',
+    all: 'Tất cả sản phẩm',
+    onPhone: '%{number} trên máy này',
+    waiting: 'Đang chờ máy chủ nhà máy…',
+    partial:
+      'Điện thoại này chỉ lưu một phần sản phẩm. Phần còn lại cần kết nối.',
+    choose: 'Chọn sản phẩm',
+    scan: 'Quét',
+    scanTitle: 'Quét sản phẩm',
+    scanned: 'Mã vừa đọc: %{code}. Hãy thử lại hoặc tìm theo tên.',
+    product: 'Sản phẩm',
+    retired: 'Ngừng sử dụng',
+    onHand: 'Tổng tồn kho',
+    minimum: 'Tối thiểu mỗi vị trí',
+    byLocation: 'Theo vị trí',
+    below: 'Thiếu %{amount}',
+    noStock: 'Chưa có vị trí nào chứa sản phẩm này.',
+    lastMovements: 'Giao dịch gần nhất',
+    movements: 'Giao dịch kho',
+    noMovements: 'Chưa có giao dịch nào',
+    setTo: 'Đặt thành %{amount}',
+    superseded: 'Đến muộn. Số tồn đã tính giao dịch này.',
+    empty: {
+      none: {
+        title: 'Chưa có sản phẩm nào',
+        message: 'Phòng công nghệ thông tin thêm sản phẩm ở trang quản trị.',
+      },
+      noMatch: {
+        title: 'Không tìm thấy sản phẩm',
+        message: 'Hãy thử ít từ hơn, một phần của mã, hoặc quét nhãn.',
+      },
+      noneLow: {
+        title: 'Không có hàng sắp hết',
+        message: 'Mọi vị trí đều đủ mức tối thiểu.',
+      },
+      noLowMatch: {
+        title: 'Không có hàng sắp hết nào khớp',
+        message: 'Tắt “Sắp hết” để tìm trong tất cả.',
+      },
+      mayMiss: {
+        title: 'Không có trên điện thoại này',
+        message:
+          'Máy chỉ lưu một phần sản phẩm, nên tìm kiếm này có thể cần kết nối.',
+      },
+    },
+  },
+}

@@ -1,4 +1,11 @@
 export default {
+  stockMovements: {
+    received: 'Received',
+    issued: 'Issued',
+    count: 'Count closed',
+    import: 'Level imported',
+    adjustment: 'Adjusted',
+  },
   errors: {
     product_not_found: 'Product not found',
     product_not_on_phone:

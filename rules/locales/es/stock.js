@@ -1,4 +1,11 @@
 export default {
+  stockMovements: {
+    received: 'Entrada',
+    issued: 'Salida',
+    count: 'Recuento cerrado',
+    import: 'Nivel importado',
+    adjustment: 'Ajuste',
+  },
   errors: {
     product_not_found: 'Producto no encontrado',
     product_not_on_phone:

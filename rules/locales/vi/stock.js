@@ -1,4 +1,11 @@
 export default {
+  stockMovements: {
+    received: 'Nhập kho',
+    issued: 'Xuất kho',
+    count: 'Đã chốt kiểm kê',
+    import: 'Số tồn từ tệp',
+    adjustment: 'Điều chỉnh',
+  },
   errors: {
     product_not_found: 'Không tìm thấy sản phẩm',
     product_not_on_phone:

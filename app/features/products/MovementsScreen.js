@@ -1,0 +1,33 @@
+import Card from '../../components/Card'
+import List from '../../components/List'
+import LoadState from '../../components/LoadState'
+import Row from '../../components/Row'
+import Screen from '../../components/Screen'
+import { t } from '../../contexts/language'
+import usePages from '../../hooks/usePages'
+import MovementRow from './MovementRow'
+import useProduct from './useProduct'
+
+export default function MovementsScreen({ route }) {
+  const { query, product } = useProduct(route.params.id)
+  const movements = usePages(`/products/${route.params.id}/movements`)
+  return (
+    <Screen title={t('products.movements')}>
+      {product ? (
+        <List
+          query={movements}
+          keyExtractor={({ seq }) => String(seq)}
+          header={<Row title={product.name} caption={product.code} />}
+          renderItem={({ item }) => (
+            <Card>
+              <MovementRow movement={item} unit={product.unit} />
+            </Card>
+          )}
+          empty={{ icon: 'swap-vertical', title: t('products.noMovements') }}
+        />
+      ) : (
+        <LoadState query={query} />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native'
+import Badge from '../../components/Badge'
+import Card from '../../components/Card'
+import Meter from '../../components/Meter'
+import Section from '../../components/Section'
+import Text from '../../components/Text'
+import { t } from '../../contexts/language'
+import { colors, layout, space } from '../../styles/theme'
+import { amountText, levelColor } from './looks'
+
+// The longest bar stops short of the end, so that it does not read as "full".
+const HEADROOM = 1.1
+
+function Level({
+  level: { locationName, qty, low },
+  product: { unit, minLevel },
+  scale,
+}) {
+  return (
+    <View accessible style={styles.level}>
+      <View style={[layout.spread, styles.wrapping]}>
+        <Text style={layout.shrink}>{locationName}</Text>
+        <View style={[layout.row, styles.wrapping, styles.figures]}>
+          {low && (
+            <Badge
+              label={t('products.below', {
+                amount: amountText(minLevel - qty, unit),
+              })}
+            />
+          )}
+          <Text variant="strong" color={levelColor(qty)}>
+            {amountText(qty, unit)}
+          </Text>
+        </View>
+      </View>
+      <Meter
+        share={qty / scale}
+        mark={minLevel / scale}
+        color={low ? colors.amber : colors.action}
+      />
+    </View>
+  )
+}
+
+export default function StockByLocation({ product }) {
+  const levels = [...product.stock].sort((a, b) => b.low - a.low)
+  const most = Math.max(product.minLevel, ...levels.map(({ qty }) => qty))
+  return (
+    <Section title={t('products.byLocation')}>
+      <Card style={styles.card}>
+        {levels.map((level) => (
+          <Level
+            key={level.locationId}
+            level={level}
+            product={product}
+            scale={most * HEADROOM || 1}
+          />
+        ))}
+        {levels.length === 0 && (
+          <Text color={colors.muted}>{t('products.noStock')}</Text>
+        )}
+      </Card>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  level: { gap: 6, paddingBottom: space.xs },
+  wrapping: { flexWrap: 'wrap', rowGap: 2 },
+  figures: { flexShrink: 1, marginLeft: 'auto', justifyContent: 'flex-end' },
+})

@@ -1,0 +1,56 @@
+import { useMemo } from 'react'
+import { create } from 'zustand'
+import { MINUTE } from '#rules/time.js'
+import { may } from '#rules/permissions.js'
+import { useConnection } from '../../../contexts/connection'
+import { useSession } from '../../../contexts/session'
+import { api } from '../../../services/api'
+import bulkStorage from '../../../services/bulkStorage'
+import { wipeAtSignOut } from '../../../services/session'
+import createCatalogue from './createCatalogue'
+
+const SYNC_EVERY = 2 * MINUTE
+
+const useRevision = create(() => 0)
+let current = null
+
+export const catalogue = () =>
+  (current ??= createCatalogue({
+    storage: bulkStorage,
+    get: api.get,
+    onChange: () => useRevision.setState((revision) => revision + 1),
+  }))
+
+wipeAtSignOut(() => {
+  current?.close()
+  current = null
+})
+
+// Gives `read(catalogue)`, anew when the catalogue or `read` changes.
+export function useCatalogue(read) {
+  const revision = useRevision()
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- The catalogue changes in place.
+  return useMemo(() => read(catalogue()), [read, revision])
+}
+
+// Only those who work with stock carry it all.
+export function syncCatalogue() {
+  const { user } = useSession.getState()
+  if (!user || !may(user, 'counts.enter')) return
+  // A failure has already set the connection's state, and the next turn resumes.
+  catalogue()
+    .sync()
+    .catch(() => {})
+}
+
+export function keepCatalogueFresh() {
+  syncCatalogue()
+  const timer = setInterval(syncCatalogue, SYNC_EVERY)
+  const unsubscribe = useConnection.subscribe(({ isOnline }, before) => {
+    if (isOnline && !before.isOnline) syncCatalogue()
+  })
+  return () => {
+    clearInterval(timer)
+    unsubscribe()
+  }
+}

@@ -1,0 +1,16 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+
+// The sync strip dates a screen by its queries. This one stands for the catalogue,
+// while the screen shows what was synced at `syncedAt`.
+export default function useStaleMark(syncedAt) {
+  useQuery({
+    queryKey: ['catalogue', syncedAt],
+    initialData: true,
+    initialDataUpdatedAt: syncedAt,
+    staleTime: 'static',
+    persister: undefined,
+    enabled: Boolean(syncedAt),
+    subscribed: useIsFocused(),
+  })
+}
