@@ -6,6 +6,9 @@ import { readSettings } from '#server/settings.js'
 import { addFaultSwitches } from './faults.js'
 import { seedDemoPlant } from './plant/index.js'
 
+// Not ./data, whose certificate and backups are those of a real plant.
+const UNUSED_FOLDER = '.cache/demo'
+
 // Under `npm run app`, Expo serves the web version from a port of its own.
 const allowExpo = (app) =>
   app.register(cors, {
@@ -19,7 +22,12 @@ export async function buildStandIn({
   settings: overrides,
   ...seedOptions
 } = {}) {
-  const settings = { ...readSettings({}), database: ':memory:', ...overrides }
+  const settings = {
+    ...readSettings({ TREADSHIFT_DATA_DIR: UNUSED_FOLDER }),
+    database: ':memory:',
+    backupsKept: 0,
+    ...overrides,
+  }
   const db = await openDatabase(settings.database)
   await migrate(db)
   const plant = await seedDemoPlant(db, seedOptions)

@@ -4,6 +4,7 @@ import { program } from 'commander'
 import { memoize } from 'es-toolkit'
 import { DEMO_PASSWORD } from './accounts.js'
 import { controlPage } from './controlPage.js'
+import { startCureFeeder } from './cureFeeder.js'
 import { startMailCatcher } from './mailCatcher.js'
 import { emailOf, logins } from './plant/people.js'
 import { buildStandIn } from './standIn.js'
@@ -45,6 +46,7 @@ export async function startDemo({ port, lan }) {
   const { app, faults } = plant
 
   app.register(controlPage, { prefix: '/dev', faults, inbox })
+  startCureFeeder(plant)
   await app
     .listen({ host: lan ? '0.0.0.0' : '127.0.0.1', port: Number(port) })
     .catch((error) => {
