@@ -1,6 +1,40 @@
+import { Tabs } from '@mantine/core'
+import { IconDownload, IconUpload } from '@tabler/icons-react'
+import { useSearchParams } from 'react-router'
+import { importKinds } from '#rules/imports.js'
 import Page from '../../components/Page.jsx'
 import { t } from '../../services/words.js'
+import ExportList from './ExportList.jsx'
+import ImportSteps from './ImportSteps.jsx'
 
 export default function ImportsPage() {
-  return <Page title={t('menu.imports')} />
+  const [search, setSearch] = useSearchParams()
+  const asked = search.get('kind')
+  const kind = importKinds.includes(asked) ? asked : importKinds[0]
+  const setKind = (chosen) => setSearch({ kind: chosen }, { replace: true })
+
+  return (
+    <Page title={t('menu.imports')} intro={t('imports.intro')}>
+      <Tabs defaultValue="import" keepMountedMode="display-none">
+        <Tabs.List mb="lg">
+          <Tabs.Tab
+            value="import"
+            leftSection={<IconUpload aria-hidden size={18} />}>
+            {t('imports.tabs.import')}
+          </Tabs.Tab>
+          <Tabs.Tab
+            value="export"
+            leftSection={<IconDownload aria-hidden size={18} />}>
+            {t('imports.tabs.export')}
+          </Tabs.Tab>
+        </Tabs.List>
+        <Tabs.Panel value="import">
+          <ImportSteps kind={kind} onKindChange={setKind} />
+        </Tabs.Panel>
+        <Tabs.Panel value="export">
+          <ExportList />
+        </Tabs.Panel>
+      </Tabs>
+    </Page>
+  )
 }

@@ -1,0 +1,45 @@
+import { Button, Group, Stack, Table } from '@mantine/core'
+import { importColumns } from '#rules/imports.js'
+import Notice from '../../components/Notice.jsx'
+import { t } from '../../services/words.js'
+import ColumnRow from './ColumnRow.jsx'
+import HeadRow from './HeadRow.jsx'
+import ProblemList from './ProblemList.jsx'
+import ReadingOptions from './ReadingOptions.jsx'
+
+const headings = [
+  { title: t('imports.columns.field'), w: '24%' },
+  { title: t('imports.columns.source'), w: '32%' },
+  { title: t('imports.columns.examples') },
+]
+
+export default function ColumnsStep({ job }) {
+  return (
+    <Stack gap="lg">
+      <ReadingOptions job={job} />
+      <Notice>{job.reading.error?.message}</Notice>
+      {job.preview.layout ? (
+        <Table.ScrollContainer minWidth={600} type="native">
+          <Table layout="fixed" verticalSpacing={10}>
+            <HeadRow headings={headings} />
+            <Table.Tbody>
+              {Object.keys(importColumns[job.kind]).map((field) => (
+                <ColumnRow key={field} job={job} field={field} />
+              ))}
+            </Table.Tbody>
+          </Table>
+        </Table.ScrollContainer>
+      ) : (
+        <ProblemList {...job.preview} />
+      )}
+      <Group justify="space-between">
+        <Button variant="default" onClick={job.startAgain}>
+          {t('imports.file.another')}
+        </Button>
+        <Button onClick={() => job.setStep('preview')}>
+          {t('imports.columns.next')}
+        </Button>
+      </Group>
+    </Stack>
+  )
+}

@@ -1,0 +1,67 @@
+import { Group, Select } from '@mantine/core'
+import {
+  dateStyles,
+  encodings,
+  importColumns,
+  numberStyles,
+} from '#rules/imports.js'
+import { t } from '../../services/words.js'
+
+const rowNumbers = Array.from({ length: 50 }, (_, index) => String(index + 1))
+
+const labelled = (values, words) =>
+  values.map((value) => ({ value, label: t(`imports.${words}.${value}`) }))
+
+// How the file is read. Only the choices that bear on this file are shown.
+export default function ReadingOptions({ job }) {
+  const { kind, options, preview, setOptions } = job
+  const { sheet, sheets, headerRow } = preview.layout ?? {}
+  const types = Object.values(importColumns[kind]).map(({ type }) => type)
+
+  const choice = (name, data, value, changesFor, width = 250) => (
+    <Select
+      label={t(`imports.options.${name}`)}
+      data={data}
+      value={value}
+      onChange={(chosen) => setOptions(changesFor(chosen))}
+      allowDeselect={false}
+      w={width}
+    />
+  )
+  const styleChoice = (name, styles) =>
+    choice(
+      name,
+      labelled(['auto', ...styles], 'styles'),
+      options[name] ?? 'auto',
+      (style) => ({
+        [name]: style === 'auto' ? undefined : style,
+      })
+    )
+
+  return (
+    <Group gap="md">
+      {sheets
+        ? choice('sheet', sheets, options.sheet ?? sheet, (chosen) => ({
+            sheet: chosen,
+            headerRow: undefined,
+            columns: {},
+          }))
+        : choice(
+            'encoding',
+            labelled(encodings, 'encodings'),
+            options.encoding ?? encodings[0],
+            (encoding) => ({ encoding })
+          )}
+      {headerRow &&
+        choice(
+          'headerRow',
+          rowNumbers,
+          String(options.headerRow ?? headerRow),
+          (chosen) => ({ headerRow: chosen, columns: {} }),
+          130
+        )}
+      {types.includes('number') && styleChoice('numberStyle', numberStyles)}
+      {types.includes('time') && styleChoice('dateStyle', dateStyles)}
+    </Group>
+  )
+}

@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { queryClient } from '../../services/queryClient.js'
+import { sendFile } from './sendFile.js'
+
+export const isColumnProblem = ({ code }) =>
+  ['no_column', 'no_column_for_new', 'column_twice'].includes(code)
+
+// True when a field has no column, and the file has a column to spare or must have one.
+function needsMatching({ layout, problems }) {
+  if (!layout) return false
+  const numbers = Object.values(layout.columns)
+  const hasSpare = layout.headings.some(
+    (heading, index) => heading && !numbers.includes(index + 1)
+  )
+  return (numbers.includes(null) && hasSpare) || problems.some(isColumnProblem)
+}
+
+// One file's way through the steps. Each change of an option reads it again.
+export default function useImport() {
+  const [step, setStep] = useState('file')
+  const [upload, setUpload] = useState({ kind: null, file: null, options: {} })
+  const [preview, setPreview] = useState(null)
+  const [progress, onProgress] = useState({ phase: 'sending' })
+
+  const reading = useMutation({
+    mutationFn: (sent) =>
+      sendFile(`/imports/${sent.kind}/preview`, { ...sent, onProgress }),
+  })
+  const saving = useMutation({
+    mutationFn: () =>
+      sendFile(`/imports/${upload.kind}`, { ...upload, onProgress }),
+    onSuccess: () => void queryClient.invalidateQueries(),
+  })
+
+  // Only the newest call of `mutate` runs its callback, so a slow answer cannot win.
+  function read(next, afterwards) {
+    setUpload(next)
+    reading.mutate(next, {
+      onSuccess(answer) {
+        setPreview(answer)
+        afterwards?.(answer)
+      },
+    })
+  }
+
+  return {
+    ...upload,
+    step,
+    setStep,
+    preview,
+    progress,
+    reading,
+    saving,
+
+    chooseFile: (kind, file) =>
+      read({ kind, file, options: {} }, (answer) =>
+        setStep(needsMatching(answer) ? 'columns' : 'preview')
+      ),
+
+    setOptions: (changes) =>
+      read({ ...upload, options: { ...upload.options, ...changes } }),
+
+    save() {
+      setStep('save')
+      saving.mutate()
+    },
+
+    startAgain() {
+      setStep('file')
+      setPreview(null)
+      reading.reset()
+      saving.reset()
+    },
+  }
+}

@@ -1,0 +1,41 @@
+import { refusal } from '#rules/errors.js'
+import { readCalendar, readPlant } from '../../plant/plant.js'
+import { exportColumns, valueIn } from './columns.js'
+import { exportQueries } from './queries.js'
+import { fileWriters } from './writeFile.js'
+
+const MAX_ROWS = 500_000
+
+// `from` and `to` are production dates, and both count.
+async function rangeOf(db, { from, to }) {
+  const { shiftsBetween } = await readCalendar(db)
+  return {
+    from: from ? shiftsBetween(from, from)[0].from : 0,
+    to: to ? shiftsBetween(to, to).at(-1).to : Number.MAX_SAFE_INTEGER,
+  }
+}
+
+async function readRows(db, kind, dates) {
+  const rows = await exportQueries[kind](db, await rangeOf(db, dates))
+    .limit(MAX_ROWS + 1)
+    .execute()
+  if (rows.length > MAX_ROWS) {
+    throw refusal('export_too_large', {
+      params: { limit: MAX_ROWS.toLocaleString('en') },
+    })
+  }
+  const names = Object.keys(exportColumns[kind])
+  return rows.map((row) => names.map((name) => valueIn(row, name)))
+}
+
+export default async function exportFile(
+  db,
+  { kind, format, isTemplate, ...dates }
+) {
+  const { timeZone } = await readPlant(db)
+  const rows = isTemplate ? [] : await readRows(db, kind, dates)
+  return fileWriters[format](exportColumns[kind], rows, {
+    sheet: kind,
+    timeZone,
+  })
+}

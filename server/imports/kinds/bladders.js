@@ -1,0 +1,75 @@
+import { pick } from 'es-toolkit'
+import { refusal } from '#rules/errors.js'
+import { pressEditProblem } from '#rules/presses.js'
+import { code } from '#rules/schemas/fields.js'
+import { newBladderInput } from '#rules/schemas/presses.js'
+import { insertBladders, updateBladder } from '../../bladders/saveBladder.js'
+import { editPress } from '../../presses/editPress.js'
+import { findPress } from '../../presses/records.js'
+import { exportQueries } from '../exports/queries.js'
+import { aftersOf, compareRecords } from '../planning/compareRecords.js'
+import { lookUpBy, reportingUnknown } from '../planning/lookUp.js'
+import { repeatChecker } from '../planning/repeats.js'
+import { saveEach } from '../planning/saveInParts.js'
+import { pressesByCode } from './presses.js'
+
+const schema = newBladderInput.extend({ pressCode: code.optional() })
+// A registered bladder's count and press follow the floor, not a file.
+const changeable = ['code', 'size', 'cureLimit']
+
+async function checkInstalls(db, created, problems) {
+  const pressOf = reportingUnknown(
+    await pressesByCode(db),
+    problems,
+    'pressCode',
+    'unknown_press'
+  )
+  const isFirst = repeatChecker(problems, 'pressCode')
+  for (const { row, after } of created) {
+    const press = after.pressCode && pressOf(row, after.pressCode)
+    if (!press || !isFirst(row, press.id, press.code)) continue
+    const edit = { status: press.status, bladderInId: 'new' }
+    const problem = pressEditProblem(press, edit, { ...after, state: 'stock' })
+    if (problem)
+      problems.addRefusal(row, 'pressCode', refusal(problem.code, problem))
+  }
+}
+
+async function install(trx, admin, pressId, bladderInId) {
+  const { status, updatedAt } = await findPress(trx, pressId)
+  await editPress(trx, admin, pressId, {
+    status,
+    updatedAt: Date.parse(updatedAt),
+    bladderInId,
+  })
+}
+
+export default async function planBladders(db, records, job) {
+  const { admin, problems } = job
+  const storedOf = lookUpBy('code', await exportQueries.bladders(db).execute())
+  const applying = records.map(({ row, values }) => ({
+    row,
+    values: storedOf(values.code ?? '') ? pick(values, changeable) : values,
+  }))
+  const { created, updated } = compareRecords(applying, job, {
+    key: 'code',
+    caseless: ['code', 'size'],
+    storedOf,
+    schema,
+  })
+  await checkInstalls(db, created, problems)
+
+  async function save(trx) {
+    await saveEach(aftersOf(updated), job, (bladder) =>
+      updateBladder(trx, admin, bladder.id, pick(bladder, changeable))
+    )
+    const bladders = aftersOf(created)
+    const ids = await insertBladders(trx, admin, bladders)
+    const pressOf = await pressesByCode(trx)
+    for (const [index, { pressCode }] of bladders.entries()) {
+      if (pressCode)
+        await install(trx, admin, pressOf(pressCode).id, ids[index])
+    }
+  }
+  return { created, updated, save }
+}

@@ -1,0 +1,93 @@
+import { groupBy } from 'es-toolkit'
+import { refusal } from '#rules/errors.js'
+import { cureProblem } from '#rules/cures.js'
+import { cureEntryInput } from '#rules/schemas/cures.js'
+import { isoTime } from '#rules/time.js'
+import { recordCures } from '../../cures/recordCures.js'
+import { fromGiven, overRows } from '../../stock/given.js'
+import { entryNumberOf, outputKinds } from '../exports/cureRows.js'
+import { aftersOf } from '../planning/compareRecords.js'
+import { reportingUnknown } from '../planning/lookUp.js'
+import { repeatChecker } from '../planning/repeats.js'
+import { saveInParts } from '../planning/saveInParts.js'
+import { pressesByCode } from './presses.js'
+
+const schema = cureEntryInput.partial({ clientId: true })
+const momentOf = ({ pressId, at }) => `${pressId} ${at}`
+
+// Gives a function from an entry to the recorded rows that it repeats.
+async function recordedLookUp(db, entries) {
+  const moments = new Map(entries.map((entry) => [momentOf(entry), entry]))
+  const rows = await overRows(
+    db,
+    { pressId: 'text', at: 'bigint' },
+    [...moments.values()],
+    (given) =>
+      fromGiven(db, given, 'cureLedger')
+        .whereRef('cureLedger.pressId', '=', 'given.pressId')
+        .whereRef('cureLedger.at', '=', 'given.at')
+        .where('kind', 'in', outputKinds)
+        .selectAll('cureLedger')
+  )
+  const byMoment = groupBy(rows, momentOf)
+  return (entry) =>
+    (byMoment[momentOf(entry)] ?? []).filter(
+      (row) => !entry.clientId || entry.clientId === entryNumberOf(row)
+    )
+}
+
+// Of two rows at one moment, each needs its own number to tell it from the other.
+function withoutRepeats(entries, problems) {
+  const isFirst = repeatChecker(problems, 'at')
+  const unnumbered = new Set(
+    entries.filter(({ clientId }) => !clientId).map(momentOf)
+  )
+  return entries.filter((entry) => {
+    const moment = momentOf(entry)
+    const key = unnumbered.has(moment) ? moment : `${moment} ${entry.clientId}`
+    return isFirst(entry.row, key, `${entry.pressCode}, ${isoTime(entry.at)}`)
+  })
+}
+
+export default async function planCures(db, records, job) {
+  const { problems, progress, startedAt } = job
+  const pressOf = reportingUnknown(
+    await pressesByCode(db),
+    problems,
+    'pressCode',
+    'unknown_press'
+  )
+  const check = (entry) =>
+    problems.check(entry.row, schema, { ...entry, at: isoTime(entry.at) })
+  const placed = records.flatMap(({ row, values }) => {
+    if (!values.pressCode || !values.at) return check({ row, ...values }) ?? []
+    const press = pressOf(row, values.pressCode)
+    return press ? { row, ...values, pressId: press.id } : []
+  })
+  const entries = withoutRepeats(placed, problems)
+  const recordedAs = await recordedLookUp(db, entries)
+
+  const created = entries.flatMap((entry, index) => {
+    progress('comparing', index, entries.length)
+    const { row, count, defects } = entry
+    const recorded = recordedAs(entry)
+    const agrees = (old) =>
+      old.count === count && old.defects === (defects ?? old.defects)
+    if (recorded.length > 0) {
+      if (!recorded.some(agrees)) {
+        const [{ count: cures, defects }] = recorded
+        problems.add(row, 'count', 'cure_differs', { cures, defects })
+      }
+      return []
+    }
+    const after = check(entry)
+    const problem = after && cureProblem(after, startedAt)
+    if (problem) problems.addRefusal(row, problem.field, refusal(problem.code))
+    return after ? { row, after } : []
+  })
+
+  const inTimeOrder = aftersOf(created).sort((a, b) => a.at - b.at)
+  const save = (trx) =>
+    saveInParts(inTimeOrder, job, (part) => recordCures(trx, part))
+  return { created, updated: [], save }
+}
