@@ -19,7 +19,7 @@ const figure = (value, language) =>
 //   roles: who gets it. Without it, the caller names the reader.
 //   includesActor: the person who caused it gets it too.
 //   tone: "urgent", "quiet" or, without it, "normal".
-//   insists: no setting silences it, and it is mailed at once.
+//   insists: no setting silences it.
 //   followUps: the `followUpSteps` that are taken while nobody answers.
 //   wording: its title and body, from its stored params.
 export const alertTypes = {
@@ -130,7 +130,7 @@ export const alertText = (t, { type, params }, language) =>
   alertTypes[type].wording(t, params, language)
 
 export const alertTone = ({ type, params }) =>
-  alertTypes[type].tone?.(params) ?? 'normal'
+  alertTypes[type]?.tone?.(params) ?? 'normal'
 
 // Whether its reader's settings hold back its notification and mail. No lines means all of them.
 export function isSilenced({ type, params, createdAt }, settings) {

@@ -5,9 +5,6 @@ import { DAY } from './time.js'
 
 export const MAX_LEAVE_TEXT = 500
 
-export const leaveProblem = ({ fromDate, toDate }) =>
-  toDate < fromDate ? { code: 'leave_ends_early', field: 'toDate' } : null
-
 // Both the first and the last day count.
 export const leaveDays = ({ fromDate, toDate }) =>
   (Date.parse(toDate) - Date.parse(fromDate)) / DAY + 1

@@ -1,6 +1,7 @@
 import { alertReaders, alertTypes } from '#rules/alerts.js'
 import { newId } from '../db/ids.js'
 import { prepared, preparedInsert } from '../db/prepared.js'
+import { startTimers } from './startTimers.js'
 
 const activeUsersBy = (column) =>
   prepared((db, slot) =>
@@ -33,7 +34,7 @@ async function possibleReaders(trx, type, { params, readerId }) {
 }
 
 // `event` is `{ refId, params, actorId?, readerId?, at? }`. Call it in the
-// transaction of the change that it tells of.
+// transaction of the change that it tells of. Gives the new alerts' ids.
 export async function raiseAlert(trx, type, event) {
   const readers = alertReaders(
     type,
@@ -46,8 +47,11 @@ export async function raiseAlert(trx, type, event) {
     params: JSON.stringify(event.params),
     createdAt: event.at ?? Date.now(),
   }
-  for (const { id: userId } of readers) {
-    await insertAlert(trx, { ...alert, id: newId(), userId })
+  const ids = readers.map(() => newId())
+  for (const [index, { id: userId }] of readers.entries()) {
+    await insertAlert(trx, { ...alert, id: ids[index], userId })
   }
+  await startTimers(trx, { ...event, type, at: alert.createdAt, alertIds: ids })
   trx.signal('alerts')
+  return ids
 }

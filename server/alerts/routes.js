@@ -10,15 +10,20 @@ import {
   unreadAlertsSchema,
 } from '#rules/schemas/alerts.js'
 import { idParams, pageOf } from '#rules/schemas/fields.js'
+import { SECOND } from '#rules/time.js'
 import { noContent } from '../http/replies.js'
+import { runRecurring } from '../tasks/recurring.js'
 import { changeAlertSettings, readAlertSettings } from './alertSettings.js'
+import { fireDueTimers } from './fireDueTimers.js'
 import { markAlertRead, markAlertsRead } from './markRead.js'
 import { listAlerts, unreadSeqs } from './records.js'
 import { savePushEndpoint } from './savePushEndpoint.js'
 
 const config = { permission: 'alerts.read' }
 
-export default async function alertRoutes(app, { db }) {
+export default async function alertRoutes(app, { db, settings }) {
+  runRecurring(app, SECOND, () => fireDueTimers(db, settings))
+
   app.get('/alerts', {
     config,
     schema: { querystring: alertQuery, response: { 200: pageOf(alertSchema) } },

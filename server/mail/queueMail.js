@@ -1,3 +1,4 @@
+import { searchTextOf } from '#rules/text.js'
 import { newId } from '../db/ids.js'
 
 // Stored with the change that causes it, and sent after the commit.
@@ -10,6 +11,7 @@ export async function queueMail(trx, { recipient, subject, text }) {
       recipient,
       subject,
       text,
+      searchText: searchTextOf(recipient, subject),
       createdAt: now,
       dueAt: now,
     })

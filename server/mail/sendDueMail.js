@@ -8,6 +8,8 @@ const nextDue = (db) =>
     .selectFrom('mails')
     .select('id')
     .where('dueAt', '<=', Date.now())
+    // A new alarm goes before the mails that keep failing.
+    .orderBy('attempts')
     .orderBy('dueAt')
     .limit(1)
 
@@ -31,8 +33,8 @@ const afterFailure = ({ attempts }) =>
     ? { dueAt: Date.now() + Math.min(HOUR, 2 ** attempts * SECOND) }
     : { dueAt: null, text: '' }
 
-export async function sendDueMail(db, transport) {
-  while (await nextDue(db).executeTakeFirst()) {
+export async function sendDueMail(db, transport, signal) {
+  while (!signal.aborted && (await nextDue(db).executeTakeFirst())) {
     const mail = await claimMail(db)
     if (!mail) return
     const { id, recipient, subject, text } = mail

@@ -59,3 +59,20 @@ jest.mock('expo/fetch', () => ({
       signal.addEventListener('abort', () => request.destroy())
     }),
 }))
+
+jest.mock(
+  'expo-notifications',
+  () => require('./notificationTray').notificationsModule
+)
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }))
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+}))
+
+// A test picks a date by calling the picker's `onValueChange`.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}))

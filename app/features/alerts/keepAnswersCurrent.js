@@ -5,28 +5,32 @@ import { onLiveEvent } from '../../services/liveEvents'
 import { refresh } from '../../services/queryClient'
 
 const pathsOfTopic = {
-  issues: ['/issues'],
+  issues: ['/issues', '/presses/'],
   presses: ['/presses/'],
-  stock: ['/products/', '/count-sessions'],
+  stock: ['/count-sessions'],
   leave: ['/leave-messages'],
 }
 
+const stalePaths = new Set()
+const reload = debounce(
+  () => {
+    refresh(...stalePaths)
+    stalePaths.clear()
+  },
+  100,
+  { maxWait: SECOND }
+)
+
+function markStale(...paths) {
+  for (const path of paths) stalePaths.add(path)
+  reload()
+}
+
+export const markAlertStale = ({ type }) =>
+  markStale('/alerts', ...(pathsOfTopic[alertTypes[type]?.topic] ?? []))
+
 // Reloads what the server's events have made stale, once for a whole burst of them.
 export default function keepAnswersCurrent() {
-  const stalePaths = new Set()
-  const reload = debounce(
-    () => {
-      refresh(...stalePaths)
-      stalePaths.clear()
-    },
-    100,
-    { maxWait: SECOND }
-  )
-  function markStale(...paths) {
-    for (const path of paths) stalePaths.add(path)
-    reload()
-  }
-
   // An edit may settle a press's alert. Cures, which come far more often, never do.
   const lastEdits = new Map()
   function notePress({ id, updatedAt }) {
@@ -39,10 +43,7 @@ export default function keepAnswersCurrent() {
     onLiveEvent('connected', () =>
       markStale('/alerts', '/issues', '/leave-messages')
     ),
-    onLiveEvent('alert', ({ type }) =>
-      markStale('/alerts', ...(pathsOfTopic[alertTypes[type]?.topic] ?? []))
-    ),
-    onLiveEvent('issue', () => markStale('/alerts', '/issues')),
+    onLiveEvent('issue', () => markStale('/alerts', ...pathsOfTopic.issues)),
     onLiveEvent('read', () => markStale('/alerts')),
     onLiveEvent('leave', () => markStale('/leave-messages')),
     onLiveEvent('press', notePress),

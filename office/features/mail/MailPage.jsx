@@ -1,6 +1,79 @@
+import { Button, Card, SimpleGrid, Text, Title } from '@mantine/core'
+import { useInterval } from '@mantine/hooks'
+import { IconSend } from '@tabler/icons-react'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { SECOND } from '#rules/time.js'
+import LoadState from '../../components/LoadState.jsx'
+import Notice from '../../components/Notice.jsx'
 import Page from '../../components/Page.jsx'
+import { api } from '../../services/api.js'
+import { queryClient } from '../../services/queryClient.js'
 import { t } from '../../services/words.js'
+import FailedMailTable from './FailedMailTable.jsx'
+
+// The queue moves on by itself while the page is open.
+const reload = () =>
+  queryClient.invalidateQueries(
+    { predicate: ({ queryKey: [path] }) => path.startsWith('/mail/') },
+    { cancelRefetch: false }
+  )
+
+const Facts = ({ health }) => (
+  <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
+    {['server', 'from', 'retrying', 'givenUp'].map((name) => (
+      <Card key={name}>
+        <Text c="dimmed" size="sm">
+          {t(`mail.${name}`)}
+        </Text>
+        <Text fw={600} style={{ overflowWrap: 'anywhere' }}>
+          {health[name]}
+        </Text>
+      </Card>
+    ))}
+  </SimpleGrid>
+)
 
 export default function MailPage() {
-  return <Page title={t('menu.mail')} />
+  const query = useQuery({ queryKey: ['/mail/health'] })
+  const test = useMutation({ mutationFn: () => api.post('/mail/test') })
+  useInterval(reload, 5 * SECOND, { autoInvoke: true })
+  const health = query.data
+
+  return (
+    <Page
+      title={t('menu.mail')}
+      intro={t('mail.intro')}
+      actions={
+        health?.isSet && (
+          <Button
+            leftSection={<IconSend aria-hidden size={18} />}
+            loading={test.isPending}
+            onClick={() => test.mutate()}>
+            {t('mail.sendTest')}
+          </Button>
+        )
+      }>
+      <Notice>{test.error?.message}</Notice>
+      <Notice kind="success">
+        {test.data && t('mail.testSent', test.data)}
+      </Notice>
+      {health ? (
+        <>
+          {health.isSet ? (
+            <Facts health={health} />
+          ) : (
+            <Notice kind="warning">
+              <b>{t('mail.notSet')}</b> {t('mail.notSetHelp')}
+            </Notice>
+          )}
+          <Title order={2} size={20}>
+            {t('mail.failed')}
+          </Title>
+          <FailedMailTable />
+        </>
+      ) : (
+        <LoadState query={query} />
+      )}
+    </Page>
+  )
 }

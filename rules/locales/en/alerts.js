@@ -1,6 +1,7 @@
 export default {
   errors: {
     escalation_order: 'Executives cannot be told before managers.',
+    off_shift_needs_end: 'Choose when you are back.',
     off_shift_too_long: 'Choose a time within %{days} days.',
     mail_server_missing: 'No mail server is set.',
     mail_not_sent: 'The mail server did not take it: %{reason}',

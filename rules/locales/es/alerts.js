@@ -2,6 +2,7 @@ export default {
   errors: {
     escalation_order:
       'No se puede avisar a la dirección antes que a los gerentes.',
+    off_shift_needs_end: 'Elija cuándo vuelve.',
     off_shift_too_long: 'Elija un momento dentro de los próximos %{days} días.',
     mail_server_missing: 'No hay un servidor de correo configurado.',
     mail_not_sent: 'El servidor de correo no lo aceptó: %{reason}',

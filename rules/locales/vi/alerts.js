@@ -1,6 +1,7 @@
 export default {
   errors: {
     escalation_order: 'Không thể báo ban điều hành trước quản lý.',
+    off_shift_needs_end: 'Hãy chọn lúc bạn trở lại.',
     off_shift_too_long: 'Hãy chọn thời điểm trong vòng %{days} ngày.',
     mail_server_missing: 'Chưa thiết lập máy chủ thư.',
     mail_not_sent: 'Máy chủ thư không nhận: %{reason}',

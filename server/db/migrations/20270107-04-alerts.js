@@ -33,6 +33,7 @@ export async function up(db) {
       recipient text not null,
       subject text not null,
       text text not null,
+      "searchText" ${key} not null,
       attempts integer not null default 0,
       "lastError" text,
       "createdAt" bigint not null,

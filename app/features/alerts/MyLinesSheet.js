@@ -1,0 +1,60 @@
+import { View } from 'react-native'
+import Chip from '../../components/Chip'
+import LoadState from '../../components/LoadState'
+import SaveButton from '../../components/SaveButton'
+import Sheet from '../../components/Sheet'
+import Text from '../../components/Text'
+import { t } from '../../contexts/language'
+import useForm from '../../hooks/useForm'
+import { colors, layout } from '../../styles/theme'
+import { linesOf } from '../presses/gridFilters'
+import usePresses from '../presses/usePresses'
+import { saveAlertSettings } from './useAlertSettings'
+
+export default function MyLinesSheet({ saved, onClose }) {
+  const presses = usePresses()
+  const form = useForm({
+    defaults: { lines: saved },
+    save: (changes) => saveAlertSettings(changes).then(onClose),
+  })
+  const { lines } = form.values
+  // A saved line that has since lost its presses can still be taken off.
+  const offered = linesOf([
+    ...(presses.data ?? []),
+    ...saved.map((line) => ({ line })),
+  ])
+  const toggle = (toggled) =>
+    form.set({
+      lines: offered.filter(
+        (line) => lines.includes(line) !== (line === toggled)
+      ),
+    })
+
+  return (
+    <Sheet
+      scroll
+      title={t('alertSettings.myLines')}
+      onClose={onClose}
+      footer={<SaveButton form={form} />}>
+      <Text color={colors.muted}>{t('alertSettings.myLinesHelp')}</Text>
+      <View style={layout.wrap}>
+        <Chip
+          role="checkbox"
+          label={t('alertSettings.allLines')}
+          selected={lines.length === 0}
+          onPress={() => form.set({ lines: [] })}
+        />
+        {offered.map((line) => (
+          <Chip
+            key={line}
+            role="checkbox"
+            label={t('alertSettings.line', { line })}
+            selected={lines.includes(line)}
+            onPress={() => toggle(line)}
+          />
+        ))}
+      </View>
+      {!presses.data && <LoadState query={presses} />}
+    </Sheet>
+  )
+}

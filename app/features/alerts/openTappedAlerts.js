@@ -1,0 +1,38 @@
+import { useConnection } from '../../contexts/connection'
+import navigationRef from '../../navigation/navigationRef'
+import { onLiveEvent } from '../../services/liveEvents'
+import {
+  forgetLastTap,
+  onNotificationTap,
+} from '../../services/push/notifications'
+import openAlert from './openAlert'
+
+// Opens what a tapped notification is about, as soon as the screens are there.
+// Gives a function that stops.
+export default function openTappedAlerts(user) {
+  let waiting = null
+
+  function openWaiting() {
+    const hasScreens =
+      navigationRef.isReady() &&
+      navigationRef.getRootState().routeNames.includes('Home')
+    if (!waiting || !hasScreens) return
+    const tapped = waiting
+    waiting = null
+    openAlert(tapped)
+  }
+
+  // The tap is kept until the server has taken the session. Should that have
+  // ended while the app was closed, the tap is followed again after sign-in.
+  const stops = [
+    onLiveEvent('connected', forgetLastTap),
+    navigationRef.addListener('ready', openWaiting),
+    navigationRef.addListener('state', openWaiting),
+    onNotificationTap((tapped) => {
+      if (useConnection.getState().isLive) forgetLastTap()
+      if (tapped.userId === user.id) waiting = tapped
+      openWaiting()
+    }),
+  ]
+  return () => stops.forEach((stop) => stop())
+}

@@ -1,0 +1,50 @@
+import dayjs from 'dayjs'
+import { View } from 'react-native'
+import Card from '../../components/Card'
+import Row from '../../components/Row'
+import Section from '../../components/Section'
+import Text from '../../components/Text'
+import { currentLanguage, t } from '../../contexts/language'
+import { colors } from '../../styles/theme'
+import { formatMoment } from '../../utils/format'
+import { datesText, daysText, messageLook } from './looks'
+
+const weekdaysText = ({ fromDate, toDate }) =>
+  [...new Set([fromDate, toDate])]
+    .map((date) => dayjs(date).locale(currentLanguage()).format('dddd'))
+    .join(' – ')
+
+export default function LeaveDetails({ message, isReceived }) {
+  const { icon, color, label } = messageLook(message, isReceived)
+  return (
+    <>
+      <View>
+        <Text variant="title">{message.senderName}</Text>
+        <Text variant="caption">
+          {`${t('leave.to', { name: message.supervisorName })} · ${formatMoment(message.createdAt)}`}
+        </Text>
+      </View>
+      <Card stripe={colors.info}>
+        <Row
+          icon="calendar"
+          iconColor={colors.info}
+          title={datesText(message)}
+          caption={`${daysText(message)} · ${weekdaysText(message)}`}
+        />
+      </Card>
+      <Section title={t('leave.message')}>
+        <Card>
+          <Text selectable>{message.text}</Text>
+        </Card>
+      </Section>
+      <Card>
+        <Row
+          icon={icon}
+          iconColor={color}
+          title={label}
+          caption={message.readAt && formatMoment(message.readAt)}
+        />
+      </Card>
+    </>
+  )
+}

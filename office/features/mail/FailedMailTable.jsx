@@ -1,0 +1,62 @@
+import { Text } from '@mantine/core'
+import { colors } from '#rules/theme.js'
+import RecordTable from '../../components/RecordTable.jsx'
+import Tag from '../../components/Tag.jsx'
+import { formatTime } from '../../services/format.js'
+import { t } from '../../services/words.js'
+import FailedMailActions from './FailedMailActions.jsx'
+
+const twoLines = (first, second) => (
+  <>
+    <Text size="sm" maw={320} style={{ overflowWrap: 'anywhere' }}>
+      {first}
+    </Text>
+    <Text size="sm" c="dimmed">
+      {second}
+    </Text>
+  </>
+)
+
+const columns = [
+  {
+    title: t('mail.written'),
+    sort: 'createdAt',
+    cell: (mail) => formatTime(mail.createdAt),
+  },
+  {
+    title: t('mail.mail'),
+    sort: 'recipient',
+    cell: (mail) => twoLines(mail.recipient, mail.subject),
+  },
+  {
+    title: t('mail.cause'),
+    cell: (mail) =>
+      twoLines(mail.lastError, t('mail.attempts', { count: mail.attempts })),
+  },
+  {
+    title: t('mail.nextTry'),
+    cell: ({ nextTryAt }) =>
+      nextTryAt ? (
+        formatTime(nextTryAt)
+      ) : (
+        <Tag color={colors.danger}>{t('mail.givenUp')}</Tag>
+      ),
+  },
+  {
+    title: t('mail.actions'),
+    align: 'right',
+    cell: (mail) => <FailedMailActions mail={mail} />,
+  },
+]
+
+export default function FailedMailTable() {
+  return (
+    <RecordTable
+      path="/mail/failed"
+      columns={columns}
+      sorting={{ sort: 'createdAt', order: 'desc' }}
+      searchLabel={t('mail.search')}
+      emptyText={t('mail.empty')}
+    />
+  )
+}

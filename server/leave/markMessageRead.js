@@ -1,0 +1,15 @@
+import { markAlertsRead } from '../alerts/markRead.js'
+import { readMessage } from './records.js'
+
+export async function markMessageRead(trx, user, id, now = Date.now()) {
+  const message = await readMessage(trx, user, id, 'received')
+  if (message.readAt) return message
+  await trx
+    .updateTable('leaveMessages')
+    .set({ readAt: now })
+    .where('id', '=', id)
+    .execute()
+  await markAlertsRead(trx, user.id, { refId: id })
+  trx.signal('leave', [message.senderId, user.id])
+  return readMessage(trx, user, id)
+}
