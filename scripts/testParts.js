@@ -36,6 +36,8 @@ async function runNodeTests(title, files, { minutes = 12, env } = {}) {
   const options = [
     '--test-reporter=spec',
     '--test-force-exit',
+    // Tests import the app's outbox, whose package declares no module type.
+    '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
     `--test-concurrency=${Math.min(4, availableParallelism())}`,
     // A file that hangs is named well before the whole run is ended.
     `--test-timeout=${(minutes / 2) * 60_000}`,

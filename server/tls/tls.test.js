@@ -1,16 +1,22 @@
 import assert from 'node:assert/strict'
 import { X509Certificate } from 'node:crypto'
 import { once } from 'node:events'
-import { writeFile } from 'node:fs/promises'
+import { rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, it } from 'node:test'
 import { checkServerIdentity, connect, createServer } from 'node:tls'
-import { DAY } from '#rules/time.js'
+import { DAY, HOUR } from '#rules/time.js'
 import { emptyStorage } from '#test/engines.js'
+import { eventually } from '#test/eventually.js'
+import { serve } from '../serve.js'
+import { readSettings } from '../settings.js'
 import { issueAuthority, issueServerCertificate } from './issue.js'
 import { loadCredentials } from './loadCredentials.js'
 import { serverNames } from './names.js'
-import { readCertificateFacts } from './plantCertificate.js'
+import {
+  readCertificateFacts,
+  readPlantCertificate,
+} from './plantCertificate.js'
 
 const publicUrl = 'https://curing.works.example'
 
@@ -112,4 +118,30 @@ describe('the plant CA', () => {
       /belongs to another certificate/
     )
   })
+})
+
+it('A running server takes a renewed certificate into use within the hour', async (t) => {
+  const { dataDir, remove } = await emptyStorage('sqlite')
+  const settings = {
+    ...readSettings({ TREADSHIFT_DATA_DIR: dataDir }),
+    host: '127.0.0.1',
+    port: 0,
+    logLevel: 'error',
+  }
+  t.mock.timers.enable({ apis: ['setInterval'] })
+  const { app } = await serve(settings)
+  t.after(() => app.close().then(remove))
+  const ca = await readPlantCertificate(settings)
+  async function serialInUse() {
+    const client = connect(app.server.address().port, settings.host, { ca })
+    await once(client, 'secureConnect')
+    const { serialNumber } = client.getPeerCertificate()
+    client.destroy()
+    return serialNumber
+  }
+
+  const first = await serialInUse()
+  await rm(join(dataDir, 'tls/server.key'))
+  t.mock.timers.tick(HOUR)
+  await eventually(async () => (await serialInUse()) !== first)
 })
