@@ -10,6 +10,8 @@ export function buildApp(context, { beforeRoutes, ...fastifyOptions } = {}) {
   const app = Fastify({
     trustProxy: context.settings.behindProxy && 'loopback',
     routerOptions: { maxParamLength: 1000 },
+    // The default of 10 seconds would crash a slow start, or a stop that waits for a mail server.
+    pluginTimeout: 0,
     ...fastifyOptions,
   })
   answerErrors(app)
