@@ -88,7 +88,9 @@ export const fileQuery = z.object({
   format: z.enum(fileFormats).default('csv'),
 })
 
+const productionDate = date.regex(/^2/, 'not_a_date').optional()
+
 export const datedFileQuery = fileQuery.extend({
-  from: date.optional(),
-  to: date.optional(),
+  from: productionDate,
+  to: productionDate,
 })

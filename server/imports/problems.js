@@ -1,5 +1,6 @@
 import { isNil, omitBy } from 'es-toolkit'
 import { refusal } from '#rules/errors.js'
+import { excerptOf } from '#rules/text.js'
 import { validate } from '#rules/validation.js'
 import { wordsIn } from '#rules/words.js'
 
@@ -15,11 +16,16 @@ export class Fault {
   }
 }
 
-const problemOf = (row, column, code, params) => ({
+export const shortText = (text) => excerptOf(text.slice(0, 1000))
+
+const problemOf = (row, column, code, { value = '', ...params } = {}) => ({
   row,
   column,
   code,
-  message: english(`importProblems.${code}`, params),
+  message: english(`importProblems.${code}`, {
+    ...params,
+    value: shortText(value),
+  }),
 })
 
 function refusalOf(problems) {

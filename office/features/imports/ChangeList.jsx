@@ -24,10 +24,10 @@ function Value({ field, type, before, after }) {
   const empty = t('imports.preview.empty')
   return (
     <>
-      <Text component="del" inherit c="dimmed">
-        {shown(before) ?? empty}
+      <Text span inherit c="dimmed">
+        {shown(before) ?? empty} →
       </Text>{' '}
-      <Text component="ins" inherit td="none" fw={600} c={colors.amber}>
+      <Text span inherit fw={600} c={colors.amber}>
         {shown(after) ?? empty}
       </Text>
     </>

@@ -1,8 +1,7 @@
-import '@mantine/dropzone/styles.css'
-import { Stack, Text } from '@mantine/core'
-import { Dropzone } from '@mantine/dropzone'
+import { Paper, Stack, Text } from '@mantine/core'
 import { IconFileSpreadsheet } from '@tabler/icons-react'
 import { useState } from 'react'
+import { useDropzone } from 'react-dropzone'
 import { importLimits } from '#rules/imports.js'
 import { colors, radii } from '#rules/theme.js'
 import Notice from '../../components/Notice.jsx'
@@ -26,17 +25,25 @@ export default function FileDrop({ kind, job }) {
     }
   }
 
+  const { getRootProps, getInputProps, isDragActive } = useDropzone({
+    multiple: false,
+    maxSize: importLimits.bytes,
+    disabled: job.reading.isPending,
+    onDropAccepted: take,
+    onDropRejected: () => setProblem(t('imports.file.rejected', { megabytes })),
+  })
+
   return (
     <>
-      <Dropzone
-        multiple={false}
-        maxSize={importLimits.bytes}
-        disabled={job.reading.isPending}
-        onDrop={take}
-        onReject={() => setProblem(t('imports.file.rejected', { megabytes }))}
-        inputProps={{ 'aria-label': t('imports.file.input') }}
+      <input {...getInputProps({ hidden: true })} />
+      <Paper
+        {...getRootProps({ role: job.reading.isPending ? 'group' : 'button' })}
+        className="mantine-focus-auto"
+        p="md"
         radius={radii.card}
-        bd={`1px dashed ${colors.outline}`}>
+        bg={isDragActive ? colors.raised : colors.canvas}
+        bd={`1px dashed ${isDragActive ? colors.actionText : colors.outline}`}
+        style={{ cursor: 'pointer' }}>
         <Stack h={190} align="center" justify="center" gap={4} ta="center">
           {job.reading.isPending ? (
             <ProgressBar progress={job.progress} lastPhase="comparing" />
@@ -57,7 +64,7 @@ export default function FileDrop({ kind, job }) {
             </>
           )}
         </Stack>
-      </Dropzone>
+      </Paper>
       <Notice>{problem ?? job.reading.error?.message}</Notice>
     </>
   )

@@ -10,7 +10,8 @@ export default function KindPicker({ value, onChange, disabled }) {
     <Radio.Group
       value={value}
       onChange={onChange}
-      label={<Heading mb="sm">{t('imports.file.kind')}</Heading>}>
+      labelProps={{ display: 'block', mb: 'sm' }}
+      label={<Heading>{t('imports.file.kind')}</Heading>}>
       <Stack gap={8}>
         {importKinds.map((kind) => (
           <Radio.Card

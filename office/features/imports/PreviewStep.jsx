@@ -1,4 +1,5 @@
 import { Button, Center, Group, Stack } from '@mantine/core'
+import { colors } from '#rules/theme.js'
 import LoadState from '../../components/LoadState.jsx'
 import Notice from '../../components/Notice.jsx'
 import { t } from '../../services/words.js'
@@ -49,7 +50,14 @@ export default function PreviewStep({ job }) {
       {job.kind === 'stock' && <StockOptions job={job} />}
       {job.kind === 'users' && <InviteOption job={job} />}
       <Findings job={job} />
-      <Group gap="sm">
+      <Group
+        gap="sm"
+        pos="sticky"
+        bottom={0}
+        bg={colors.card}
+        py="md"
+        my={-16}
+        style={{ zIndex: 4 }}>
         {layout && (
           <Button variant="default" onClick={() => job.setStep('columns')}>
             {t('imports.columns.open')}
@@ -59,7 +67,11 @@ export default function PreviewStep({ job }) {
           {t('imports.file.another')}
         </Button>
         {rowCount > 0 && (
-          <Button ml="auto" disabled={!isReady} onClick={job.save}>
+          <Button
+            ml="auto"
+            disabled={!isReady}
+            bg={isReady ? undefined : colors.raised}
+            onClick={job.save}>
             {counted('imports.preview.submit', rowCount)}
           </Button>
         )}

@@ -12,7 +12,7 @@ export default function RowsTable({ label, headings, children }) {
       minWidth={600}
       maxHeight={300}
       type="native">
-      <Table stickyHeader verticalSpacing={8} tabularNums>
+      <Table stickyHeader verticalSpacing={8}>
         <HeadRow
           headings={[{ title: t('imports.preview.row'), w: 70 }, ...headings]}
         />

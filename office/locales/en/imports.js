@@ -21,7 +21,7 @@ export default {
       cures: 'Cures',
     },
     about: {
-      users: 'Who may sign in, with role and supervisor',
+      users: 'Staff, roles and supervisors',
       presses: 'One row for each cavity',
       bladders: 'Spares, and those in a press',
       products: 'Codes, barcodes, units and minimums',
@@ -155,8 +155,8 @@ export default {
     },
     stock: {
       asOf: 'Levels as of',
-      now: 'With no time given, the levels hold as of now. Later movements count on top.',
-      dated: 'The levels hold as of %{time}. Later movements count on top.',
+      now: 'Empty means now. Later movements count on top.',
+      dated: 'As of %{time}. Later movements count on top.',
       addLocations: 'Add locations that the plant does not have',
       superseded: {
         one: '1 level was counted or set after that time, and stays as it is.',

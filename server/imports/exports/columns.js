@@ -1,4 +1,5 @@
-import { mapValues } from 'es-toolkit'
+import { mapValues, round } from 'es-toolkit'
+import { varianceOf } from '#rules/counts.js'
 import { importColumns } from '#rules/imports.js'
 import { fromThousandths } from '#rules/quantities.js'
 import { entryNumberOf } from './cureRows.js'
@@ -22,13 +23,37 @@ export const exportColumns = {
     resolutionNote: 'text',
     id: 'text',
   },
+  counts: {
+    locationCode: 'code',
+    status: 'choice',
+    openedAt: 'plantTime',
+    closedAt: 'plantTime',
+    productCode: 'code',
+    productName: 'text',
+    unit: 'code',
+    expectedQty: 'number',
+    countedQty: 'number',
+    variance: 'number',
+    variancePercent: 'number',
+    scannedByName: 'text',
+    scannedAt: 'plantTime',
+    sessionId: 'text',
+  },
 }
 
-const quantityColumns = ['minLevel', 'qty']
+function countFigures(row) {
+  const line = {
+    expectedQty: fromThousandths(row.expectedQty),
+    countedQty: fromThousandths(row.countedQty),
+  }
+  const { variance, variancePercent: percent } = varianceOf(line)
+  return { ...line, variance, variancePercent: percent && round(percent, 2) }
+}
 
-export function valueIn(row, column) {
-  if (column === 'clientId') return entryNumberOf(row)
-  return quantityColumns.includes(column)
-    ? fromThousandths(row[column])
-    : row[column]
+// The values that are not exported as they are stored.
+export const derivedValues = {
+  products: (row) => ({ minLevel: fromThousandths(row.minLevel) }),
+  stock: (row) => ({ qty: fromThousandths(row.qty) }),
+  cures: (row) => ({ clientId: entryNumberOf(row) }),
+  counts: countFigures,
 }

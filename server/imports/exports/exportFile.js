@@ -1,6 +1,6 @@
 import { refusal } from '#rules/errors.js'
 import { readCalendar, readPlant } from '../../plant/plant.js'
-import { exportColumns, valueIn } from './columns.js'
+import { derivedValues, exportColumns } from './columns.js'
 import { exportQueries } from './queries.js'
 import { fileWriters } from './writeFile.js'
 
@@ -25,7 +25,9 @@ async function readRows(db, kind, dates) {
     })
   }
   const names = Object.keys(exportColumns[kind])
-  return rows.map((row) => names.map((name) => valueIn(row, name)))
+  return rows
+    .map((row) => Object.assign(row, derivedValues[kind]?.(row)))
+    .map((row) => names.map((name) => row[name]))
 }
 
 export default async function exportFile(

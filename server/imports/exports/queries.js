@@ -80,4 +80,24 @@ export const exportQueries = {
       ])
       .$call(within('capturedAt', range))
       .orderBy('issues.seq'),
+
+  counts: (db, range) =>
+    db
+      .selectFrom('countSessions')
+      .innerJoin('countLines', 'sessionId', 'countSessions.id')
+      .innerJoin('locations', 'locations.id', 'locationId')
+      .innerJoin('products', 'products.id', 'productId')
+      .innerJoin('users', 'users.id', 'scannedBy')
+      .select(['sessionId', 'status', 'openedAt', 'closedAt'])
+      .select(['expectedQty', 'countedQty', 'scannedAt', 'unit'])
+      .select([
+        'locations.code as locationCode',
+        'products.code as productCode',
+        'products.name as productName',
+        'displayName as scannedByName',
+      ])
+      .where('removed', '=', 0)
+      .$call(within('openedAt', range))
+      .orderBy('countSessions.seq')
+      .orderBy('products.sortKey'),
 }

@@ -12,6 +12,7 @@ const contentTypes = {
 const exportPermissions = {
   ...Object.fromEntries(importKinds.map((kind) => [kind, 'plant.manage'])),
   issues: 'issues.readAll',
+  counts: 'counts.export',
 }
 const datedKinds = ['cures', 'issues', 'counts']
 

@@ -4,7 +4,7 @@ import { isoTime, MINUTE } from '#rules/time.js'
 
 // A template's empty rows carry the Text format, so that typed codes keep their zeros.
 const TEMPLATE_ROWS = 2000
-const widths = { text: 36, time: 26, number: 12, flag: 10 }
+const widths = { text: 36, time: 26, number: 16, flag: 10 }
 
 const plainValues = { time: isoTime, plantTime: isoTime, flag: Boolean }
 const plainValue = (value, type) =>

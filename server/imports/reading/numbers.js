@@ -4,15 +4,19 @@ import { settleReading, stylesShown } from './styles.js'
 // Groups of three digits, or India's groups of two before the last three.
 const pattern = (decimal, group) =>
   new RegExp(
-    `^(?<whole>\\d*|[1-9]\\d{0,2}(?:[${group} '’]\\d{3})+|[1-9]\\d?(?:,\\d\\d)+,\\d{3})` +
+    `^(?<whole>\\d*|[1-9]\\d{0,2}(?<mark>[${group} '’])\\d{3}(?:\\k<mark>\\d{3})*` +
+      `|[1-9]\\d?(?:,\\d\\d)+,\\d{3})` +
       `(?:[${decimal}](?<fraction>\\d*))?(?<exponent>e[+-]?\\d{1,2})?$`,
     'i'
   )
 const [withPoint, withComma] = [pattern('.', ','), pattern(',', '.')]
 
 function readingsOf(cell) {
-  const text = cell.normalize('NFKC').replace('−', '-')
-  // Some ERP reports put the minus last.
+  // Accounts put a negative in brackets, and some ERP reports put the minus last.
+  const text = cell
+    .normalize('NFKC')
+    .replace('−', '-')
+    .replace(/^\((.*)\)$/, '-$1')
   const digits = text.replace(/^[+-]|-$/, '')
   const sign = /^-|-$/.test(text) ? '-' : ''
   function read(style) {

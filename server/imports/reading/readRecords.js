@@ -1,7 +1,6 @@
 import { withoutFormulaGuard } from '#rules/csv.js'
 import { importColumns } from '#rules/imports.js'
-import { excerptOf } from '#rules/text.js'
-import { Fault } from '../problems.js'
+import { Fault, shortText } from '../problems.js'
 import { isFilled } from './findHeader.js'
 import { numberReader } from './numbers.js'
 import { readChoice, readCode, readFlag, readText, tidyText } from './texts.js'
@@ -12,7 +11,7 @@ const spreadsheetError = /^#(N\/A|NAME\?|[A-Z]{3,}(\/0)?!|#{3,})$/
 export const cellAsText = (cell) =>
   cell instanceof Date
     ? (cell.toJSON() ?? '').slice(0, 16).replace('T', ' ')
-    : excerptOf(String(cell))
+    : shortText(String(cell))
 
 // ="00417" is how an ERP makes Excel keep a code's zeros.
 const csvText = (text) =>

@@ -1,6 +1,6 @@
 import { importLimits } from '#rules/imports.js'
 import { fileRefusal, limitRefusal } from '../problems.js'
-import { findHeader, isFilled } from './findHeader.js'
+import { findHeader } from './findHeader.js'
 
 const ZIP_START = '504b0304'
 const OLD_OFFICE_START = 'd0cf11e0'
@@ -12,6 +12,9 @@ async function readRows(bytes, kind, options) {
     ? (await import('./readWorkbook.js')).readWorkbook(bytes, kind, options)
     : (await import('./readCsv.js')).readCsv(bytes, kind, options)
 }
+
+// A report may rule off its header with a row of dashes.
+const saysSomething = (cell) => /[^\s\p{Cc}=_-]/u.test(cell ?? '')
 
 function isTotal({ cells }) {
   const words = cells.filter((cell) => /\p{L}/u.test(cell ?? ''))
@@ -35,7 +38,7 @@ export async function readTable({ bytes, kind, options }) {
   const body = rows
     .map((cells, index) => ({ row: index + 1, cells }))
     .slice(headerRow)
-    .filter(({ cells }) => cells.some(isFilled) && !isHeader(cells))
+    .filter(({ cells }) => cells.some(saysSomething) && !isHeader(cells))
   const totalRow =
     body.length > 1 && isTotal(body.at(-1)) ? body.pop().row : null
   if (body.length > importLimits.rows[kind]) {

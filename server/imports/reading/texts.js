@@ -8,10 +8,14 @@ const shortenedNumber = /^\d([.,]\d+E\+?|E\+)\d{2,3}$/i
 const yes = ['true', 'yes', 'y', '1', 'x', 'active', 'si', 'verdadero', 'co']
 const no = ['false', 'no', 'n', '0', 'inactive', 'falso', 'khong']
 
+// Padding from fixed-width exports, and unseen marks that come with pasted text.
+const filler = /[\0\u200b\u200e\u200f\u202a-\u202e]/g
+
 // Line breaks and no-break spaces become spaces, and accents join their letters.
 export const tidyText = (text) =>
   /[^ -~]/.test(text)
     ? text
+        .replace(filler, '')
         .replace(/[^\S ]+/g, ' ')
         .normalize('NFC')
         .trim()
