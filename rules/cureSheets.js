@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit'
-import { holds, periodsOf, recordedIn, totalOf } from './cures.js'
+import { holds, periodsOf, recordedIn } from './curePeriods.js'
+import { totalOf } from './cures.js'
 
 // The part of a shift that a sheet opened at the time `asOf` stands for.
 export const rangeUpTo = ({ from, to }, asOf) => ({
@@ -34,20 +35,23 @@ export function sheetRowsOf(facts, range) {
     .filter((row) => row.bladderId || row.count > 0 || row.to === range.to)
 }
 
-const knownAt = (stints, asOf) =>
+const knownAt = (stints, time) =>
   stints
-    .filter(({ installEnteredAt }) => installEnteredAt <= asOf)
+    .filter(({ installEnteredAt }) => installEnteredAt <= time)
     .map((stint) =>
-      stint.removalEnteredAt > asOf ? { ...stint, removedAt: null } : stint
+      stint.removalEnteredAt > time ? { ...stint, removedAt: null } : stint
     )
 
 // For each of one press's totals, the periods that it stands for; none if the
-// press never held that bladder. A total means the row that its author saw, so
-// one that was typed before a bladder change was entered covers both bladders.
-export function periodsOfTotals(totals, stints, range, asOf) {
+// press never held that bladder. A total means the row that its author saw at
+// `readAt`, so one from before a bladder change was entered covers both bladders.
+export function periodsOfTotals(totals, stints, window) {
   const seenIn = (view) =>
-    totals.map((total) => periodsWith(periodsOf(view, range), total))
-  const seen = seenIn(knownAt(stints, asOf))
+    totals.map((total) =>
+      periodsWith(periodsOf(view, rangeUpTo(window, total.asOf)), total)
+    )
+  const readAt = Math.max(...totals.map((total) => total.readAt))
+  const seen = seenIn(knownAt(stints, readAt))
   if (seen.some((periods) => periods.length === 0)) return seenIn(stints)
   return seen.map((periods) =>
     periods.flatMap((period) => periodsOf(stints, period))

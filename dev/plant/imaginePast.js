@@ -3,7 +3,7 @@ import { downReasons } from '#rules/presses.js'
 import { HOUR, MINUTE } from '#rules/time.js'
 import { defectShareAt } from './lines.js'
 
-const STOPS_PER_HOUR = 0.006
+const STOPS_PER_ENTRY = 0.006
 const EARLY_FAILURES = 0.25
 const failures = ['pinhole_leak', 'crease', 'deformed', 'clamp_tear', 'burst']
 const plannedJobs = ['Mould cleaning', 'Mould change', 'Monthly service']
@@ -30,8 +30,11 @@ const aLife = (random, limit) =>
 
 // Makes up one press's time `from` to `to`, backwards, so that it ends running
 // with `cures` on its bladder. Gives, oldest first, the bladders' `stays`, the
-// `stops` (each ends in running) and its controller's hourly `entries`.
-export function imaginePast({ code, cycle, cureLimit }, { from, to, cures }) {
+// `stops` (each ends in running) and its controller's `entries`.
+export function imaginePast(
+  { code, cycle, cureLimit, reportsEvery = HOUR },
+  { from, to, cures }
+) {
   const random = seedrandom(code)
   const stays = [{ cures, removedAt: null }]
   const stops = []
@@ -58,12 +61,12 @@ export function imaginePast({ code, cycle, cureLimit }, { from, to, cures }) {
       left = outgoing.cures
       continue
     }
-    const count = Math.min(left, Math.round(HOUR / cycle))
+    const count = Math.min(left, Math.round(reportsEvery / cycle))
     const defects = Number(random() < count * defectShareAt(at))
     entries.push({ clientId: String(at), pressCode: code, at, count, defects })
     left -= count
     at -= count * cycle
-    if (at > from && random() < STOPS_PER_HOUR)
+    if (at > from && random() < STOPS_PER_ENTRY)
       stopFor(between(random, 20, 240), aStop(random))
   }
   Object.assign(stays.at(-1), { installedAt: from, openingCount: left })

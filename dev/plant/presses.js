@@ -41,7 +41,7 @@ async function seedPress(trx, { users, now }, number, from, nextCode) {
   const line = lines.find(({ last }) => number <= last)
   const {
     bladderCode = `B-${300 + number}`,
-    cures = (number * 137) % line.cureLimit,
+    cures = Math.floor((((number * 137) % 450) * line.cureLimit) / 450),
     minutesAgo = 0,
     stop,
     alerts,

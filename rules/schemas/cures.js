@@ -38,7 +38,17 @@ export const sheetParams = z.object({
 export const sheetInput = z.object({
   asOf: timeInput.nullish(),
   items: batchOf(
-    z.object({ pressId: id, bladderId: id.nullable().default(null), ...amount })
+    z.object({
+      pressId: id,
+      bladderId: id.nullable().default(null),
+      ...amount,
+      asOf: timeInput
+        .nullish()
+        .describe("When this total was taken, if not at the sheet's asOf."),
+      readAt: timeInput
+        .nullish()
+        .describe('The asOf of the sheet that showed this row, if earlier.'),
+    })
   ),
 })
 
@@ -67,7 +77,7 @@ export const savedSheetSchema = sheetSchema.extend({
   outdated: z
     .array(sheetRowKey)
     .describe(
-      'Rows not set, because a sheet that was opened later has another total.'
+      'Rows not set, because they already have another total as of a later time.'
     ),
 })
 

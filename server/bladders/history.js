@@ -1,4 +1,7 @@
+import { issueAsSeenBy } from '#rules/issues.js'
 import { isoTime } from '#rules/time.js'
+import { readPage } from '../db/paging.js'
+import { selectIssues, toIssue } from '../issues/records.js'
 
 // Where a bladder's count came from, newest first. The two lists add up to it.
 export async function readBladderHistory(db, id) {
@@ -32,3 +35,11 @@ export async function readBladderHistory(db, id) {
     adjustments: adjustments.map((row) => ({ ...row, at: isoTime(row.at) })),
   }
 }
+
+export const listBladderIssues = (db, user, id, page) =>
+  readPage(selectIssues(db).where('bladderId', '=', id), {
+    ...page,
+    by: ['issues.seq'],
+    order: 'desc',
+    toItem: (row) => issueAsSeenBy(user, toIssue(row)),
+  })

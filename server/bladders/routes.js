@@ -12,8 +12,10 @@ import {
   flag,
   idParams,
   pageOf,
+  pageQuery,
   tableQuery,
 } from '#rules/schemas/fields.js'
+import { seenIssueSchema } from '#rules/schemas/issues.js'
 import {
   bladderBatchInput,
   bladderChangeInput,
@@ -25,7 +27,7 @@ import {
 import { created } from '../http/replies.js'
 import { correctCount, undoScrap } from './corrections.js'
 import { readBladdersDue } from './due.js'
-import { readBladderHistory } from './history.js'
+import { listBladderIssues, readBladderHistory } from './history.js'
 import { bladderSorts, findBladder, listBladders } from './records.js'
 import { registerBatch } from './registerBatch.js'
 import { insertBladder, updateBladder } from './saveBladder.js'
@@ -82,6 +84,17 @@ export default async function bladderRoutes(app, { db }) {
     },
     handler: async ({ params }) =>
       readBladderHistory(db, (await requireBladder(params)).id),
+  })
+
+  app.get('/bladders/:id/issues', {
+    config: { permission: 'issues.read' },
+    schema: {
+      params: idParams,
+      querystring: pageQuery,
+      response: { 200: pageOf(seenIssueSchema) },
+    },
+    handler: async ({ user, params, query }) =>
+      listBladderIssues(db, user, (await requireBladder(params)).id, query),
   })
 
   app.post('/bladders', {

@@ -1,4 +1,5 @@
-import { negated, recordedIn, shareOut } from '#rules/cures.js'
+import { recordedIn, shareOut } from '#rules/curePeriods.js'
+import { negated } from '#rules/cures.js'
 import { DAY } from '#rules/time.js'
 import { readCalendar } from '../plant/plant.js'
 import { postCures } from './postCures.js'

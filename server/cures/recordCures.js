@@ -1,5 +1,6 @@
 import { chunk, groupBy, memoize, uniq } from 'es-toolkit'
-import { cureProblem, negated, periodsOf, totalOf } from '#rules/cures.js'
+import { periodsOf } from '#rules/curePeriods.js'
+import { cureProblem, negated, totalOf } from '#rules/cures.js'
 import { identityKey } from '#rules/text.js'
 import { stintsByPress } from '../bladders/stints.js'
 import { flagIfUnexpected } from './flagIfUnexpected.js'

@@ -36,7 +36,10 @@ export default async function cureRoutes(app, { db }) {
     handler: async ({ params }) => readSheet(db, await findShift(db, params)),
   })
 
-  app.put('/cure-sheets/:date/:shift', {
+  app.route({
+    // The phone's outbox sends everything by POST.
+    method: ['PUT', 'POST'],
+    url: '/cure-sheets/:date/:shift',
     config: { permission: 'cures.record' },
     bodyLimit,
     schema: {

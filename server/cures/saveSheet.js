@@ -1,13 +1,7 @@
 import { groupBy, isEqual, partition } from 'es-toolkit'
-import { periodsOfTotals, rangeUpTo } from '#rules/cureSheets.js'
-import {
-  cureProblem,
-  holds,
-  negated,
-  recordedIn,
-  shareOut,
-  totalOf,
-} from '#rules/cures.js'
+import { periodsOfTotals } from '#rules/cureSheets.js'
+import { holds, recordedIn, shareOut } from '#rules/curePeriods.js'
+import { cureProblem, negated, totalOf } from '#rules/cures.js'
 import { refusal } from '#rules/errors.js'
 import { cappedAt } from '#rules/time.js'
 import { flagIfUnexpected } from './flagIfUnexpected.js'
@@ -19,15 +13,21 @@ import { replaceSpans } from './sheetSpans.js'
 const refuse = ({ index, press, pressId }, problem) =>
   itemRefusal(problem, index, [press?.code ?? pressId])
 
+function withTimes(sheet, window) {
+  const now = Date.now()
+  return sheet.items.map((item) => {
+    const asOf = cappedAt(now, item.asOf ?? sheet.asOf)
+    if (asOf < window.from) throw refusal('shift_not_begun')
+    return { ...item, asOf, readAt: item.readAt ?? asOf }
+  })
+}
+
 async function checkedTotals(trx, items) {
+  const ids = items.map(({ pressId }) => pressId)
   const rows = await trx
     .selectFrom('presses')
     .select(['id', 'code', 'status', 'statusSince'])
-    .where(
-      'id',
-      'in',
-      items.map(({ pressId }) => pressId)
-    )
+    .where('id', 'in', ids)
     .execute()
   const presses = new Map(rows.map((press) => [press.id, press]))
   const seen = new Set()
@@ -44,25 +44,27 @@ async function checkedTotals(trx, items) {
   })
 }
 
-// Gives each total with its press's facts, its periods and the spans now in them.
-async function locate(trx, totals, range, asOf) {
-  const byPress = groupBy(totals, ({ pressId }) => pressId)
-  const factsOf = await readFacts(trx, Object.keys(byPress), range)
-  return Object.entries(byPress).flatMap(([pressId, own]) => {
-    const facts = factsOf(pressId)
-    return periodsOfTotals(own, facts.stints, range, asOf).map(
-      (periods, index) => {
-        if (periods.length === 0) {
-          throw refuse(own[index], { code: 'not_on_sheet', field: 'bladderId' })
-        }
-        const oldSpans = facts.spans.filter(({ from }) =>
-          periods.some((period) => holds(period, from))
-        )
-        return { ...own[index], facts, periods, oldSpans }
-      }
+// Gives one press's totals, each with its periods and the spans now in them.
+const locate = (totals, facts, window) =>
+  periodsOfTotals(totals, facts.stints, window).map((periods, index) => {
+    if (periods.length === 0) {
+      throw refuse(totals[index], { code: 'not_on_sheet', field: 'bladderId' })
+    }
+    const oldSpans = facts.spans.filter(({ from }) =>
+      periods.some((period) => holds(period, from))
     )
+    return { ...totals[index], facts, periods, oldSpans }
   })
-}
+
+const isOutdated = ({ oldSpans, asOf }) =>
+  oldSpans.some((span) => span.asOf > asOf)
+
+const spansOf = (total, user) =>
+  shareOut(total, total.periods, total.facts.entries).map((share) => ({
+    ...total,
+    ...share,
+    userId: user.id,
+  }))
 
 const differenceOf = (span) => ({
   ...span,
@@ -71,36 +73,23 @@ const differenceOf = (span) => ({
   at: span.to - 1,
 })
 
-// Sets each row's total as of `asOf`. Gives the rows that it leaves as they are
-// because a sheet that was opened later has another total for them.
-export async function saveSheet(trx, user, window, input) {
-  const asOf = cappedAt(Date.now(), input.asOf)
-  if (asOf < window.from) throw refusal('shift_not_begun')
-  if (input.items.length === 0) return []
-  const range = rangeUpTo(window, asOf)
-  const totals = await locate(
-    trx,
-    await checkedTotals(trx, input.items),
-    range,
-    asOf
-  )
-  const [outdated, standing] = partition(totals, ({ oldSpans }) =>
-    oldSpans.some((span) => span.asOf > asOf)
+// Sets each row's total as of its time. Gives the rows that it leaves alone
+// because they already have another total as of a later time.
+export async function saveSheet(trx, user, window, sheet) {
+  if (sheet.items.length === 0) return []
+  const totals = await checkedTotals(trx, withTimes(sheet, window))
+  const byPress = groupBy(totals, ({ pressId }) => pressId)
+  const factsOf = await readFacts(trx, Object.keys(byPress), window)
+  const [outdated, standing] = partition(
+    Object.entries(byPress).flatMap(([id, own]) =>
+      locate(own, factsOf(id), window)
+    ),
+    isOutdated
   )
 
-  const spans = standing.flatMap((total) =>
-    shareOut(total, total.periods, total.facts.entries).map((share) => ({
-      ...total,
-      ...share,
-      asOf,
-      userId: user.id,
-    }))
-  )
-  await replaceSpans(
-    trx,
-    standing.flatMap(({ oldSpans }) => oldSpans),
-    spans
-  )
+  const oldSpans = standing.flatMap((total) => total.oldSpans)
+  const spans = standing.flatMap((total) => spansOf(total, user))
+  await replaceSpans(trx, oldSpans, spans)
   await postCures(trx, spans.map(differenceOf))
   for (const { press, from, count } of spans) {
     if (count > 0) await flagIfUnexpected(trx, press, from)

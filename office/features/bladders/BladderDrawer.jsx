@@ -1,9 +1,14 @@
-import { NumberInput, TextInput } from '@mantine/core'
+import { TextInput } from '@mantine/core'
+import { useState } from 'react'
 import { newBladderInput } from '#rules/schemas/presses.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
 import useApiForm from '../../hooks/useApiForm.js'
 import { saveRecord } from '../../services/saveRecord.js'
 import { t } from '../../services/words.js'
+import CorrectionButtons from './CorrectionButtons.jsx'
+import CorrectionDrawer from './CorrectionDrawer.jsx'
+import CuresInput from './CuresInput.jsx'
+import SizeAndLimit from './SizeAndLimit.jsx'
 
 export default function BladderDrawer({ bladder, onClose }) {
   const { code = '', size = '', cureLimit = '' } = bladder
@@ -12,26 +17,32 @@ export default function BladderDrawer({ bladder, onClose }) {
     schema: newBladderInput,
     save: (input) => saveRecord('/bladders', bladder, input).then(onClose),
   })
+  const [correction, setCorrection] = useState(null)
+  if (correction) {
+    return (
+      <CorrectionDrawer bladder={bladder} kind={correction} onClose={onClose} />
+    )
+  }
+
   return (
     <FormDrawer
       title={bladder.id ? t('bladders.named', { code }) : t('bladders.add')}
       form={form}
+      after={
+        bladder.id && (
+          <CorrectionButtons bladder={bladder} onChoose={setCorrection} />
+        )
+      }
       onClose={onClose}>
       <TextInput
         label={t('common.code')}
         data-autofocus
         {...form.field('code')}
       />
-      <TextInput label={t('bladders.size')} {...form.field('size')} />
-      <NumberInput
-        label={t('bladders.cureLimit')}
-        hideControls
-        {...form.field('cureLimit')}
-      />
+      <SizeAndLimit form={form} />
       {!bladder.id && (
-        <NumberInput
+        <CuresInput
           label={t('bladders.curesSoFar')}
-          hideControls
           {...form.field('cureCount')}
         />
       )}

@@ -1,4 +1,4 @@
-import { Group, Progress, Select, Text } from '@mantine/core'
+import { Button, Group, Progress, Select, Text } from '@mantine/core'
 import { useState } from 'react'
 import { bladderStates, wearPercent } from '#rules/bladders.js'
 import { colors, wearColors } from '#rules/theme.js'
@@ -7,7 +7,9 @@ import Page from '../../components/Page.jsx'
 import RecordTable from '../../components/RecordTable.jsx'
 import Tag from '../../components/Tag.jsx'
 import { t } from '../../services/words.js'
+import BatchDrawer from './BatchDrawer.jsx'
 import BladderDrawer from './BladderDrawer.jsx'
+import SpareCards from './SpareCards.jsx'
 
 const stateColors = {
   stock: colors.info,
@@ -48,13 +50,22 @@ const columns = [
 export default function BladdersPage() {
   const [state, setState] = useState(null)
   const [opened, setOpened] = useState(null)
+  const [isAddingBatch, setIsAddingBatch] = useState(false)
   return (
     <Page
       title={t('menu.bladders')}
       intro={t('bladders.intro')}
       actions={
-        <AddButton onClick={() => setOpened({})}>{t('bladders.add')}</AddButton>
+        <>
+          <Button variant="default" onClick={() => setIsAddingBatch(true)}>
+            {t('bladders.batch.add')}
+          </Button>
+          <AddButton onClick={() => setOpened({})}>
+            {t('bladders.add')}
+          </AddButton>
+        </>
       }>
+      <SpareCards />
       <RecordTable
         path="/bladders"
         filters={{ state }}
@@ -71,6 +82,7 @@ export default function BladdersPage() {
           clearable
         />
       </RecordTable>
+      {isAddingBatch && <BatchDrawer onClose={() => setIsAddingBatch(false)} />}
       {opened && (
         <BladderDrawer bladder={opened} onClose={() => setOpened(null)} />
       )}

@@ -14,5 +14,48 @@ export default {
     cures: 'Cures',
     cureLimit: 'Cure limit',
     curesSoFar: 'Cures so far',
+    sparesBySize: 'Spares by size',
+    spares: { one: '1 spare', other: '%{count} spares' },
+    lasts: {
+      one: '1 day at %{usedPerDay} a day',
+      other: '%{count} days at %{usedPerDay} a day',
+    },
+    useUnknown: 'No recent use on record',
+    low: 'Under %{days} days',
+    noneLeft: 'None left',
+    batch: {
+      add: 'Register a batch',
+      firstCode: 'First code',
+      firstCodeHelp:
+        'It ends in a number, such as B-1001. The others count up from it.',
+      quantity: 'How many',
+      save: 'Register',
+      preview: {
+        one: 'Adds %{first} to stock.',
+        other: 'Adds %{count} new bladders to stock: %{first} to %{last}.',
+      },
+      done: {
+        one: '%{first} registered',
+        other: '%{first} to %{last} registered',
+      },
+    },
+    putRight: 'Put a mistake right',
+    onRecord: { one: '1 cure on record', other: '%{count} cures on record' },
+    scrappedAt: 'Scrapped %{time}',
+    corrections: {
+      count: {
+        action: 'Correct the count',
+        title: 'Correct the count of %{code}',
+        help: "Its count is now %{cureCount}. A correction changes its wear, and leaves the plant's output as it is.",
+      },
+      scrap: {
+        action: 'Undo the scrap',
+        title: 'Undo the scrap of %{code}',
+        help: 'It goes back to stock, and keeps its count of %{cureCount}.',
+      },
+    },
+    rightCount: 'Right count',
+    reason: 'Reason',
+    reasonHelp: 'It is kept in the audit log, with your name.',
   },
 }

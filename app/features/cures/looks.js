@@ -1,0 +1,24 @@
+import { t } from '../../contexts/language'
+import { formatClock, formatDay } from '../../utils/format'
+
+export const hoursText = ({ from, to }) =>
+  `${formatClock(from)} – ${formatClock(to)}`
+
+export const shiftName = ({ date, shift }) =>
+  t('cureSheet.shift', { shift, day: formatDay(date) })
+
+export const bladderText = (row) =>
+  [
+    row.bladderCode ?? t('presses.noBladder'),
+    row.isPartOfShift && hoursText(row),
+  ]
+    .filter(Boolean)
+    .join(' · ')
+
+export const recordedText = ({ source, count, defects }) =>
+  source
+    ? t('cureSheet.recorded', {
+        cures: t('cureSheet.cureCount', { count }),
+        defects: t('cureSheet.defectCount', { count: defects }),
+      })
+    : t('cureSheet.nothingRecorded')

@@ -1,0 +1,32 @@
+import { useState } from 'react'
+import { compareNaturally } from '#rules/text.js'
+import { t } from '../../contexts/language'
+
+const TYPED = Symbol('typed')
+
+// Narrows a sheet to one line, or to the rows not saved yet. `chips` are FilterChips' props.
+export default function useRowFilter(rows) {
+  const [value, onChange] = useState(null)
+  const typed = rows.filter((row) => row.typed)
+  if (value === TYPED && typed.length === 0) onChange(null)
+
+  const lines = [...new Set(rows.map(({ line }) => line))].sort(
+    compareNaturally
+  )
+  const options = [
+    { value: null, label: t('presses.allLines') },
+    typed.length > 0 && {
+      value: TYPED,
+      label: t('cureSheet.onlyTyped', { rows: typed.length }),
+    },
+    ...lines.map((line) => lines.length > 1 && { value: line, label: line }),
+  ].filter(Boolean)
+
+  return {
+    shown:
+      value === TYPED
+        ? typed
+        : rows.filter(({ line }) => !value || line === value),
+    chips: { label: t('presses.lines'), options, value, onChange },
+  }
+}

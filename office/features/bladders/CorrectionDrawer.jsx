@@ -1,0 +1,49 @@
+import { Text, Textarea } from '@mantine/core'
+import { countCorrectionInput, undoScrapInput } from '#rules/schemas/presses.js'
+import FormDrawer from '../../components/FormDrawer.jsx'
+import useApiForm from '../../hooks/useApiForm.js'
+import { saveRecord } from '../../services/saveRecord.js'
+import { t } from '../../services/words.js'
+import CuresInput from './CuresInput.jsx'
+
+const corrections = {
+  count: { path: 'correct-count', schema: countCorrectionInput },
+  scrap: { path: 'undo-scrap', schema: undoScrapInput },
+}
+
+// `kind` is "count" or "scrap".
+export default function CorrectionDrawer({ bladder, kind, onClose }) {
+  const { path, schema } = corrections[kind]
+  const { id, code, cureCount } = bladder
+  const words = (key) =>
+    t(`bladders.corrections.${kind}.${key}`, { code, cureCount })
+  const form = useApiForm({
+    defaults: { cureCount, reason: '' },
+    schema,
+    save: (input) =>
+      saveRecord(`/bladders/${id}/${path}`, {}, input).then(onClose),
+  })
+  return (
+    <FormDrawer
+      title={words('title')}
+      form={form}
+      saveLabel={words('action')}
+      onClose={onClose}>
+      <Text size="sm">{words('help')}</Text>
+      {kind === 'count' && (
+        <CuresInput
+          label={t('bladders.rightCount')}
+          data-autofocus
+          {...form.field('cureCount')}
+        />
+      )}
+      <Textarea
+        label={t('bladders.reason')}
+        description={t('bladders.reasonHelp')}
+        rows={3}
+        data-autofocus
+        {...form.field('reason')}
+      />
+    </FormDrawer>
+  )
+}

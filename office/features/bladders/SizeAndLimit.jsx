@@ -1,0 +1,21 @@
+import { Autocomplete } from '@mantine/core'
+import { t } from '../../services/words.js'
+import CuresInput from './CuresInput.jsx'
+import useSpares from './useSpares.js'
+
+export default function SizeAndLimit({ form }) {
+  const sizes = useSpares().map(({ size }) => size)
+  return (
+    <>
+      <Autocomplete
+        label={t('bladders.size')}
+        data={sizes}
+        {...form.field('size')}
+      />
+      <CuresInput
+        label={t('bladders.cureLimit')}
+        {...form.field('cureLimit')}
+      />
+    </>
+  )
+}

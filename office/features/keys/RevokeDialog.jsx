@@ -1,0 +1,43 @@
+import { Button, Group, Modal, Stack, Text } from '@mantine/core'
+import { useMutation } from '@tanstack/react-query'
+import { colors } from '#rules/theme.js'
+import Notice from '../../components/Notice.jsx'
+import { api } from '../../services/api.js'
+import { announceChange } from '../../services/saveRecord.js'
+import { t } from '../../services/words.js'
+
+export default function RevokeDialog({ apiKey: { id, name }, onClose }) {
+  const revoking = useMutation({
+    mutationFn: () => api.delete(`/api-keys/${id}`),
+    onSuccess() {
+      announceChange(t('keys.wasRevoked', { name }))
+      onClose()
+    },
+  })
+  return (
+    <Modal
+      opened
+      centered
+      padding="lg"
+      title={t('keys.revokeNamed', { name })}
+      onClose={onClose}
+      withCloseButton={false}>
+      <Stack>
+        <Text size="sm">{t('keys.revokeHelp')}</Text>
+        <Notice>{revoking.error?.message}</Notice>
+        <Group justify="flex-end" gap="sm">
+          <Button variant="default" onClick={onClose}>
+            {t('common.cancel')}
+          </Button>
+          <Button
+            bg={colors.danger}
+            c={colors.ink}
+            loading={revoking.isPending}
+            onClick={() => revoking.mutate()}>
+            {t('keys.revoke')}
+          </Button>
+        </Group>
+      </Stack>
+    </Modal>
+  )
+}
