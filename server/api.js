@@ -10,7 +10,6 @@ import events from './events/routes.js'
 import imports from './imports/routes.js'
 import issues from './issues/routes.js'
 import keys from './keys/routes.js'
-import labels from './labels/routes.js'
 import leave from './leave/routes.js'
 import mail from './mail/routes.js'
 import operations from './operations/routes.js'
@@ -41,7 +40,6 @@ const subjects = [
   counts,
   dashboard,
   imports,
-  labels,
   overview,
   operations,
 ]

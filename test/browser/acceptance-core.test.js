@@ -5,12 +5,6 @@ import { openDemo } from '#test/demo.js'
 import { drawnPhoto } from '#test/photos.js'
 import { DEMO_PASSWORD } from '../../dev/accounts.js'
 
-async function editPress(phone, code) {
-  await phone.type('Press or bladder', code)
-  await phone.tap(new RegExp(`^${code}`))
-  await phone.tap('Edit status')
-}
-
 test('Acceptance check 1: unregistered sign-in', async (t) => {
   const phone = await (await openDemo(t)).phoneOf()
   await phone.signIn('unregistered@plant.example', DEMO_PASSWORD)
@@ -77,7 +71,7 @@ test('Acceptance check 3: bladder auto-fill', async (t) => {
 test('Acceptance check 4: running without a bladder', async (t) => {
   const demo = await openDemo(t)
   const phone = await demo.phoneOf('technician')
-  await editPress(phone, 'P-11')
+  await phone.editPress('P-11')
   await phone.choose('Running')
   await phone.tap('Save')
   await phone.see('P-11 cannot run without a bladder')
@@ -89,7 +83,7 @@ test('Acceptance check 4: running without a bladder', async (t) => {
 
 test('Acceptance check 5: worn bladder', async (t) => {
   const phone = await (await openDemo(t)).phoneOf('technician')
-  await editPress(phone, 'P-12')
+  await phone.editPress('P-12')
   await phone.choose('Scrap')
   const worn = phone.find('radio', 'B-118, At its limit, 450 / 450')
   assert.ok(await worn.isDisabled())
@@ -107,8 +101,8 @@ test('Acceptance check 10: concurrent press edit', async (t) => {
     await demo.phoneOf('technician'),
     await demo.phoneOf('supervisor'),
   ]
-  await editPress(first, 'P-12')
-  await editPress(second, 'P-12')
+  await first.editPress('P-12')
+  await second.editPress('P-12')
   await first.choose('Down')
   await first.choose('Steam leak')
   await first.tap('Save')

@@ -4,6 +4,16 @@ import { chromiumPath } from './chromium.js'
 
 const PATIENCE = 45_000
 
+async function photographPages(browser, testName) {
+  const pages = browser.contexts().flatMap((context) => context.pages())
+  const name = testName.replace(/\W+/g, '-')
+  await Promise.allSettled(
+    pages.map((page, index) =>
+      page.screenshot({ path: `screenshots/failed/${name}-${index}.png` })
+    )
+  )
+}
+
 // Gives a function that opens a page with storage of its own, as on another phone.
 // All close when the test `t` ends, which fails if a page threw or called another host.
 export async function launchBrowser(t, args = []) {
@@ -13,6 +23,7 @@ export async function launchBrowser(t, args = []) {
   })
   const faults = []
   t.after(async () => {
+    if (t.passed === false) await photographPages(browser, t.name)
     await browser.close()
     assert.deepEqual(faults, [])
   })

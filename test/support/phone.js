@@ -24,6 +24,18 @@ export function asPhone(page) {
       await phone.tap('Sign in')
     },
 
+    async openPress(code) {
+      await phone.openTab('Work')
+      await phone.openTab('Curing presses')
+      await phone.type('Press or bladder', code)
+      await phone.tap(new RegExp(`^${code}`))
+    },
+
+    async editPress(code) {
+      await phone.openPress(code)
+      await phone.tap('Edit status')
+    },
+
     // Needs the page option `serviceWorkers: 'allow'`.
     waitUntilInstalled: () =>
       page.waitForFunction(() => navigator.serviceWorker.controller),

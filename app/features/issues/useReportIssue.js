@@ -24,6 +24,13 @@ const valuesOf = ({ pressId, category, severity, description }) => ({
   marksDown: false,
 })
 
+// Back to the list, or to a press edit that is still waiting underneath.
+function leave(navigation) {
+  const isOverEdit = navigation.getState().routes.at(-2)?.name === 'EditPress'
+  if (isOverEdit) navigation.goBack()
+  else navigation.popTo('Home', { pane: 'issues' })
+}
+
 // `given` fills in the form. With `outboxId`, it mends a report that was refused.
 export default function useReportIssue({ outboxId, ...given }) {
   const navigation = useNavigation()
@@ -58,7 +65,7 @@ export default function useReportIssue({ outboxId, ...given }) {
         details,
       })
       toast(t('report.saved'))
-      navigation.popTo('Home', { pane: 'issues' })
+      leave(navigation)
       if (marksDown && canMarkDown) markPressDown(press, { ...body, symptom })
     },
   })

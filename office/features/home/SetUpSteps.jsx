@@ -1,0 +1,96 @@
+import {
+  Button,
+  Card,
+  Group,
+  Progress,
+  Stack,
+  Text,
+  Title,
+} from '@mantine/core'
+import { IconCircleCheckFilled, IconCircleDashed } from '@tabler/icons-react'
+import { Link } from 'react-router'
+import { colors } from '#rules/theme.js'
+import { t } from '../../services/words.js'
+
+const byFileOrHand = (kind, page = kind) => ({
+  import: `/imports?kind=${kind}`,
+  byHand: `/${page}`,
+})
+
+// In the order in which they depend on each other, each with its ways to do it.
+const steps = {
+  users: byFileOrHand('users'),
+  presses: byFileOrHand('presses'),
+  bladders: byFileOrHand('bladders'),
+  products: byFileOrHand('products'),
+  locations: byFileOrHand('locations'),
+  stock: byFileOrHand('stock', 'products'),
+  phones: { connect: '/phones' },
+  cures: { key: '/keys', shifts: '/plant' },
+}
+
+function Step({ name, isDone, isNext }) {
+  const Icon = isDone ? IconCircleCheckFilled : IconCircleDashed
+  return (
+    <Group component="li" wrap="nowrap" gap="sm">
+      <Icon
+        role="img"
+        aria-label={t(isDone ? 'home.done' : 'home.toDo')}
+        size={26}
+        color={isDone ? colors.good : colors.muted}
+      />
+      <Stack gap={0} flex={1}>
+        <Text fw={600} size="sm">
+          {t(`home.steps.${name}.title`)}
+        </Text>
+        <Text c="dimmed" size="sm">
+          {t(`home.steps.${name}.help`)}
+        </Text>
+      </Stack>
+      {!isDone &&
+        Object.entries(steps[name]).map(([way, to], index) => (
+          <Button
+            key={way}
+            component={Link}
+            to={to}
+            miw={140}
+            variant={isNext && index === 0 ? 'filled' : 'default'}>
+            {t(`home.ways.${way}`)}
+          </Button>
+        ))}
+    </Group>
+  )
+}
+
+export default function SetUpSteps({ done }) {
+  const names = Object.keys(steps)
+  const left = names.filter((name) => !done[name])
+  const progress = { done: names.length - left.length, total: names.length }
+  return (
+    <Card>
+      <Group justify="space-between">
+        <Title order={2} size={18} c={colors.heading}>
+          {t('home.setUp')}
+        </Title>
+        <Text size="sm" c="dimmed">
+          {t('home.progress', progress)}
+        </Text>
+      </Group>
+      <Progress
+        aria-hidden
+        value={(100 * progress.done) / progress.total}
+        my="md"
+      />
+      <Stack component="ol" m={0} p={0} gap="sm">
+        {names.map((name) => (
+          <Step
+            key={name}
+            name={name}
+            isDone={done[name]}
+            isNext={name === left[0]}
+          />
+        ))}
+      </Stack>
+    </Card>
+  )
+}
