@@ -8,12 +8,15 @@ import { demoLocations, demoProducts } from './products.js'
 
 const BUSY_PRODUCTS = 9
 // Newest first, as shares of the minimum.
-const SWINGS = [-0.25, -0.8, 1, -0.4, -0.5, 0.75]
+const SWINGS = [-0.25, -0.4, -0.15, -0.8, 0.75, -0.3, -0.5, 0.75]
 const ONE_FALL = [-1, -0.5]
 
 // An opening figure and some movements, which end at the level `qty`.
 function historyOf(product, place, qty, turn, now) {
-  const usual = turn < BUSY_PRODUCTS ? SWINGS : SWINGS.slice(0, 1)
+  const usual =
+    turn < BUSY_PRODUCTS
+      ? SWINGS.slice(Math.round(qty) % 4)
+      : SWINGS.slice(0, 1)
   const swings = qty < product.minLevel ? ONE_FALL : usual
   const changes = swings.map((share) =>
     toThousandths(Math.round(share * product.minLevel))

@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises'
-import { mapValues } from 'es-toolkit'
+import { identity, mapValues } from 'es-toolkit'
 import { sql } from 'kysely'
 import { refusal } from '#rules/errors.js'
 import {
@@ -125,12 +125,42 @@ async function searchProducts(db, request, { limit, after }) {
   }
 }
 
-// With `q` the best match comes first. Without it, `sort` and `order` apply.
-export function listProducts(db, { q, low, retired, sort = 'code', ...page }) {
-  const scope = (low && 'low') || (retired && 'retired') || 'current'
-  const search = parseSearch(q)
-  if (search) return searchProducts(db, { search, scope }, page)
-  const query = fromProducts(db).select(productColumns).where(scopes[scope])
+function proposedFor(db, search) {
+  const index = searchIndexOf(db)
+  const lists = [search.words, search.sizeWords]
+    .filter(Boolean)
+    .map((words) => {
+      const values = index.values(words)
+      return index.select(db, (name) => values[name]).select('seq')
+    })
+  return fromProducts(db)
+    .select('seq')
+    .where('barcodeKey', '=', search.barcodeKey)
+    .unionAll(lists)
+}
+
+async function sortProducts(db, { search, scope }, sort, page) {
+  const query = fromProducts(db)
+    .select([...productColumns, ...keyColumns])
+    .where(scopes[scope])
+    .$if(Boolean(search), (all) =>
+      all.where('seq', 'in', proposedFor(db, search))
+    )
   const by = [productSorts[sort], 'seq']
-  return readPage(query, { ...page, by, toItem: toProduct })
+  const { items, next } = await readPage(query, {
+    ...page,
+    by,
+    toItem: identity,
+  })
+  const matches = items.filter((row) => !search || tierOf(row, search))
+  return { items: matches.map(toProduct), next }
+}
+
+// A search with no `sort` gives the best match first.
+export function listProducts(db, { q, low, retired, sort, ...page }) {
+  const scope = (low && 'low') || (retired && 'retired') || 'current'
+  const request = { search: parseSearch(q), scope }
+  return request.search && !sort
+    ? searchProducts(db, request, page)
+    : sortProducts(db, request, sort ?? 'code', page)
 }

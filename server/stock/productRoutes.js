@@ -15,8 +15,13 @@ import { listProducts, productSorts } from './listProducts.js'
 import { findProduct, findScannedProduct } from './records.js'
 import { insertProduct, updateProduct } from './saveProducts.js'
 
-const productQuery = tableQuery(Object.keys(productSorts)).extend({
-  q: z.string().optional().describe('With this, the best match comes first.'),
+const sorts = Object.keys(productSorts)
+const productQuery = tableQuery(sorts).extend({
+  q: z.string().optional(),
+  sort: z
+    .enum(sorts)
+    .optional()
+    .describe('Without it, the best match comes first.'),
   low: flag.optional(),
   retired: flag.optional(),
 })

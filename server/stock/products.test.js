@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
 import { it } from 'node:test'
 import { range } from 'es-toolkit'
+import { unpackProducts } from '#rules/catalogue.js'
+import { DAY } from '#rules/time.js'
 import { assertRefused } from '#test/client.js'
 import { onEachEngine } from '#test/engines.js'
 import { openPlant } from '#test/plant.js'
@@ -10,6 +12,7 @@ import {
   scanCases,
   searchCases,
 } from '#test/stockCases.js'
+import { encodeCursor } from '../db/paging.js'
 import { barcodeClashes, saveProducts } from './saveProducts.js'
 
 const codesOf = ({ items }) => items.map(({ code }) => code)
@@ -41,6 +44,10 @@ onEachEngine('products', (engine) => {
       assert.deepEqual((await search(q)).sort(), codes, q)
     for (const [q, codes] of rankingCases)
       assert.deepEqual(await search(q), codes, q)
+    assert.deepEqual(await search('2055516', { sort: 'code', order: 'desc' }), [
+      'TY-2',
+      'TY-1',
+    ])
     assert.deepEqual(await search('long text '.repeat(500)), [])
   })
 
@@ -111,6 +118,40 @@ onEachEngine('products', (engine) => {
     assertRefused(await add({ minLevel: 1.0001 }), 422, 'invalid', 'minLevel')
     const manager = await addUser('manager')
     assertRefused(await manager.post('/products', hose), 403, 'forbidden')
+  })
+
+  it('gives a phone what changed since its cursor, and starts anew for one that it never gave', async (t) => {
+    const { admin, saved } = await setUp(t)
+    const read = (after = '') => admin.ok.get(`/catalogue?after=${after}`)
+    const location = await admin.ok.post('/locations', {
+      code: 'A',
+      name: 'Rack',
+    })
+    await admin.ok.post(`/products/${saved['V-1'].id}/adjustments`, {
+      locationId: location.id,
+      qty: 1.5,
+      reason: 'Found',
+    })
+    const { cursor } = await read()
+    await admin.ok.patch(`/locations/${location.id}`, { name: 'Shelf' })
+    const changes = await read(cursor)
+    assert.deepEqual(
+      unpackProducts(changes.packed).map(({ code, onHand, stock }) => [
+        code,
+        onHand,
+        stock[0].locationName,
+      ]),
+      [['V-1', 1.5, 'Shelf']]
+    )
+    assert.deepEqual((await read(changes.cursor)).packed.rows, [])
+
+    const { restarted, packed } = await read(
+      encodeCursor([Date.now() + DAY, 1])
+    )
+    assert.deepEqual(
+      [restarted, packed.rows.length],
+      [true, awkwardProducts.length]
+    )
   })
 
   it('lets two products swap barcodes in one save', async (t) => {

@@ -1,22 +1,40 @@
-import { range, sortBy } from 'es-toolkit'
+import { range, sortBy, uniq } from 'es-toolkit'
 import { overRows } from './given.js'
 
 // The index only proposes products, and may propose too many: rules/ decides.
 
-const MAX_TRIGRAMS = 16
 const LIKE_SLOTS = range(3).map((index) => `like${index}`)
 
-// A trigram index cannot find one or two letters. So SQLite's also holds the text
-// with a filler around each letter, where "a" is the trigram ·a· and "ab" is a·b.
-const FILLER = '\x01'
-const spacedOut = (text) => ['', ...text, ''].join(FILLER)
+// SQLite's index holds every piece of these lengths of every word. Trigrams alone
+// cannot find one or two letters, and so many products share each one that a rare
+// word or a code would cost more with every product added.
+const GRAM_LENGTHS = [5, 3, 2, 1]
+const MAX_GRAMS = 12
 
-function trigramsOf(word) {
-  const letters = [...word]
-  if (letters.length === 1) return [spacedOut(word)]
-  if (letters.length === 2) return [letters.join(FILLER)]
-  return range(letters.length - 2).map((at) =>
-    letters.slice(at, at + 3).join('')
+// Keeps FTS5 from splitting at punctuation, and makes each letter one code unit.
+const asToken = (word) =>
+  word.replace(/[^A-Za-z\d]/gu, (sign) =>
+    String.fromCharCode(0x80 + (sign.codePointAt(0) % 0xd000))
+  )
+
+function gramsToStore(searchText) {
+  const grams = new Set()
+  for (const token of searchText.split(' ').map(asToken)) {
+    for (const length of GRAM_LENGTHS) {
+      for (let at = 0; at + length <= token.length; at++) {
+        grams.add(token.slice(at, at + length))
+      }
+    }
+  }
+  return [...grams].join(' ')
+}
+
+// The longest pieces that cover the word, from its end, where codes differ most.
+function gramsToFind(word) {
+  const token = asToken(word)
+  const length = GRAM_LENGTHS.find((each) => each <= token.length)
+  return [...range(token.length - length, 0, -3), 0].map((at) =>
+    token.slice(at, at + length)
   )
 }
 
@@ -27,7 +45,7 @@ const sqlite = {
       { seq: 'bigint', text: 'text' },
       sortBy(products, ['seq']).map(({ seq, searchText }) => ({
         seq,
-        text: searchText + spacedOut(searchText),
+        text: gramsToStore(searchText),
       })),
       (given) =>
         trx
@@ -41,14 +59,10 @@ const sqlite = {
       .selectFrom('productSearch')
       .crossJoin('products')
       .whereRef('products.seq', '=', 'productSearch.rowid')
-      .where('productSearch', 'match', slot('trigrams')),
+      .where('productSearch', 'match', slot('grams')),
   values(words) {
-    const all = [...new Set(words.flatMap(trigramsOf))]
-    const step = Math.ceil(all.length / MAX_TRIGRAMS)
-    const trigrams = all
-      .filter((_trigram, index) => index % step === 0)
-      .map((trigram) => `"${trigram.replaceAll('"', '""')}"`)
-    return { trigrams: trigrams.join(' ') }
+    const grams = uniq(words.flatMap(gramsToFind)).slice(0, MAX_GRAMS)
+    return { grams: grams.map((gram) => `"${gram}"`).join(' ') }
   },
 }
 

@@ -86,3 +86,36 @@ test('after a restart with no connection, a product never opened is found and ma
   await phone.tap('Scan a product')
   await phone.find('heading', 'Steam trap, DN20').waitFor()
 })
+
+test('an admin adds a location and a product, adjusts its level, and gives the location up', async (t) => {
+  const office = await (await openDemo(t)).office()
+  await office.open('Locations')
+  await office.click('Add location')
+  await office.fill({ Code: 'LAB', Name: 'Test lab' })
+  await office.save()
+
+  await office.open('Products')
+  await office.click('Add product')
+  await office.fill({
+    Code: 'CH-9',
+    Name: 'Talc',
+    Unit: 'kg',
+    Minimum: '2,5',
+    Barcode: '02001042000018',
+  })
+  await office.click('Save')
+  await office.see('This barcode already belongs to CH-1042')
+  await office.fill({ Barcode: '' })
+  await office.save()
+
+  await office.fill({ 'Search code, name or barcode': 'talc' })
+  await office.click('CH-9')
+  assert.equal(await office.input('Minimum').inputValue(), '2.5')
+  await office.click('Add to a location')
+  await office.select('Location', 'Test lab · LAB')
+  await office.fill({ 'Level now': '0', Reason: 'Shelf set aside' })
+  await office.click('Set level')
+  await office.see(/Ines Duarte · Shelf set aside/)
+  await office.click('No longer kept here')
+  await office.see('No location keeps this product yet.')
+})

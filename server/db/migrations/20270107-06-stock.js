@@ -9,8 +9,10 @@ const postgresSearch = [
 const sqliteSearch = [
   `create virtual table "productSearch" using fts5(
     text, content='', contentless_delete=1, detail=none,
-    tokenize='trigram case_sensitive 1'
+    tokenize='ascii'
   )`,
+  // Small pages let a search leap through the long list of a common word.
+  `insert into "productSearch" ("productSearch", rank) values ('pgsz', 250)`,
 ]
 
 export async function up(db) {
