@@ -1,6 +1,8 @@
 import { sortBy } from 'es-toolkit'
+import { sql } from 'kysely'
 import { refusal } from '#rules/errors.js'
 import { issueAsSeenBy } from '#rules/issues.js'
+import { bladderChangesOf } from '#rules/reports/bladderChanges.js'
 import { downtimeStatuses } from '#rules/reports/downtime.js'
 import { periodOf } from '#rules/reports/period.js'
 import { isoTime } from '#rules/time.js'
@@ -44,7 +46,10 @@ async function readBladderChanges(db, period) {
       eb('bladderOutId', 'is not', null).or('bladderInId', 'is not', null)
     )
   const rows = await readWithin(period, swaps, 'at')
-  return rows.map((row) => ({ ...row, changedAt: isoTime(row.at) }))
+  return bladderChangesOf(sortBy(rows, ['at', 'seq'])).map((row) => ({
+    ...row,
+    changedAt: isoTime(row.at),
+  }))
 }
 
 // The incoming crew reads the handover in their own shift, which is then the next one.
@@ -58,7 +63,8 @@ async function readOpenIssues(db, user, shift) {
   const rows = await selectIssues(db)
     .select(({ fn }) => fn.countAll().over().as('total'))
     .where('urgency', '>', 0)
-    .where('capturedAt', '<', shift.to)
+    // The plus keeps SQLite on the urgency index, which skips the years of closed issues.
+    .where(sql`+"capturedAt"`, '<', shift.to)
     .orderBy('urgency', 'desc')
     .orderBy('issues.seq', 'desc')
     .limit(MAX_ISSUES_LISTED)

@@ -321,6 +321,20 @@ onEachEngine('a week worked out apart from the code', (engine) => {
       )
     })
 
+    await t.test(
+      "of Wednesday's bladder change, entered in two steps",
+      async () => {
+        const { bladderChanges } = await read(
+          '/handover?date=2026-03-04&shift=1'
+        )
+        assertTable(
+          bladderChanges,
+          ['changedAt', 'bladderOutCode', 'bladderInCode'],
+          [[iso(4, '10:00'), 'B-1', 'B-2']]
+        )
+      }
+    )
+
     await t.test('of the latest two handovers', async () => {
       const current = await read('/handover')
       const last = await read(

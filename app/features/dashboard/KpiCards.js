@@ -52,7 +52,7 @@ const cards = [
   ['outputToday', 'disc', 'Output', outputCard],
   ['pressesRunning', 'play-circle', 'StoppedPresses', pressCard],
   ['openIssues', 'warning', 'OpenIssues', issueCard],
-  ['lowStockItems', 'cube', 'LowStockItems', stockCard],
+  ['lowStockItems', 'cube', 'LowStock', stockCard],
 ]
 
 export default function KpiCards({ dashboard }) {

@@ -5,7 +5,6 @@ import { rememberFilter } from './filters/chosenFilter'
 import HandoverScreen from './reports/HandoverScreen'
 import ReportMenuScreen from './reports/ReportMenuScreen'
 import ReportScreen from './reports/ReportScreen'
-import LowStockScreen from './rows/LowStockScreen'
 import OpenIssuesScreen from './rows/OpenIssuesScreen'
 import OutputScreen from './rows/OutputScreen'
 import StoppedPressesScreen from './rows/StoppedPressesScreen'
@@ -30,7 +29,6 @@ export default {
     route('Output', 'dashboard/output', OutputScreen),
     route('StoppedPresses', 'dashboard/presses', StoppedPressesScreen),
     route('OpenIssues', 'dashboard/issues', OpenIssuesScreen),
-    route('LowStockItems', 'dashboard/stock', LowStockScreen),
     route('Reports', 'reports', ReportMenuScreen),
     route(
       'Report',

@@ -1,14 +1,15 @@
 const TOP = 10
+const VALUE_AXIS = 44
 const DATE_AXIS = 22
 const MAX_BAR_WIDTH = 44
 const LETTER_WIDTH = 6.6
 
-// Zero and two to four round values, the last of which is at least `highest`.
+// Zero and up to three round values, the last of which is at least `highest`.
 function ticksUpTo(highest) {
-  const rough = (highest || 1) / 4
+  const rough = highest / 3
   const power = 10 ** Math.floor(Math.log10(rough))
-  const step = [1, 2, 5, 10].find((round) => round * power >= rough) * power
-  const length = Math.ceil((highest || 1) / step) + 1
+  const step = [1, 2, 3, 5, 10].find((round) => round * power >= rough) * power
+  const length = Math.ceil(highest / step) + 1
   return Array.from({ length }, (_, index) => index * step)
 }
 
@@ -37,7 +38,7 @@ export default function geometry({
   slotCount,
 }) {
   const values = ticksUpTo(highest)
-  const left = widthOf(values.map(tickText)) + 10
+  const left = Math.max(VALUE_AXIS, widthOf(values.map(tickText)) + 10)
   const base = height - DATE_AXIS
   const groupWidth = (width - left) / dateLabels.length
   const slotWidth = Math.min((groupWidth * 0.86) / slotCount, MAX_BAR_WIDTH)

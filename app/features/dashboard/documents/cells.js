@@ -1,5 +1,5 @@
 // The screen, the PDF and the CSV are all made from one document:
-//   { name, title, subtitle?, scope, takenAt, totals, figures, tables }
+//   { name, title, subtitle?, shift?, scope, takenAt, totals, figures, tables }
 // `figures` names columns of `totals`. A table is { title, columns, rows, none?, meter? }.
 // The ending of a column's name says what it holds: Seconds, Percent or At.
 import { t } from '../../../contexts/language'
@@ -32,14 +32,15 @@ export function columnLabel(column, { short } = {}) {
     : label
 }
 
-export function cellText({ scope }, column, row) {
+export function cellText({ scope, shift }, column, row) {
   const value = row[column]
   if (value == null) return NO_FIGURE
   if (column.endsWith('Seconds')) return hoursText(value)
   if (column.endsWith('Percent')) return percentText(value)
   if (column.endsWith('At')) {
     const { date, clock } = plantTime(value, scope.timeZone)
-    return date === scope.to ? clock : `${formatDay(date)} ${clock}`
+    const isInShift = value >= shift.from && value < shift.to
+    return isInShift ? clock : `${formatDay(date)} ${clock}`
   }
   return typeof value === 'number' ? formatNumber(Math.round(value)) : value
 }

@@ -7,7 +7,7 @@ import { linkTo, outputByLine, outputColumns, pressRow } from './rows'
 
 const withStatus = (statusLook) => ({ statusLook, status: statusLook.label })
 
-const stopTable = ({ stops }) => ({
+const stopTable = ({ stops, next }) => ({
   title: t('handover.stops'),
   columns: [
     'press',
@@ -21,7 +21,9 @@ const stopTable = ({ stops }) => ({
     const look = pressStatusLook(stop.status)
     const label = stop.endedAt
       ? look.label
-      : t('handover.ongoing', { status: look.label })
+      : t(next ? 'handover.handedOver' : 'handover.ongoing', {
+          status: look.label,
+        })
     return {
       ...pressRow(stop),
       ...withStatus({ ...look, label }),
@@ -90,6 +92,7 @@ export const handoverDocument = (handover) => ({
   name: 'handover',
   title: t('handover.title'),
   subtitle: shiftHours(handover),
+  shift: handover.shift,
   scope: handover.scope,
   takenAt: handover.takenAt,
   totals: handover.totals,

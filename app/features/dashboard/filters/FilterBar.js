@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Chip from '../../../components/Chip'
 import { t } from '../../../contexts/language'
 import { layout } from '../../../styles/theme'
@@ -26,20 +26,24 @@ export default function FilterBar({ query }) {
     },
   }
   return (
-    <View style={layout.wrap}>
+    <View style={layout.row}>
       <Chip
         icon="calendar-outline"
         label={range}
         aria-label={`${t('dashboard.filters.dates')}: ${range}`}
         onPress={() => setOpen('range')}
+        style={layout.shrink}
       />
       <Chip
         icon="time-outline"
         label={shiftLabel(filter.shift)}
         onPress={() => setOpen('shift')}
+        style={styles.shift}
       />
       {open === 'range' && <RangeDialog {...dialog} />}
       {open === 'shift' && <ShiftDialog {...dialog} />}
     </View>
   )
 }
+
+const styles = StyleSheet.create({ shift: { maxWidth: '46%' } })

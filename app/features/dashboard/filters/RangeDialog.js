@@ -8,7 +8,8 @@ import { t } from '../../../contexts/language'
 import useForm from '../../../hooks/useForm'
 import { presetLabel } from './labels'
 
-const presets = [1, 7, 14, 30, 90, 365]
+// The long ones are whole weeks, as their charts are.
+const presets = [1, 7, 14, 30, 13 * 7, 52 * 7]
 
 export default function RangeDialog({ filter, scope, onChoose, onClose }) {
   const { shift } = filter

@@ -15,10 +15,12 @@ export function rangeLabel({ from, to }) {
   return t('dashboard.filters.range', { from: first, to: formatDay(to) })
 }
 
-export const presetLabel = (days) =>
-  days === 1
-    ? t('dashboard.filters.today')
+export function presetLabel(days) {
+  if (days === 1) return t('dashboard.filters.today')
+  return days > 31
+    ? t('dashboard.filters.lastWeeks', { weeks: days / 7 })
     : t('dashboard.filters.lastDays', { days })
+}
 
 export const shiftLabel = (shift) =>
   shift

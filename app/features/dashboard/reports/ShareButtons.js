@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Button from '../../../components/Button'
 import { t } from '../../../contexts/language'
 import { shareCsv, sharePdf } from '../../../services/share'
 import { toast } from '../../../services/toast'
-import { layout } from '../../../styles/theme'
+import { layout, space } from '../../../styles/theme'
 import { errorText } from '../../../utils/errorText'
 import asCsv from '../documents/asCsv'
 import asHtml from '../documents/asHtml'
@@ -18,7 +18,7 @@ function ShareButton({ share, ...button }) {
     <Button
       busy={isPending}
       onPress={() => mutate()}
-      style={layout.fill}
+      style={styles.button}
       {...button}
     />
   )
@@ -50,3 +50,7 @@ export default function ShareButtons({ document }) {
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  button: { flex: 1, paddingHorizontal: space.xs },
+})
