@@ -1,5 +1,6 @@
 import { leaveDates } from './leave.js'
 import { reasonText } from './presses.js'
+import { identityKey } from './text.js'
 import { SECOND } from './time.js'
 
 // The badge counts no further.
@@ -137,7 +138,9 @@ export function isSilenced({ type, params, createdAt }, settings) {
   if (alertTypes[type].insists) return false
   const { lines, offShiftUntil } = settings
   const isOnOtherLine =
-    lines.length > 0 && Boolean(params.line) && !lines.includes(params.line)
+    lines.length > 0 &&
+    Boolean(params.line) &&
+    !lines.map(identityKey).includes(identityKey(params.line))
   return isOnOtherLine || createdAt < (offShiftUntil ?? 0)
 }
 

@@ -72,6 +72,15 @@ const removalOfBladder = prepared((db, slot) =>
     .limit(1)
 )
 
+const closeOfCount = prepared((db, slot) =>
+  db
+    .selectFrom('countSessions')
+    .$call(withActor('countSessions', 'closedBy'))
+    .select('status as action')
+    .where('countSessions.id', '=', slot('id'))
+    .where('status', '=', 'closed')
+)
+
 const oneByOne = (query, valuesOf) => (db, alerts) =>
   Promise.all(
     alerts.map(async (alert) => (await query(db, valuesOf(alert)))[0])
@@ -90,6 +99,7 @@ const handlingOfType = {
     codeKey: identityKey(params.bladderCode),
     at: Date.parse(createdAt),
   })),
+  count_submitted: oneByOne(closeOfCount, ({ refId }) => ({ id: refId })),
 }
 
 // Fills in `handled` on each of the alerts, and gives them back.

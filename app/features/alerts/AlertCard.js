@@ -23,6 +23,10 @@ function ageText({ createdAt }, now) {
   return age < HOUR ? formatDuration(age) : formatClock(createdAt)
 }
 
+// A stop may be entered long after it began.
+const sinceText = ({ params: { since } }) =>
+  since ? ` · ${t('alerts.since', { time: formatClock(since) })}` : ''
+
 export default function AlertCard({ alert, now }) {
   const { read, handled } = alert
   const { icon, color } = alertLook(alert)
@@ -46,7 +50,7 @@ export default function AlertCard({ alert, now }) {
           <View style={[layout.fill, styles.words]}>
             <Text variant={read ? 'body' : 'strong'}>{title}</Text>
             <Text variant="caption" numberOfLines={3}>
-              {body}
+              {body + sinceText(alert)}
             </Text>
             {handled && (
               <Status

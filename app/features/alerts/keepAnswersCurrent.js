@@ -2,7 +2,7 @@ import debounce from 'lodash.debounce'
 import { alertTypes } from '#rules/alerts.js'
 import { SECOND } from '#rules/time.js'
 import { onLiveEvent } from '../../services/liveEvents'
-import { refresh } from '../../services/queryClient'
+import { queryClient, refresh } from '../../services/queryClient'
 
 const pathsOfTopic = {
   issues: ['/issues', '/presses/'],
@@ -29,12 +29,23 @@ function markStale(...paths) {
 export const markAlertStale = ({ type }) =>
   markStale('/alerts', ...(pathsOfTopic[alertTypes[type]?.topic] ?? []))
 
+// The list says who dealt with an alert, so it follows the records of those still open.
+function noteChangeOf({ id }) {
+  const isOpenAlert = ({ refId, handled }) => refId === id && !handled
+  const isListed = queryClient
+    .getQueriesData({ queryKey: ['/alerts'] })
+    .some(([, list]) =>
+      list?.pages.some(({ items }) => items.some(isOpenAlert))
+    )
+  if (isListed) markStale('/alerts')
+}
+
 // Reloads what the server's events have made stale, once for a whole burst of them.
 export default function keepAnswersCurrent() {
   // An edit may settle a press's alert. Cures, which come far more often, never do.
   const lastEdits = new Map()
   function notePress({ id, updatedAt }) {
-    if (lastEdits.get(id) !== updatedAt) markStale('/alerts')
+    if (lastEdits.get(id) !== updatedAt) noteChangeOf({ id })
     lastEdits.set(id, updatedAt)
   }
 
@@ -46,6 +57,7 @@ export default function keepAnswersCurrent() {
     onLiveEvent('issue', () => markStale('/alerts', ...pathsOfTopic.issues)),
     onLiveEvent('read', () => markStale('/alerts')),
     onLiveEvent('leave', () => markStale('/leave-messages')),
+    onLiveEvent('count', noteChangeOf),
     onLiveEvent('press', notePress),
   ]
   return () => stops.forEach((stop) => stop())

@@ -14,6 +14,7 @@ export default {
     earlierToday: 'Earlier today',
     yesterday: 'Yesterday',
     now: 'now',
+    since: 'since %{time}',
     markAll: 'Mark all read',
     markRead: 'Mark read: %{title}',
     oneMarked: 'An alert marked read',

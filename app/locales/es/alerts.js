@@ -14,6 +14,7 @@ export default {
     earlierToday: 'Hoy, más temprano',
     yesterday: 'Ayer',
     now: 'ahora',
+    since: 'desde las %{time}',
     markAll: 'Marcar todo leído',
     markRead: 'Marcar como leída: %{title}',
     oneMarked: 'Una alerta marcada como leída',

@@ -14,6 +14,7 @@ export default {
     earlierToday: 'Trước đó hôm nay',
     yesterday: 'Hôm qua',
     now: 'vừa xong',
+    since: 'từ %{time}',
     markAll: 'Đã đọc tất cả',
     markRead: 'Đánh dấu đã đọc: %{title}',
     oneMarked: 'Một cảnh báo được đánh dấu đã đọc',
