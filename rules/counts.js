@@ -63,6 +63,8 @@ export function varianceOf({ countedQty, expectedQty }) {
 
 export const differs = (line) => line.countedQty !== line.expectedQty
 
+export const hasMovedSince = (line) => line.levelAfter !== line.countedQty
+
 // Units differ from line to line, so the percentage leads. A new item counts as 100.
 const shareOf = ({ variancePercent }) => Math.abs(variancePercent ?? 100)
 

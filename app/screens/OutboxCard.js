@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Button from '../components/Button'
 import Card from '../components/Card'
 import FieldError from '../components/FieldError'
@@ -9,7 +9,7 @@ import { t } from '../contexts/language'
 import { outboxKinds } from '../features'
 import { ask } from '../services/ask'
 import { outbox } from '../services/outbox'
-import { colors, layout } from '../styles/theme'
+import { colors, layout, space } from '../styles/theme'
 import { errorText } from '../utils/errorText'
 import { formatMoment } from '../utils/format'
 
@@ -27,7 +27,7 @@ async function discardAfterAsking(item) {
 
 export default function OutboxCard({ item }) {
   const navigation = useNavigation()
-  const { icon, describe, fix } = outboxKinds[item.kind]
+  const { icon, describe, fix, canFix = () => true } = outboxKinds[item.kind]
   const count = item.photoIds.length
   const progress = [
     t('outbox.savedAt', { time: formatMoment(item.queuedAt) }),
@@ -35,7 +35,7 @@ export default function OutboxCard({ item }) {
       t(item.record ? 'outbox.photosLeft' : 'outbox.photos', { count }),
   ]
   const mend =
-    fix && !item.record
+    fix && !item.record && canFix(item)
       ? { label: t('outbox.fix'), onPress: () => fix(item, navigation) }
       : { label: t('common.retry'), onPress: () => outbox().retry(item.id) }
 
@@ -46,7 +46,7 @@ export default function OutboxCard({ item }) {
       {item.problem && (
         <>
           <FieldError message={errorText(item.problem)} />
-          <View style={layout.row}>
+          <View style={[layout.row, styles.actions]}>
             <Button
               compact
               kind="outline"
@@ -61,3 +61,5 @@ export default function OutboxCard({ item }) {
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ actions: { marginTop: space.xs } })

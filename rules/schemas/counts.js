@@ -67,6 +67,7 @@ const countedProduct = z.object({
   productId: id,
   productCode: z.string(),
   productName: z.string(),
+  barcode: z.string().nullable(),
   unit: z.string(),
   expectedQty: z.number(),
 })
@@ -93,13 +94,13 @@ export const countLineSchema = countedProduct.extend({
 
 export const countChangesSchema = countSessionSchema.extend({
   lines: z.array(countLineSchema),
+  lateEntries: z.array(countLineSchema),
 })
 
 export const countDetailSchema = countChangesSchema.extend({
   uncounted: z
     .array(countedProduct)
     .describe('On the books here, but scanned by nobody.'),
-  lateEntries: z.array(countLineSchema),
 })
 
 export const stepAnswerSchema = countDetailSchema.partial({

@@ -25,6 +25,7 @@ export const lineTypes = {
 export const productColumns = [
   'products.code as productCode',
   'products.name as productName',
+  'barcode',
   'unit',
   'minLevel',
   'retired',

@@ -35,20 +35,24 @@ async function readUncounted(db, session, lines) {
     .filter(({ expectedQty }) => expectedQty !== 0)
 }
 
+const withLines = async (db, session, rows) => ({
+  ...session,
+  lines: await currentLines(db, session, rows),
+  lateEntries: isRunning(session) ? [] : await readLateEntries(db, session),
+})
+
 // The session is read first, so that its revision never claims more than the lines show.
 export async function readCount(db, sessionId) {
   const session = await readSession(db, sessionId)
   const rows = await countedLines(db, { sessionId })
   return {
-    ...session,
-    lines: await currentLines(db, session, rows),
+    ...(await withLines(db, session, rows)),
     uncounted: await readUncounted(db, session, rows),
-    lateEntries: await readLateEntries(db, session),
   }
 }
 
 export async function readChanges(db, sessionId, since) {
   const session = await readSession(db, sessionId)
   const rows = await linesChangedSince(db, { sessionId, since })
-  return { ...session, lines: await currentLines(db, session, rows) }
+  return withLines(db, session, rows)
 }

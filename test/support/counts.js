@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { range } from 'es-toolkit'
 import { toThousandths } from '#rules/quantities.js'
 import { DAY } from '#rules/time.js'
+import { takeEntry } from '#server/counts/takeEntry.js'
 import { postEntries } from '#server/stock/postEntries.js'
 import { saveProducts } from '#server/stock/saveProducts.js'
 
@@ -32,3 +33,43 @@ export const stockParts = (db, locationId, count) =>
     )
     return ids
   })
+
+// Opens a count of a new location with `parts` products, and counts the first `lines` of them.
+export async function openLongCount(
+  { db, admin },
+  supervisor,
+  { lines, parts = lines }
+) {
+  const store = await admin.ok.post('/locations', {
+    code: 'PARTS',
+    name: 'Parts store',
+  })
+  const productIds = await stockParts(db, store.id, parts)
+  const { id } = await supervisor.ok.post('/count-sessions', {
+    locationId: store.id,
+  })
+  await db.write(async (trx) => {
+    for (const [index, productId] of productIds.slice(0, lines).entries())
+      await takeEntry(trx, supervisor, id, anEntry(productId, 48 + (index % 5)))
+  })
+  return {
+    id,
+    path: `/count-sessions/${id}`,
+    uncounted: productIds.slice(lines),
+  }
+}
+
+// As a handheld does it: the scanner types the code, and its keys the quantity.
+export async function scanAndType({ page }, code, qty) {
+  for (const [field, text] of [
+    ['Code', code],
+    ['Quantity', String(qty)],
+  ]) {
+    await page.waitForFunction(
+      (label) => document.activeElement.ariaLabel === label,
+      field
+    )
+    await page.keyboard.insertText(text)
+    await page.keyboard.press('Enter')
+  }
+}

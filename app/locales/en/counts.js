@@ -1,1 +1,136 @@
-export default {}
+export default {
+  panes: { counts: 'Counts' },
+  counts: {
+    count: 'Count',
+    title: 'Count: %{locationName}',
+    filters: { running: 'In progress', ended: 'Finished' },
+    statuses: {
+      open: 'Counting',
+      recount: 'Recount',
+      submitted: 'Submitted',
+      closed: 'Closed',
+      discarded: 'Discarded',
+    },
+    empty: {
+      running: 'Nothing is being counted',
+      ended: 'No finished counts yet',
+      start: 'Start a count, and anyone on the floor can join it.',
+      wait: 'When a supervisor starts a count, you can join it here.',
+    },
+    start: {
+      action: 'Start count',
+      title: 'Count which location?',
+      search: 'Location name or code',
+      scan: 'Scan a location label',
+      choose: 'Choose from the list',
+      none: 'No location found',
+      noneHelp: 'The information department adds locations.',
+    },
+    lines: { one: '1 line', other: '%{count} lines' },
+    differ: { one: '1 differs', other: '%{count} differ' },
+    countedHeading: 'Counted',
+    noLines: 'Scan the first item',
+    noLinesHelp:
+      'Scan a label, type how much there is, and go on to the next. It works with no signal too.',
+    findByName: 'Find a product by name',
+    expected: 'Expected %{qty}',
+    counted: 'Counted %{qty}',
+    newItem: 'New item',
+    match: 'Match',
+    quantity: 'Quantity',
+    review: 'Review and submit',
+    seeSummary: 'See the summary',
+    keepCounting: 'Keep counting',
+    arrivedLate: 'Late, not posted: %{productName}. The count had ended.',
+    notices: {
+      submitted: 'Submitted by %{submittedByName}',
+      submittedHelp: 'Your lines are taken until a supervisor closes it.',
+      recount: 'Sent back for a recount',
+      recountHelp: 'Scan the lines that differ again, then submit.',
+    },
+    clash: {
+      title: 'Add or replace?',
+      counted: '%{name} is already counted: %{entries}.',
+      yours: 'You counted %{amount}.',
+      add: 'Add, making %{amount}',
+      replace: 'Replace with %{amount}',
+      keep: 'Keep %{amount}',
+      prompt: 'Counted twice. Tap to add or replace.',
+    },
+    takeOut: {
+      action: 'Take the line out',
+      title: 'Take this line out?',
+      message:
+        'The product will keep its level. If there is none here, count 0 instead.',
+    },
+    parts: {
+      late: 'Late, not posted',
+      differing: 'Different',
+      uncounted: 'Not counted',
+      matching: 'Matching',
+    },
+    keepLevel: 'Their levels stay',
+    nothingHere: 'No lines here',
+    movedSince: 'Stock moved after the scan: new level %{amount}',
+    low: 'Below the minimum',
+    waits: {
+      submit: 'Waiting to submit',
+      connection: 'It is submitted as soon as the plant server answers.',
+      unsent: {
+        one: '1 line on this phone must be sent first.',
+        other: '%{count} lines on this phone must be sent first.',
+      },
+      refused: {
+        one: '1 line needs your attention first.',
+        other: '%{count} lines need your attention first.',
+      },
+      supervisor: 'Submitted. A supervisor will close it.',
+    },
+    submit: {
+      action: 'Submit count',
+      afterLines: '%{locationName} · goes after its lines',
+    },
+    recount: {
+      action: 'Send back for a recount',
+      title: 'Send it back?',
+      message: 'The count opens again with its lines, and nothing is posted.',
+      confirm: 'Send back',
+      done: 'Sent back for a recount',
+    },
+    discard: {
+      action: 'Discard count',
+      title: 'Discard this count?',
+      message:
+        'None of its lines are posted, and stock stays as it is. This cannot be undone.',
+      confirm: 'Discard',
+      done: 'Count discarded',
+    },
+    close: {
+      action: 'Close count',
+      title: 'Post this count to stock?',
+      posted: {
+        one: 'Sets the level of 1 product.',
+        other: 'Sets the levels of %{count} products.',
+      },
+      differing: {
+        one: '1 differs from the books.',
+        other: '%{count} differ from the books.',
+      },
+      moved: {
+        one: '1 has moved since its scan, and that still counts.',
+        other: '%{count} have moved since their scan, and that still counts.',
+      },
+      low: {
+        one: '1 ends below its minimum. Managers are alerted.',
+        other: '%{count} end below their minimum. Managers are alerted.',
+      },
+      uncounted: {
+        one: '1 product that nobody scanned keeps its level.',
+        other: '%{count} products that nobody scanned keep their level.',
+      },
+      message: 'This cannot be undone.',
+      confirm: 'Close and post',
+      done: 'Count closed, and stock updated',
+    },
+  },
+}

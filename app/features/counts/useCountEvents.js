@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native'
+import debounce from 'lodash.debounce'
+import { useEffect } from 'react'
+import { onLiveEvent } from '../../services/liveEvents'
+
+const GATHER = 400
+
+// Reloads `query` when a count changes: the one with `id`, or else any.
+export default function useCountEvents({ refetch }, id) {
+  const isFocused = useIsFocused()
+  useEffect(() => {
+    if (!isFocused) return
+    let reading = null
+    // A read under way may have missed the change, but on a slow line it must get to finish.
+    async function readAgain() {
+      await reading
+      reading = refetch({ cancelRefetch: false })
+    }
+    const soon = debounce(readAgain, GATHER, { maxWait: GATHER })
+    const stops = [
+      onLiveEvent('count', (event) => (!id || event.id === id) && soon()),
+      onLiveEvent('connected', soon),
+      soon.cancel,
+    ]
+    return () => stops.forEach((stop) => stop())
+  }, [id, refetch, isFocused])
+}
