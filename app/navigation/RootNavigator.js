@@ -35,6 +35,8 @@ export default function RootNavigator() {
       linking={linking}
       documentTitle={documentTitle}>
       <Stack.Navigator
+        // A link from a mail opens once its reader has signed in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={screenOptions}
         screenLayout={({ children }) => (
           <Fragment key={language}>{children}</Fragment>

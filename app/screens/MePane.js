@@ -9,6 +9,7 @@ import Text from '../components/Text'
 import { appVersion } from '../config/settings'
 import { currentLanguage, t } from '../contexts/language'
 import { useMay, useSession } from '../contexts/session'
+import AlertSettings from '../features/alerts/AlertSettings'
 import { askForLanguage } from '../services/language'
 import { useOutbox } from '../services/outbox'
 import { layout } from '../styles/theme'
@@ -24,6 +25,7 @@ export default function MePane() {
   return (
     <ScrollView contentContainerStyle={layout.page}>
       <ProfileCard user={user} />
+      <AlertSettings />
       <Section title={t('me.settings')}>
         <Card>
           <Row

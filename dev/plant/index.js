@@ -1,5 +1,6 @@
 import { createPlant } from '#server/plant/plant.js'
 import { DEMO_PASSWORD } from '../accounts.js'
+import { putAlertsInOrder } from './alerts.js'
 import { seedCounts } from './counts.js'
 import { seedIssues } from './issues.js'
 import { seedLeave } from './leave.js'
@@ -15,6 +16,7 @@ const steps = [
   seedLeave,
   seedStock,
   seedCounts,
+  putAlertsInOrder,
 ]
 
 export async function seedDemoPlant(

@@ -92,7 +92,7 @@ test('the core job, from an empty data folder to a resolved issue', async (t) =>
   await supervisor.openTab('Alerts')
   await supervisor.see('Serious issue on P-12')
   assert.equal(await supervisor.text(/P-12/).count(), 1)
-  await supervisor.tap(/Serious issue on P-12/)
+  await supervisor.tap(/^Serious issue on P-12/)
   await supervisor.tap('Open photo 1')
   await supervisor.page.waitForFunction(() =>
     [...document.images].some((image) => image.naturalWidth === 800)
