@@ -11,6 +11,16 @@ import { DEMO_PASSWORD } from '../../dev/accounts.js'
 const written = (number) => number.toLocaleString('en')
 const card = (phone, words) => phone.find('button', new RegExp(`^${words}`))
 
+async function download(phone, button) {
+  const downloading = phone.page.waitForEvent('download')
+  await phone.tap(button)
+  const file = await downloading
+  return {
+    name: file.suggestedFilename(),
+    csv: await readFile(await file.path(), 'utf8'),
+  }
+}
+
 test('Acceptance check 9: executive access', async (t) => {
   const demo = await openDemo(t, { days: 2 })
   const phone = await demo.phoneOf('executive')
@@ -40,6 +50,32 @@ test('Acceptance check 9: executive access', async (t) => {
     await visit('Open issues', /Steam leak at the upper platen/, 'Timeline')
     await visit('Low-stock items', new RegExp(product.code), 'By location')
   })
+
+  await t.test(
+    'each report opens and is shared, and so are the records',
+    async () => {
+      await phone.tap('Shift handover and reports')
+      for (const [report, heading] of [
+        [/^Downtime/, 'Mean time to repair (MTTR)'],
+        [/^Bladder life/, 'Share of limit'],
+        [/^Issues/, 'Mean time to resolve'],
+      ]) {
+        await phone.tap(report)
+        await phone.see(heading)
+        assert.ok((await download(phone, 'Share CSV')).csv.includes(heading))
+        await phone.tap('Back')
+      }
+      assert.match(
+        (await download(phone, 'Share issue records')).csv,
+        /^\ufeff\w.*Steam leak at the upper platen/s
+      )
+      assert.match(
+        (await download(phone, 'Share count records')).csv,
+        /countedQty/
+      )
+      await phone.tap('Back')
+    }
+  )
 
   await t.test('a bar gives its figures, and then its rows', async () => {
     const { date, shift, cures } = series.shifts[1]
@@ -119,14 +155,8 @@ test("a technician shares the handover, without a colleague's words", async (t) 
     .first()
     .waitFor()
 
-  const downloading = page.waitForEvent('download')
-  await phone.tap('Share CSV')
-  const download = await downloading
-  assert.match(
-    download.suggestedFilename(),
-    /^handover_[\d-]{10}_shift-\d\.csv$/
-  )
-  const csv = await readFile(await download.path(), 'utf8')
+  const { name, csv } = await download(phone, 'Share CSV')
+  assert.match(name, /^handover_[\d-]{10}_shift-\d\.csv$/)
   const issues = Papa.parse(csv, { delimiter: ',' }).data.filter(
     ([title, severity]) => title === 'Other issue' && severity === 'High'
   )

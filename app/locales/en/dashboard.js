@@ -101,6 +101,11 @@ export default {
     anyDates: 'For any dates',
     sharePdf: 'Share PDF',
     shareCsv: 'Share CSV',
+    records: {
+      title: 'Every record, as CSV',
+      issues: 'Share issue records',
+      counts: 'Share count records',
+    },
     showAll: 'Show all %{rows}',
     takenAt: 'Figures as of %{time} (%{timeZone})',
     inMinutes: '%{label} (min)',

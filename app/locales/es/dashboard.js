@@ -101,6 +101,11 @@ export default {
     anyDates: 'De cualquier periodo',
     sharePdf: 'Enviar PDF',
     shareCsv: 'Enviar CSV',
+    records: {
+      title: 'Todos los registros, en CSV',
+      issues: 'Enviar las incidencias',
+      counts: 'Enviar los recuentos',
+    },
     showAll: 'Ver las %{rows} filas',
     takenAt: 'Cifras a %{time} (%{timeZone})',
     inMinutes: '%{label} (min)',

@@ -101,6 +101,11 @@ export default {
     anyDates: 'Cho khoảng thời gian bất kỳ',
     sharePdf: 'Gửi PDF',
     shareCsv: 'Gửi CSV',
+    records: {
+      title: 'Toàn bộ bản ghi, dạng CSV',
+      issues: 'Gửi danh sách sự cố',
+      counts: 'Gửi kết quả kiểm kê',
+    },
     showAll: 'Xem cả %{rows} dòng',
     takenAt: 'Số liệu lúc %{time} (%{timeZone})',
     inMinutes: '%{label} (phút)',

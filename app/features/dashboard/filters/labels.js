@@ -7,12 +7,15 @@ export const dateLabel = (date, pattern) =>
     .locale(currentLanguage())
     .format(t(`dashboard.datePatterns.${pattern}`))
 
+// A narrow chip wraps between two dates, not inside one.
+const wholeDay = (date) => formatDay(date).replace(/ /g, '\u00a0')
+
 export function rangeLabel({ from, to }) {
   if (from === to) return `${dateLabel(to, 'weekday')} ${formatDay(to)}`
   const first = dayjs(from).isSame(to, 'month')
     ? dayjs(from).date()
-    : formatDay(from)
-  return t('dashboard.filters.range', { from: first, to: formatDay(to) })
+    : wholeDay(from)
+  return t('dashboard.filters.range', { from: first, to: wholeDay(to) })
 }
 
 export function presetLabel(days) {

@@ -5,6 +5,7 @@ import Section from '../../../components/Section'
 import { t } from '../../../contexts/language'
 import { colors } from '../../../styles/theme'
 import { reportKinds } from '../documents/reports'
+import RecordExports from './RecordExports'
 
 const Entry = ({ words, ...row }) => (
   <Card>
@@ -37,6 +38,7 @@ export default function ReportMenuScreen({ navigation }) {
           />
         ))}
       </Section>
+      <RecordExports />
     </Screen>
   )
 }

@@ -1,28 +1,11 @@
-import { useMutation } from '@tanstack/react-query'
 import { StyleSheet, View } from 'react-native'
 import Button from '../../../components/Button'
 import { t } from '../../../contexts/language'
 import { shareCsv, sharePdf } from '../../../services/share'
-import { toast } from '../../../services/toast'
 import { layout, space } from '../../../styles/theme'
-import { errorText } from '../../../utils/errorText'
 import asCsv from '../documents/asCsv'
 import asHtml from '../documents/asHtml'
-
-function ShareButton({ share, ...button }) {
-  const { mutate, isPending } = useMutation({
-    mutationFn: share,
-    onError: (error) => toast(errorText(error), 'error'),
-  })
-  return (
-    <Button
-      busy={isPending}
-      onPress={() => mutate()}
-      style={styles.button}
-      {...button}
-    />
-  )
-}
+import useSharing from './useSharing'
 
 export default function ShareButtons({ document }) {
   const { from, to, shift } = document.scope
@@ -36,16 +19,18 @@ export default function ShareButtons({ document }) {
     .join('_')
   return (
     <View style={layout.row}>
-      <ShareButton
+      <Button
+        style={styles.button}
         kind="outline"
         icon="grid-outline"
         label={t('reports.shareCsv')}
-        share={() => shareCsv(name, asCsv(document))}
+        {...useSharing(() => shareCsv(name, asCsv(document)))}
       />
-      <ShareButton
+      <Button
+        style={styles.button}
         icon="share-outline"
         label={t('reports.sharePdf')}
-        share={() => sharePdf(name, asHtml(document))}
+        {...useSharing(() => sharePdf(name, asHtml(document)))}
       />
     </View>
   )
