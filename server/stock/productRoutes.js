@@ -2,15 +2,12 @@ import * as z from 'zod'
 import { found, refusal } from '#rules/errors.js'
 import { flag, idParams, pageOf, tableQuery } from '#rules/schemas/fields.js'
 import {
-  cataloguePageSchema,
-  catalogueQuery,
   newProductInput,
   productChangeInput,
   productDetailSchema,
   productSchema,
 } from '#rules/schemas/stock.js'
 import { created } from '../http/replies.js'
-import { readCatalogue } from './catalogue.js'
 import { listProducts, productSorts } from './listProducts.js'
 import { findProduct, findScannedProduct } from './records.js'
 import { insertProduct, updateProduct } from './saveProducts.js'
@@ -53,15 +50,6 @@ export default async function productRoutes(app, { db }) {
       if (!product) throw refusal('product_not_found')
       return product
     },
-  })
-
-  app.get('/catalogue', {
-    config: { permission: 'stock.read' },
-    schema: {
-      querystring: catalogueQuery,
-      response: { 200: cataloguePageSchema },
-    },
-    handler: ({ query }) => readCatalogue(db, query),
   })
 
   app.post('/products', {

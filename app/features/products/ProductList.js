@@ -24,7 +24,7 @@ function whyEmpty({ q, low, mayMiss }) {
 
 // The products that match what is `typed`. `intro` heads the list while nothing is.
 export default function ProductList({ typed = '', low, intro, onPress }) {
-  const { q, query, isSlow, mayMiss } = useProductSearch(typed, low)
+  const { q, query, isSlow, hasFailed, mayMiss } = useProductSearch(typed, low)
   const search = useMemo(() => parseSearch(q), [q])
   const reason = whyEmpty({ q, low, mayMiss })
 
@@ -33,11 +33,13 @@ export default function ProductList({ typed = '', low, intro, onPress }) {
     list.current.scrollToOffset({ offset: 0, animated: false })
   }, [q, low])
 
-  const remark = query.data?.length > 0 && (isSlow || mayMiss) && (
+  const caveat =
+    (isSlow && 'waiting') || (hasFailed && 'failed') || (mayMiss && 'partial')
+  const remark = query.data?.length > 0 && caveat && (
     <View style={layout.row}>
       {isSlow && <ActivityIndicator aria-hidden color={colors.actionText} />}
       <Text variant="caption" style={layout.shrink}>
-        {t(isSlow ? 'products.waiting' : 'products.partial')}
+        {t(`products.${caveat}`)}
       </Text>
     </View>
   )

@@ -12,13 +12,16 @@ export default function useProduct(id) {
   const { stored, syncedAt } = useCatalogue(
     useCallback((held) => ({ stored: held.byId(id), ...held.status() }), [id])
   )
-  const isStored = stored && (!query.data || syncedAt > query.dataUpdatedAt)
+  const isOutdated = !query.data || syncedAt > query.dataUpdatedAt
+  const isStored = Boolean(stored) && isOutdated
   const product = isStored ? stored : query.data
   useStaleMark(isStored ? syncedAt : null)
 
+  // In the catalogue, an old answer would pass for as fresh as the last sync.
+  const mayKeep = isStored || !isOutdated
   useEffect(() => {
-    if (product) catalogue().noteUse(product)
-  }, [product])
+    if (mayKeep) catalogue().noteUse(product)
+  }, [mayKeep, product])
 
   return { query, product }
 }

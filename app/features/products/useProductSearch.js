@@ -53,6 +53,7 @@ export default function useProductSearch(typed, low) {
     q,
     query: isStored ? { ...stored, refetch: asked.refetch } : asked,
     isSlow: isSlow && isOnline,
+    hasFailed: isStored && isOnline && asked.isError,
     mayMiss: isStored && !status.isWhole,
   }
 }

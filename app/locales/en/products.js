@@ -9,6 +9,8 @@ export default {
     all: 'All products',
     onPhone: '%{number} on this phone',
     waiting: 'Waiting for the plant server…',
+    failed:
+      'The plant server had a problem. These figures are the phone’s own, and may be stale.',
     partial:
       'This phone holds only some of the products. The rest need a connection.',
     choose: 'Choose a product',

@@ -2,13 +2,15 @@ export default {
   panes: { search: 'Buscar' },
   products: {
     search: 'Código o nombre',
-    lowOnly: 'Solo bajos',
+    lowOnly: 'Bajos',
     low: 'Bajo',
     lowStock: 'Existencias bajas',
     recent: 'Recientes',
     all: 'Todos los productos',
     onPhone: '%{number} en el teléfono',
     waiting: 'Esperando al servidor de la planta…',
+    failed:
+      'El servidor de la planta tuvo un problema. Estas cifras son las del teléfono y pueden estar desactualizadas.',
     partial:
       'Este teléfono solo guarda parte de los productos. El resto necesita conexión.',
     choose: 'Elija un producto',
@@ -43,7 +45,7 @@ export default {
       },
       noLowMatch: {
         title: 'Ningún producto bajo coincide',
-        message: 'Desactive «Solo bajos» para buscar en todos.',
+        message: 'Desactive «Bajos» para buscar en todos.',
       },
       mayMiss: {
         title: 'No está en este teléfono',

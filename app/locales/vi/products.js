@@ -9,6 +9,8 @@ export default {
     all: 'Tất cả sản phẩm',
     onPhone: '%{number} trên máy này',
     waiting: 'Đang chờ máy chủ nhà máy…',
+    failed:
+      'Máy chủ nhà máy gặp lỗi. Đây là số liệu lưu trên điện thoại, có thể đã cũ.',
     partial:
       'Điện thoại này chỉ lưu một phần sản phẩm. Phần còn lại cần kết nối.',
     choose: 'Chọn sản phẩm',

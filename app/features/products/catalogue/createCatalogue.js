@@ -54,7 +54,14 @@ export default function createCatalogue({
       .forEach(({ id }) => shelves.remove(id))
   }
 
+  // For a product that was asked for by itself, and so has no version.
   const keep = (product) => shelves.put({ ...product, version: 0 })
+
+  const fetchAgain = (id) =>
+    get(`/products/${id}`).then(keep, (error) => {
+      if (error.status !== 404) throw error
+      shelves.remove(id)
+    })
 
   async function takePage({ packed, cursor, restarted, skipped }) {
     if (restarted) {
@@ -63,7 +70,7 @@ export default function createCatalogue({
     }
     if (skipped) {
       notes.isPartial = true
-      for (const id of notes.usedIds) keep(await get(`/products/${id}`))
+      for (const id of notes.usedIds) await fetchAgain(id)
     }
     unpackProducts(packed).forEach(shelves.put)
     notes.cursor = cursor
@@ -123,8 +130,9 @@ export default function createCatalogue({
 
     async noteUse(product) {
       await loaded
-      // One that is held already is kept current by the sync alone.
-      if (!shelves.get(product.id)) keep(product)
+      // A copy that came by the sync may be newer, and is left to the sync.
+      const held = shelves.get(product.id)
+      if (held !== product && !held?.version) keep(product)
       notes.usedIds = [...new Set([product.id, ...notes.usedIds])].slice(
         0,
         MAX_USED
