@@ -11,6 +11,8 @@ import { StartError } from '../settings.js'
 
 const FORMAT = 'treadshift-backup-1'
 export const UNFINISHED = '.unfinished'
+// A line of photos is about a megabyte, and is searched again with each chunk.
+const chunkSize = 2 ** 20
 
 const toStored = (value) =>
   Buffer.isBuffer(value) ? { base64: value.toString('base64') } : value
@@ -35,7 +37,7 @@ export async function writeArchive(file, heading, batches) {
   try {
     await pipeline(
       lines,
-      createGzip({ level: constants.Z_BEST_SPEED }),
+      createGzip({ level: constants.Z_BEST_SPEED, chunkSize }),
       createWriteStream(draft, { mode: 0o600, flush: true })
     )
     await rename(draft, file)
@@ -50,9 +52,9 @@ export async function* readArchive(file) {
     `${file} is not a Treadshift backup, or it is damaged.`
   )
   const entries = connect(
-    createReadStream(file),
-    createGunzip(),
-    split(JSON.parse),
+    createReadStream(file, { highWaterMark: chunkSize }),
+    createGunzip({ chunkSize }),
+    split('\n', JSON.parse),
     () => {}
   )
   let last

@@ -20,6 +20,8 @@ export function sqliteEngine(file, deliver) {
   const writer = new Sqlite(file)
   writer.pragma('journal_mode = WAL')
   writer.pragma('synchronous = FULL')
+  // Gives back the disk that the log took during a large import or a backup.
+  writer.pragma(`journal_size_limit = ${64 * 2 ** 20}`)
   // SQLite's own wait would block the event loop, so `begin` waits instead.
   writer.pragma('busy_timeout = 0')
   // Reads have their own connection, so they see only what is committed.
