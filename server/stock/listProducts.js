@@ -1,6 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises'
-import { identity, mapValues } from 'es-toolkit'
-import { sql } from 'kysely'
+import { identity } from 'es-toolkit'
 import { refusal } from '#rules/errors.js'
 import {
   parseSearch,
@@ -9,96 +7,16 @@ import {
   tiers,
 } from '#rules/productSearch.js'
 import { decodeCursor, encodeCursor, readPage } from '../db/paging.js'
-import { prepared } from '../db/prepared.js'
-import { productColumns, toProduct } from './records.js'
+import { toProduct } from './records.js'
 import { searchIndexOf } from './searchIndex.js'
+import {
+  fromProducts,
+  readIfSmall,
+  readTier,
+  selectScope,
+} from './searchTiers.js'
 
 export const productSorts = { code: 'sortKey', name: 'nameKey' }
-
-const LAST_CHARACTER = '\u{10ffff}'
-const FURTHER_CANDIDATES = 200
-const keyColumns = ['seq', 'codeKey', 'barcodeKey', 'nameKey', 'searchText']
-
-const scopes = {
-  current: sql`retired = 0`,
-  retired: sql`retired = 1`,
-  low: sql`"lowSince" is not null`,
-}
-
-const fromProducts = (db) => db.selectFrom('products')
-
-// A source reads candidates in the order of an index, from the cursor `key` and
-// `seq` onwards. So a page costs the same however many products match.
-const reader = (build) =>
-  mapValues(scopes, (scope) =>
-    prepared((db, slot) =>
-      build(db, slot)
-        .select([...productColumns, ...keyColumns])
-        .where(scope)
-        // SQLite prepares a statement anew for each value of a bare limit.
-        .limit(sql`${slot('limit')} + 0`)
-    )
-  )
-
-const equalTo = (column) => ({
-  read: reader((db, slot) =>
-    fromProducts(db)
-      .where(column, '=', slot('value'))
-      .where('seq', '!=', slot('seq'))
-  ),
-  values: (_db, search) => ({ value: search[column] }),
-})
-
-const startingWith = (column, searchKey) => ({
-  read: reader((db, slot) =>
-    fromProducts(db)
-      .select(`${column} as key`)
-      .where(sql`(${sql.ref(column)}, seq) > (${slot('key')}, ${slot('seq')})`)
-      .where(column, '<', slot('end'))
-      .orderBy(column)
-      .orderBy('seq')
-  ),
-  values: (_db, { [searchKey]: start }) =>
-    start && { key: start, end: start + LAST_CHARACTER },
-})
-
-const holding = (searchKey) => ({
-  read: reader((db, slot) =>
-    searchIndexOf(db)
-      .select(db, slot)
-      .where(searchIndexOf(db).order, '>', sql`cast(${slot('seq')} as bigint)`)
-      .orderBy(searchIndexOf(db).order)
-  ),
-  values: (db, { [searchKey]: words }) =>
-    words && searchIndexOf(db).values(words),
-})
-
-const sourceOfTier = {
-  code: equalTo('codeKey'),
-  barcode: equalTo('barcodeKey'),
-  codeStart: startingWith('codeKey', 'codeKey'),
-  nameStart: startingWith('nameKey', 'phrase'),
-  tyreSize: holding('sizeWords'),
-  words: holding('words'),
-}
-
-// Up to `wanted` products whose best match is in `tier`.
-async function readTier(db, { search, scope }, tier, cursor, wanted) {
-  const source = sourceOfTier[tier]
-  const values = source.values(db, search)
-  if (!values) return []
-  const matches = []
-  let batch = { seq: 0, ...values, ...cursor, limit: wanted }
-  for (;;) {
-    const rows = await source.read[scope](db, batch)
-    matches.push(...rows.filter((row) => tierOf(row, search) === tier))
-    if (rows.length < batch.limit || matches.length >= wanted) return matches
-    const { key, seq } = rows.at(-1)
-    const limit = Math.min(batch.limit * 2, FURTHER_CANDIDATES)
-    batch = { ...values, key, seq, limit }
-    await letOthersRun()
-  }
-}
 
 function readCursor(after) {
   if (!after) return { tier: tiers[0] }
@@ -107,7 +25,8 @@ function readCursor(after) {
   return { tier, cursor: { key, seq } }
 }
 
-async function searchProducts(db, request, { limit, after }) {
+async function searchProducts(db, { search, scope }, { limit, after }) {
+  const request = { search, scope, few: await readIfSmall(db, scope) }
   const from = readCursor(after)
   const matches = []
   for (const tier of tiers.slice(tiers.indexOf(from.tier))) {
@@ -116,7 +35,6 @@ async function searchProducts(db, request, { limit, after }) {
     if (wanted <= 0) break
     matches.push(...(await readTier(db, request, tier, cursor, wanted)))
   }
-  const { search } = request
   const last = matches.length > limit ? matches[limit - 1] : null
   return {
     items: rankProducts(matches.slice(0, limit), search).map(toProduct),
@@ -140,12 +58,9 @@ function proposedFor(db, search) {
 }
 
 async function sortProducts(db, { search, scope }, sort, page) {
-  const query = fromProducts(db)
-    .select([...productColumns, ...keyColumns])
-    .where(scopes[scope])
-    .$if(Boolean(search), (all) =>
-      all.where('seq', 'in', proposedFor(db, search))
-    )
+  const query = selectScope(db, scope).$if(Boolean(search), (all) =>
+    all.where('seq', 'in', proposedFor(db, search))
+  )
   const by = [productSorts[sort], 'seq']
   const { items, next } = await readPage(query, {
     ...page,
