@@ -24,7 +24,7 @@ export default {
       unknown: 'Casi gastadas, sin previsión',
     },
     spares: 'Repuestos para estos cambios',
-    need: '%{needed} por cambiar · %{spares} en almacén',
+    need: '%{needed} por cambiar · hay %{spares}',
     enough: 'Suficientes',
     short: { one: 'Falta 1', other: 'Faltan %{count}' },
     changeNow: 'Cambiar ya',
