@@ -1,3 +1,4 @@
+import rateLimit from '@fastify/rate-limit'
 import {
   forgotInput,
   passwordChangeInput,
@@ -9,9 +10,10 @@ import {
   userSchema,
 } from '#rules/schemas/accounts.js'
 import { noContent } from '../http/replies.js'
+import { changePassword } from './changePassword.js'
 import { completeSetup } from './firstAdmin.js'
 import { changeProfile } from './manageUsers.js'
-import { changePassword, requestReset, resetPassword } from './passwords.js'
+import { requestReset, resetPassword } from './passwords.js'
 import { findUser } from './records.js'
 import { endSessions } from './sessions.js'
 import { signIn } from './signIn.js'
@@ -19,9 +21,19 @@ import { signIn } from './signIn.js'
 const anyone = { permission: 'public' }
 const anyUser = { permission: 'self.manage', withStartingPassword: true }
 
+// For each address, which a whole shift may share.
+const anyoneAtMost = (max) => ({
+  ...anyone,
+  rateLimit: { max, timeWindow: '1 minute' },
+})
+const CODES_PER_MINUTE = 600
+const RESET_REQUESTS_PER_MINUTE = 60
+
 export default async function authRoutes(app, { db, settings }) {
+  await app.register(rateLimit, { global: false })
+
   app.post('/auth/setup', {
-    config: anyone,
+    config: anyoneAtMost(CODES_PER_MINUTE),
     schema: { body: setupInput, response: { 200: sessionSchema } },
     handler: ({ body }) => completeSetup(db, body),
   })
@@ -33,7 +45,7 @@ export default async function authRoutes(app, { db, settings }) {
   })
 
   app.post('/auth/forgot', {
-    config: anyone,
+    config: anyoneAtMost(RESET_REQUESTS_PER_MINUTE),
     schema: { body: forgotInput },
     async handler({ body }, reply) {
       await requestReset(db, settings, body.email)
@@ -42,7 +54,7 @@ export default async function authRoutes(app, { db, settings }) {
   })
 
   app.post('/auth/reset', {
-    config: anyone,
+    config: anyoneAtMost(CODES_PER_MINUTE),
     schema: { body: resetInput },
     async handler({ body }, reply) {
       await resetPassword(db, body)

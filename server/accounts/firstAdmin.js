@@ -1,6 +1,11 @@
 import { refusal } from '#rules/errors.js'
 import { createPlant } from '../plant/plant.js'
-import { endCodes, issueCodePath, redeemCode } from './oneTimeCodes.js'
+import {
+  checkCode,
+  endCodes,
+  issueCodePath,
+  redeemCode,
+} from './oneTimeCodes.js'
 import { setPassword } from './passwords.js'
 import { hasActiveAdmin } from './records.js'
 import { insertUser } from './saveUser.js'
@@ -15,6 +20,7 @@ export const openSetup = (db) =>
 
 export async function completeSetup(db, input) {
   const { code, password, timeZone, plantName, ...identity } = input
+  await checkCode(db, code, { isSetup: true })
   const passwordHash = await hashPassword(password)
   return db.write(async (trx) => {
     await redeemCode(trx, code, { isSetup: true })

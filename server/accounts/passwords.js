@@ -1,67 +1,44 @@
-import { refusal } from '#rules/errors.js'
-import { identityKey } from '#rules/text.js'
-import { clearAttempts, takeAttempt } from './attempts.js'
-import { endCodes, mailCode, redeemCode } from './oneTimeCodes.js'
+import { setTimeout as delay } from 'node:timers/promises'
+import { attemptsAt, clearAllAttempts } from './attempts.js'
+import { checkCode, endCodes, mailCode, redeemCode } from './oneTimeCodes.js'
 import { findAccount } from './records.js'
-import { hashPassword, passwordMatches } from './secrets.js'
-import { endSessions, startSession } from './sessions.js'
+import { hashPassword } from './secrets.js'
+import { endSessions } from './sessions.js'
 
 const MAX_RESET_MAILS = 5
-const MAX_WRONG_PASSWORDS = 10
+const RESET_ANSWER_MS = 200
 
-// Whoever knew the old password, or holds an old link, is out.
+// Whoever knew the old password, or holds an old link, is out. An owner who
+// was blocked for guessing at it may sign in at once.
 export async function setPassword(trx, user, passwordHash, { isStarting }) {
-  await trx
+  const { email } = await trx
     .updateTable('credentials')
     .set({ passwordHash, mustChangePassword: Number(isStarting) })
     .where('authUid', '=', user.authUid)
-    .execute()
+    .returning('email')
+    .executeTakeFirstOrThrow()
   await endCodes(trx, user.authUid)
   await endSessions(trx, user.id)
+  await clearAllAttempts(trx, email)
 }
 
-export async function changePassword(
-  db,
-  user,
-  { currentPassword, newPassword }
-) {
-  const subject = ['password', user.id]
-  const { passwordHash } = await db.write(async (trx) => {
-    if (!(await takeAttempt(trx, subject, MAX_WRONG_PASSWORDS))) {
-      throw refusal('too_many_requests')
-    }
-    return trx
-      .selectFrom('credentials')
-      .select('passwordHash')
-      .where('authUid', '=', user.authUid)
-      .executeTakeFirstOrThrow()
-  })
-  if (!(await passwordMatches(passwordHash, currentPassword))) {
-    throw refusal('wrong_password', { field: 'currentPassword' })
+async function mailResetLink(trx, settings, email) {
+  const isAllowed = await attemptsAt(email, 'reset', MAX_RESET_MAILS).take(trx)
+  const account = await findAccount(trx, email)
+  if (isAllowed && account?.active && settings.smtpUrl) {
+    await mailCode(trx, settings, 'reset', account)
   }
-  if (newPassword === currentPassword) {
-    throw refusal('same_password', { field: 'newPassword' })
-  }
-  const newHash = await hashPassword(newPassword)
-  return db.write(async (trx) => {
-    await clearAttempts(trx, subject)
-    await setPassword(trx, user, newHash, { isStarting: false })
-    return startSession(trx, user.id)
-  })
 }
 
-// Says nothing of whether the address is registered.
+// Says nothing of whether the address is registered, not even by the time that it takes.
 export const requestReset = (db, settings, email) =>
-  db.write(async (trx) => {
-    const subject = ['reset', identityKey(email)]
-    const isAllowed = await takeAttempt(trx, subject, MAX_RESET_MAILS)
-    const account = await findAccount(trx, email)
-    if (isAllowed && account?.active && settings.smtpUrl) {
-      await mailCode(trx, settings, 'reset', account)
-    }
-  })
+  Promise.all([
+    delay(RESET_ANSWER_MS),
+    db.write((trx) => mailResetLink(trx, settings, email)),
+  ])
 
 export async function resetPassword(db, { code, password }) {
+  await checkCode(db, code, { isSetup: false })
   const passwordHash = await hashPassword(password)
   await db.write(async (trx) => {
     const authUid = await redeemCode(trx, code, { isSetup: false })

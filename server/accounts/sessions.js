@@ -7,7 +7,7 @@ export const TOKEN_LIFE = 30 * DAY
 // Noting every use would turn each read into a write.
 export const USE_NOTED_EVERY = 5 * MINUTE
 
-const sessionByHash = prepared((db, slot) =>
+export const sessionByHash = prepared((db, slot) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')

@@ -31,7 +31,13 @@ export function guardRoutes(app, { db }) {
     }
   })
 
-  app.addHook('onRequest', async (request) => {
+  // Brings an unknown address under the hook below, which refuses it unread.
+  app.setNotFoundHandler(() => {})
+
+  app.addHook('onRequest', async (request, reply) => {
+    // Phones are shared: the next person must find nothing in the browser's cache.
+    reply.header('cache-control', 'no-store')
+    if (request.is404) throw refusal('not_found')
     const { config } = request.routeOptions
     if (config.permission === 'public') return
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]

@@ -3,6 +3,7 @@ import buildSerializer from 'fast-json-stringify'
 import * as z from 'zod'
 import { refusal } from '#rules/errors.js'
 import { invalidFields, validate } from '#rules/validation.js'
+import { excessIn } from './jsonLimits.js'
 
 // Writes only the fields that the schema declares, and 0 or 1 as a boolean.
 export function serializerFor(schema) {
@@ -27,6 +28,10 @@ export function checkSchemas(app) {
   app.addContentTypeParser(
     'application/json',
     { parseAs: 'string' },
-    (request, body, done) => (body ? parseJson(request, body, done) : done())
+    (request, body, done) => {
+      if (!body) return done()
+      const excess = excessIn(body)
+      return excess ? done(excess) : parseJson(request, body, done)
+    }
   )
 }

@@ -2,6 +2,7 @@ import helmet from '@fastify/helmet'
 
 export function securityHeaders(app) {
   app.register(helmet, {
+    xFrameOptions: { action: 'deny' },
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {

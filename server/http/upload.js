@@ -1,9 +1,22 @@
+import { errorCodes } from 'fastify'
 import { refusal } from '#rules/errors.js'
+
+const MAX_FIELDS = 20
+const MAX_FIELD_BYTES = 20_000
 
 // Reads a multipart request's one `file`, up to the route's bodyLimit, and its text fields.
 export async function readUpload(request) {
   const fileSize = request.routeOptions.bodyLimit
-  const limits = { files: 1, fileSize, fields: 20, fieldSize: 20_000 }
+  const declaredBytes = Number(request.headers['content-length'])
+  if (declaredBytes > fileSize + MAX_FIELDS * MAX_FIELD_BYTES)
+    throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE()
+
+  const limits = {
+    files: 1,
+    fileSize,
+    fields: MAX_FIELDS,
+    fieldSize: MAX_FIELD_BYTES,
+  }
   const upload = { fields: {} }
   try {
     for await (const part of request.parts({ limits })) {

@@ -1,9 +1,12 @@
 import rateLimit from '@fastify/rate-limit'
 import * as z from 'zod'
 import { id, idParams } from '#rules/schemas/fields.js'
+import { HOUR } from '#rules/time.js'
 import { invalidFields, validate } from '#rules/validation.js'
 import { createdOrRepeated } from '../http/replies.js'
 import { readUpload } from '../http/upload.js'
+import { runRecurring } from '../tasks/recurring.js'
+import { pruneUnattached } from './pruneUnattached.js'
 import { readPhoto } from './records.js'
 import { storePhoto } from './storePhoto.js'
 
@@ -17,6 +20,8 @@ export default async function photoRoutes(app, { db }) {
     global: false,
     keyGenerator: ({ user }) => user.id,
   })
+
+  runRecurring(app, HOUR, () => pruneUnattached(db))
 
   app.post('/photos', {
     config: {
@@ -50,11 +55,7 @@ export default async function photoRoutes(app, { db }) {
     },
     async handler({ user, params, query }, reply) {
       const bytes = await readPhoto(db, user, params.id, query.size)
-      // Phones are shared: the next person must not find it in the browser's cache.
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', 'no-store')
-        .send(bytes)
+      return reply.type('image/jpeg').send(bytes)
     },
   })
 }

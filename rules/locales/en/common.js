@@ -4,7 +4,13 @@ export default {
     forbidden: 'Your role may not do this.',
     not_found: 'This record does not exist, or you may not see it.',
     too_large: 'That is too large. The limit is %{limit}.',
+    too_deep: 'The request is nested more than %{limit} levels deep.',
+    list_too_long: 'A list in the request is too long. Send it in parts.',
+    too_many_values:
+      'The request holds more than %{limit} values. Send it in parts.',
     too_many_requests: 'Too many attempts. Wait a few minutes and try again.',
+    too_many_streams:
+      'This account already has %{limit} live connections. Close some of them.',
     server_error: 'The plant server had a problem. Try again.',
     connection_needed: 'Connection needed',
     no_server_there:

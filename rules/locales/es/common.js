@@ -4,8 +4,15 @@ export default {
     forbidden: 'Su rol no permite hacer esto.',
     not_found: 'Este registro no existe o usted no puede verlo.',
     too_large: 'Es demasiado grande. El límite es %{limit}.',
+    too_deep: 'La solicitud tiene más de %{limit} niveles de anidación.',
+    list_too_long:
+      'Una lista de la solicitud es demasiado larga. Envíela por partes.',
+    too_many_values:
+      'La solicitud contiene más de %{limit} valores. Envíela por partes.',
     too_many_requests:
       'Demasiados intentos. Espere unos minutos y vuelva a probar.',
+    too_many_streams:
+      'Esta cuenta ya tiene %{limit} conexiones activas. Cierre algunas.',
     server_error: 'El servidor de la planta tuvo un problema. Vuelva a probar.',
     connection_needed: 'Se necesita conexión',
     no_server_there:

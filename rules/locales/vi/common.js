@@ -4,7 +4,14 @@ export default {
     forbidden: 'Vai trò của bạn không được làm việc này.',
     not_found: 'Bản ghi này không tồn tại hoặc bạn không được xem.',
     too_large: 'Quá lớn. Giới hạn là %{limit}.',
+    too_deep: 'Yêu cầu lồng nhau quá %{limit} cấp.',
+    list_too_long:
+      'Một danh sách trong yêu cầu quá dài. Hãy gửi thành nhiều phần.',
+    too_many_values:
+      'Yêu cầu chứa hơn %{limit} giá trị. Hãy gửi thành nhiều phần.',
     too_many_requests: 'Thử quá nhiều lần. Hãy chờ vài phút rồi thử lại.',
+    too_many_streams:
+      'Tài khoản này đã có %{limit} kết nối trực tiếp. Hãy đóng bớt.',
     server_error: 'Máy chủ nhà máy gặp trục trặc. Hãy thử lại.',
     connection_needed: 'Cần có kết nối',
     no_server_there:

@@ -47,6 +47,7 @@ export async function up(db) {
       thumbnail ${bytes} not null,
       picture ${bytes} not null,
       unique ("clientId", "ownerId")
-    )`
+    )`,
+    `create index photos_unattached on photos ("createdAt") where "issueId" is null`
   )
 }
