@@ -33,6 +33,9 @@ const afterFailure = ({ attempts }) =>
     ? { dueAt: Date.now() + Math.min(HOUR, 2 ** attempts * SECOND) }
     : { dueAt: null, text: '' }
 
+// The mail server's own answer, where it gave one.
+export const causeOf = (error) => error.response ?? error.message
+
 export async function sendDueMail(db, transport, signal) {
   while (!signal.aborted && (await nextDue(db).executeTakeFirst())) {
     const mail = await claimMail(db)
@@ -48,7 +51,7 @@ export async function sendDueMail(db, transport, signal) {
       const outcome = failure
         ? trx
             .updateTable('mails')
-            .set({ ...afterFailure(mail), lastError: failure.message })
+            .set({ ...afterFailure(mail), lastError: causeOf(failure) })
         : trx.deleteFrom('mails')
       return outcome.where('id', '=', id).execute()
     })

@@ -1,6 +1,7 @@
 import { refusal } from '#rules/errors.js'
 import { wordsIn } from '#rules/words.js'
 import { findUser } from '../accounts/records.js'
+import { causeOf } from './sendDueMail.js'
 
 // Skips the queue, so that the admin gets the mail server's own answer.
 export async function sendTestMail(db, transport, admin) {
@@ -14,7 +15,7 @@ export async function sendTestMail(db, transport, admin) {
       text: t('testMail.text'),
     })
   } catch (error) {
-    throw refusal('mail_not_sent', { params: { reason: error.message } })
+    throw refusal('mail_not_sent', { params: { reason: causeOf(error) } })
   }
   return { recipient: email }
 }

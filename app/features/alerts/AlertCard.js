@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, Text as Span, View } from 'react-native'
 import { alertTone } from '#rules/alerts.js'
 import { HOUR, MINUTE } from '#rules/time.js'
 import Card from '../../components/Card'
@@ -27,6 +27,19 @@ function ageText({ createdAt }, now) {
 const sinceText = ({ params: { since } }) =>
   since ? ` · ${t('alerts.since', { time: formatClock(since) })}` : ''
 
+// A browser would break a line after the dash of "P-03".
+function withCodeWhole(title, code) {
+  const start = code ? title.lastIndexOf(code) : -1
+  if (start < 0) return title
+  return (
+    <>
+      {title.slice(0, start)}
+      <Span style={styles.whole}>{code}</Span>
+      {title.slice(start + code.length)}
+    </>
+  )
+}
+
 export default function AlertCard({ alert, now }) {
   const { read, handled } = alert
   const { icon, color } = alertLook(alert)
@@ -48,7 +61,9 @@ export default function AlertCard({ alert, now }) {
           style={[styles.main, !read && styles.besideMark]}>
           <Icon name={icon} size={ICON_SIZE} color={color} />
           <View style={[layout.fill, styles.words]}>
-            <Text variant={read ? 'body' : 'strong'}>{title}</Text>
+            <Text variant={read ? 'body' : 'strong'}>
+              {withCodeWhole(title, alert.params.pressCode)}
+            </Text>
             <Text variant="caption" numberOfLines={3}>
               {body + sinceText(alert)}
             </Text>
@@ -87,6 +102,7 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row' },
   main: { flex: 1, flexDirection: 'row', gap: space.md, padding: space.md },
   besideMark: { paddingRight: 0 },
+  whole: Platform.select({ web: { whiteSpace: 'nowrap' }, default: {} }),
   words: { gap: 2 },
   mark: {
     minWidth: sizes.mainAction,

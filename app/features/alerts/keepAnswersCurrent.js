@@ -1,6 +1,8 @@
 import debounce from 'lodash.debounce'
 import { alertTypes } from '#rules/alerts.js'
+import { may } from '#rules/permissions.js'
 import { SECOND } from '#rules/time.js'
+import { pagesQuery } from '../../hooks/usePages'
 import { onLiveEvent } from '../../services/liveEvents'
 import { queryClient, refresh } from '../../services/queryClient'
 
@@ -11,10 +13,25 @@ const pathsOfTopic = {
   leave: ['/leave-messages'],
 }
 
+const wholeList = pagesQuery('/alerts')
+
 const stalePaths = new Set()
+
+// A first read cannot be restarted, and may be older than the event.
+const isFirstRead = ({ queryKey: [path], state }) =>
+  !state.data && [...stalePaths].some((start) => path.startsWith(start))
+
 const reload = debounce(
   () => {
+    if (queryClient.isFetching({ predicate: isFirstRead })) return reload()
     refresh(...stalePaths)
+    // Also while out of view, so that an alert which rang is there when the Wi-Fi has gone.
+    if (stalePaths.has('/alerts'))
+      queryClient.refetchQueries({
+        queryKey: wholeList.queryKey,
+        exact: true,
+        type: 'inactive',
+      })
     stalePaths.clear()
   },
   100,
@@ -41,7 +58,10 @@ function noteChangeOf({ id }) {
 }
 
 // Reloads what the server's events have made stale, once for a whole burst of them.
-export default function keepAnswersCurrent() {
+export default function keepAnswersCurrent(user) {
+  if (!may(user, 'alerts.read')) return
+  queryClient.prefetchInfiniteQuery({ ...wholeList, gcTime: Infinity })
+
   // An edit may settle a press's alert. Cures, which come far more often, never do.
   const lastEdits = new Map()
   function notePress({ id, updatedAt }) {
@@ -51,6 +71,7 @@ export default function keepAnswersCurrent() {
 
   const stops = [
     reload.cancel,
+    () => stalePaths.clear(),
     onLiveEvent('connected', () =>
       markStale('/alerts', '/issues', '/leave-messages')
     ),

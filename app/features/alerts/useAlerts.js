@@ -9,7 +9,7 @@ import { useIsMarked } from './readMarks'
 import useRecentShifts from './useRecentShifts'
 import { usePollInterval } from './useUnreadAlerts'
 
-const passes = (filter) => (alert) =>
+const passes = (alert, filter) =>
   filter === 'unread' ? !alert.read : alertTypes[alert.type]?.topic === filter
 
 function periodOf({ createdAt }, now, shift) {
@@ -25,7 +25,7 @@ function periodOf({ createdAt }, now, shift) {
 export default function useAlerts() {
   const [filter, setFilter] = useState(null)
   const refetchInterval = usePollInterval()
-  const all = usePages('/alerts', null, { refetchInterval, enabled: !filter })
+  const all = usePages('/alerts', null, { refetchInterval })
   const filtered = usePages(
     '/alerts',
     filter === 'unread' ? { unread: true } : { topic: filter },
@@ -35,25 +35,24 @@ export default function useAlerts() {
     }
   )
   // Until the server answers, which offline it never does, the stored list is filtered here.
-  const alerts = useMemo(
-    () =>
-      filter ? (filtered.data ?? all.data?.filter(passes(filter))) : all.data,
-    [filter, filtered.data, all.data]
-  )
+  const query = filter && (filtered.data || !filtered.isError) ? filtered : all
+  const alerts = query.data ?? all.data
 
   const now = useNow()
   const [shift] = useRecentShifts()
   const isMarked = useIsMarked()
   const rows = useMemo(() => {
     let lastHeading
-    return alerts?.flatMap((alert) => {
-      const row = isMarked(alert.seq) ? { ...alert, read: true } : alert
-      const heading = periodOf(alert, now, shift)
-      if (heading === lastHeading) return [row]
-      lastHeading = heading
-      return [{ id: `before ${alert.id}`, heading }, row]
-    })
-  }, [alerts, now, shift, isMarked])
+    return alerts
+      ?.map((alert) => (isMarked(alert.seq) ? { ...alert, read: true } : alert))
+      .filter((alert) => !filter || passes(alert, filter))
+      .flatMap((alert) => {
+        const heading = periodOf(alert, now, shift)
+        if (heading === lastHeading) return [alert]
+        lastHeading = heading
+        return [{ id: `before ${alert.id}`, heading }, alert]
+      })
+  }, [alerts, filter, now, shift, isMarked])
 
-  return { query: filter ? filtered : all, rows, now, filter, setFilter }
+  return { query, rows, now, filter, setFilter }
 }

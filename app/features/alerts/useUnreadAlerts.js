@@ -4,9 +4,9 @@ import { useConnection } from '../../contexts/connection'
 import useAnswer from '../../hooks/useAnswer'
 import { useIsMarked } from './readMarks'
 
-// While the event stream is open there is no need to poll.
+// While the event stream is open polling is only a safety net.
 export const usePollInterval = () =>
-  useConnection(({ isLive }) => !isLive && REFRESH_EVERY)
+  useConnection(({ isLive }) => (isLive ? 10 : 1) * REFRESH_EVERY)
 
 // The one source of the tab's badge, the Unread filter's count and "Mark all read".
 export default function useUnreadAlerts() {

@@ -1,4 +1,4 @@
-import { Button, Card, SimpleGrid, Text, Title } from '@mantine/core'
+import { Button, Card, Group, Text, Title } from '@mantine/core'
 import { useInterval } from '@mantine/hooks'
 import { IconSend } from '@tabler/icons-react'
 import { useMutation, useQuery } from '@tanstack/react-query'
@@ -19,9 +19,9 @@ const reload = () =>
   )
 
 const Facts = ({ health }) => (
-  <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
+  <Group align="stretch">
     {['server', 'from', 'retrying', 'givenUp'].map((name) => (
-      <Card key={name}>
+      <Card key={name} flex="auto">
         <Text c="dimmed" size="sm">
           {t(`mail.${name}`)}
         </Text>
@@ -30,7 +30,7 @@ const Facts = ({ health }) => (
         </Text>
       </Card>
     ))}
-  </SimpleGrid>
+  </Group>
 )
 
 export default function MailPage() {
