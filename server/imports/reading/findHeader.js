@@ -34,8 +34,9 @@ export function findHeader(rows, kind, options) {
 }
 
 // Of a workbook's sheets, or of the ways to split a text, the one with the best header.
+// A sheet of products has a location's columns too, so the narrower of two wins.
 export const likeliestTable = (tables, kind, options) =>
   maxBy(tables, ({ rows }) => {
     const { named = 0, width = 0 } = findHeader(rows, kind, options) ?? {}
-    return named >= 2 ? named * importLimits.columns : width
+    return named >= 2 ? named * importLimits.columns - width : width
   })

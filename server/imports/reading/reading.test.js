@@ -163,6 +163,20 @@ describe('reading a workbook', () => {
     ])
   })
 
+  it('does not take a sheet of products for the locations beside it', async () => {
+    const bytes = await writeExcelFile([
+      { sheet: 'Seals', data: [header, ...seals] },
+      {
+        sheet: 'Stores',
+        data: [
+          ['code', 'name'],
+          ['WH', 'Warehouse'],
+        ],
+      },
+    ]).toBuffer()
+    assert.deepEqual(await read('locations', bytes), [['WH', 'Warehouse']])
+  })
+
   it('reads a code that is stored as a number as the sheet shows it', async () => {
     const bytes = await workbookOf([
       ['code', 'barcode'],
