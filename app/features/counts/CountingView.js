@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 import { excerptOf } from '#rules/text.js'
 import Button from '../../components/Button'
 import HeaderButton from '../../components/HeaderButton'
@@ -53,7 +53,10 @@ export default function CountingView({
         )
       }>
       <View aria-hidden={Boolean(draft)} style={layout.fill}>
-        <View style={[layout.page, styles.scanner]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.snug}
+          contentContainerStyle={[layout.page, styles.scanner]}>
           <Scanner
             height={Math.round(height / 5)}
             paused={Boolean(draft || question || isPicking || !isFocused)}
@@ -65,7 +68,7 @@ export default function CountingView({
               message={t('products.scanned', { code: excerptOf(lookUp.code) })}
             />
           )}
-        </View>
+        </ScrollView>
         <CountedLines
           query={query}
           count={count}
@@ -94,5 +97,7 @@ export default function CountingView({
 }
 
 const styles = StyleSheet.create({
+  // It scrolls only when the keyboard leaves it too little room.
+  snug: { flexGrow: 0 },
   scanner: { paddingTop: space.md, paddingBottom: space.xs, gap: space.md },
 })

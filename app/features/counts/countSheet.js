@@ -10,6 +10,7 @@ import {
 // A sheet is what this phone knows of a count:
 //   { session, revision, lines, books, lateEntries, readAt, wholeAt }
 // `lines` and `books` are maps by product id, `lines` with the newest last.
+// `wholeAt` is when all of it was last read, and `readAt` when any of it was.
 // It holds every change up to `revision`, and maybe some later ones.
 export const emptySheet = {
   revision: 0,
