@@ -29,10 +29,12 @@ export async function run(
   command,
   { cwd = '.', env, minutes = 15, title = command } = {}
 ) {
-  const child = spawn(command, {
+  const [program, ...args] = command.split(' ')
+  const child = spawn(program, args, {
     cwd: join(root, cwd),
     env: { ...process.env, ...env },
-    shell: true,
+    // A shell would not pass the time-out on, but Windows needs one for npm.
+    shell: process.platform === 'win32',
     stdio: 'inherit',
     timeout: minutes * 60_000,
   })

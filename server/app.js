@@ -1,6 +1,8 @@
 import Fastify from 'fastify'
+import { refusal } from '#rules/errors.js'
+import { MINUTE } from '#rules/time.js'
 import { api } from './api.js'
-import { answerErrors } from './http/errors.js'
+import { answerError } from './http/errors.js'
 import { securityHeaders } from './http/securityHeaders.js'
 import { webApps } from './http/webApps.js'
 
@@ -12,9 +14,13 @@ export function buildApp(context, { beforeRoutes, ...fastifyOptions } = {}) {
     routerOptions: { maxParamLength: 1000 },
     // The default of 10 seconds would crash a slow start, or a stop that waits for a mail server.
     pluginTimeout: 0,
+    requestTimeout: 10 * MINUTE,
+    // Fastify's own answer to an unreadable address repeats that address.
+    frameworkErrors: (_error, request, reply) =>
+      answerError(refusal('bad_request'), request, reply),
     ...fastifyOptions,
   })
-  answerErrors(app)
+  app.setErrorHandler(answerError)
   securityHeaders(app)
   beforeRoutes?.(app)
   app.register(api, { prefix: '/api', context })

@@ -35,9 +35,7 @@ function asRefusal(error, request) {
 }
 
 // The one place that writes an error body.
-export function answerErrors(app) {
-  app.setErrorHandler((error, request, reply) => {
-    const { status, body } = asRefusal(error, request)
-    return reply.code(status).type('application/json').send({ error: body })
-  })
+export function answerError(error, request, reply) {
+  const { status, body } = asRefusal(error, request)
+  return reply.code(status).type('application/json').send({ error: body })
 }

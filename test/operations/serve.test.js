@@ -109,7 +109,7 @@ describe('treadshift serve', () => {
     await server.as(key).get('/users')
     await guest.get(`/me?token=${admin.token}`)
     await guest.get(`/${admin.token}`)
-    await guest.get(`/%zz${admin.token}`)
+    assertRefused(await guest.get(`/%zz${admin.token}`), 400, 'bad_request')
     await guest.post('/auth/login', { email, password: 'a mistyped secret' })
     await guest.post('/auth/forgot', { email })
     const [, code] = (await eventually(() => mail.inbox[0])).text.match(
