@@ -55,7 +55,7 @@ test('a slow old answer never replaces a newer one, and Enter opens a scanned co
   await phone.type('Code or name', '2055516')
   await newAnswer
   await oldRequest.continue()
-  await (await oldRequest.request().response()).finished()
+  await (await oldRequest.request().response())?.finished()
   await phone.see(/Tyre 205\/55 R16/)
   assert.equal(await phone.text(/valve,/).count(), 0)
 
