@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { range } from 'es-toolkit'
 import { toThousandths } from '#rules/quantities.js'
 import { DAY } from '#rules/time.js'
-import { takeEntry } from '#server/counts/takeEntry.js'
+import { lineTypes } from '#server/counts/lines.js'
+import { writeRows } from '#server/stock/given.js'
 import { postEntries } from '#server/stock/postEntries.js'
 import { saveProducts } from '#server/stock/saveProducts.js'
 
@@ -34,6 +35,24 @@ export const stockParts = (db, locationId, count) =>
     return ids
   })
 
+function storedLine(sessionId, user, productId, index) {
+  const [clientId, qty] = [randomUUID(), 48 + (index % 5)]
+  return {
+    id: randomUUID(),
+    clientId,
+    sessionId,
+    productId,
+    entries: JSON.stringify([{ clientId, qty, userName: user.displayName }]),
+    removed: 0,
+    countedQty: toThousandths(qty),
+    expectedQty: toThousandths(50),
+    levelAfter: toThousandths(qty),
+    scannedBy: user.id,
+    scannedAt: Date.now(),
+    revision: index + 1,
+  }
+}
+
 // Opens a count of a new location with `parts` products, and counts the first `lines` of them.
 export async function openLongCount(
   { db, admin },
@@ -49,8 +68,15 @@ export async function openLongCount(
     locationId: store.id,
   })
   await db.write(async (trx) => {
-    for (const [index, productId] of productIds.slice(0, lines).entries())
-      await takeEntry(trx, supervisor, id, anEntry(productId, 48 + (index % 5)))
+    const rows = productIds
+      .slice(0, lines)
+      .map((productId, index) => storedLine(id, supervisor, productId, index))
+    await writeRows(trx, 'countLines', lineTypes, rows)
+    await trx
+      .updateTable('countSessions')
+      .set({ revision: lines, lineCount: lines })
+      .where('id', '=', id)
+      .execute()
   })
   return {
     id,
