@@ -105,6 +105,13 @@ onEachEngine('the event stream', (engine) => {
     )
   })
 
+  it('refuses one person’s 101st stream, and nobody else’s', async (t) => {
+    const { supervisor, technician, listen } = await setUp(t)
+    await Promise.all(range(100).map(() => listen(supervisor)))
+    assertRefused(await supervisor.get('/events'), 429, 'too_many_streams')
+    assert.equal((await listen(technician)).response.statusCode, 200)
+  })
+
   it('ends at a sign-out or a deactivation, and follows a change of language', async (t) => {
     const { db, admin, supervisor, as, listen, reportMany } = await setUp(t)
     const tablet = as(

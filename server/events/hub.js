@@ -112,6 +112,7 @@ export function createHub(db) {
 
   return {
     join,
+    streamsOf: (userId) => listenersOf(userId).length,
     endAll,
     close() {
       isClosed = true

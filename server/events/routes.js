@@ -1,8 +1,11 @@
 import * as z from 'zod'
 import { HEARTBEAT_EVERY } from '#rules/alerts.js'
+import { refusal } from '#rules/errors.js'
 import { seqInput } from '#rules/schemas/alerts.js'
 import { runRecurring } from '../tasks/recurring.js'
 import { createHub } from './hub.js'
+
+const MAX_STREAMS_PER_USER = 100
 
 const streamHeaders = {
   'content-type': 'text/event-stream; charset=utf-8',
@@ -51,6 +54,11 @@ export default async function eventRoutes(app, { db }) {
       headers: z.looseObject({ 'last-event-id': seqInput.optional() }),
     },
     async handler({ user, headers, log, socket }, reply) {
+      if (hub.streamsOf(user.id) >= MAX_STREAMS_PER_USER) {
+        throw refusal('too_many_streams', {
+          params: { limit: MAX_STREAMS_PER_USER },
+        })
+      }
       const response = reply.hijack().raw
       if (socket.destroyed) return
       response.writeHead(200, { ...reply.getHeaders(), ...streamHeaders })
