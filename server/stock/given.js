@@ -2,7 +2,11 @@ import { chunk } from 'es-toolkit'
 import { sql } from 'kysely'
 
 const ROWS_PER_STATEMENT = 5000
-const unpack = { sqlite: sql`jsonb_each`, postgres: sql`jsonb_array_elements` }
+const unpack = {
+  sqlite: (json) => sql`jsonb_each(${json})`,
+  // Without the limit PostgreSQL plans for 100 rows, also when there is one.
+  postgres: (json, count) => sql`jsonb_array_elements(${json}) limit ${count}`,
+}
 
 // Runs `build(given)` over the rows, some thousands at a time, and joins the
 // answers. `given` is a table of that name, with the columns and SQL types of
@@ -19,7 +23,7 @@ export async function overRows(db, types, rows, build) {
     const json = JSON.stringify(
       part.map((row) => names.map((name) => row[name]))
     )
-    const given = sql`(select ${columns} from ${unpack[db.engine]}(${json}))`
+    const given = sql`(select ${columns} from ${unpack[db.engine](json, part.length)})`
     answers.push(await build(given.as('given')).execute())
   }
   return answers.flat()
