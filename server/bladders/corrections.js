@@ -1,6 +1,7 @@
 import { found, refusal } from '#rules/errors.js'
 import { recordAction } from '../audit/recordChange.js'
 import { appendToLedger } from '../cures/appendToLedger.js'
+import { announcePresses } from '../presses/grid.js'
 import { findBladder } from './records.js'
 
 async function correct(trx, admin, before, { action, field, reason, columns }) {
@@ -19,7 +20,7 @@ async function correct(trx, admin, before, { action, field, reason, columns }) {
       { field: 'reason', from: null, to: reason },
     ],
   })
-  if (before.pressId) trx.signal('presses', [before.pressId])
+  if (before.pressId) await announcePresses(trx, [before.pressId])
   return findBladder(trx, before.id)
 }
 

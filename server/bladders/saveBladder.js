@@ -6,6 +6,7 @@ import { appendToLedger } from '../cures/appendToLedger.js'
 import { codeColumns, refuseTakenCode } from '../db/codes.js'
 import { newId } from '../db/ids.js'
 import { insertRows } from '../db/insertRows.js'
+import { announcePresses } from '../presses/grid.js'
 import { findBladder } from './records.js'
 
 const columnsOf = ({ code, size, cureLimit }) => ({
@@ -87,6 +88,6 @@ export async function updateBladder(trx, admin, id, changes) {
     })
     .where('id', '=', id)
     .execute()
-  if (bladder.pressId) trx.signal('presses', [bladder.pressId])
+  if (bladder.pressId) await announcePresses(trx, [bladder.pressId])
   return audit(trx, admin, id, before)
 }

@@ -3,6 +3,7 @@ import { wearToAlert } from '#rules/bladders.js'
 import { totalOf } from '#rules/cures.js'
 import { raiseAlert } from '../alerts/raiseAlert.js'
 import { prepared } from '../db/prepared.js'
+import { announcePresses } from '../presses/grid.js'
 import { addToOutput } from './addToOutput.js'
 import { appendToLedger } from './appendToLedger.js'
 
@@ -69,5 +70,5 @@ export async function postCures(trx, postings) {
     trx,
     postings.filter(({ kind }) => kind !== 'move')
   )
-  trx.signal('presses', uniq(postings.map(({ pressId }) => pressId)))
+  await announcePresses(trx, uniq(postings.map(({ pressId }) => pressId)))
 }

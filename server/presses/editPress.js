@@ -12,6 +12,7 @@ import { findBladder } from '../bladders/records.js'
 import { lastSwapAt, putInBladder, takeOutBladder } from '../bladders/stints.js'
 import { moveCures } from '../cures/moveCures.js'
 import { newId } from '../db/ids.js'
+import { announcePresses } from './grid.js'
 import { lastLogEntry } from './pressLog.js'
 import { findPress } from './records.js'
 
@@ -119,6 +120,6 @@ export async function editPress(trx, user, id, input) {
   if (changesStatus && needsReason(edit.status)) {
     await alertOfStop(trx, user, press, edit, times.statusAt)
   }
-  trx.signal('presses', [id])
+  await announcePresses(trx, [id])
   return findPress(trx, id)
 }

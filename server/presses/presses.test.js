@@ -301,6 +301,26 @@ onEachEngine('presses', (engine) => {
     assertRefused(await edit({ status: 'idle' }), 422, 'press_retired')
   })
 
+  it('answers an unchanged grid with a bare 304, and a changed one in full', async (t) => {
+    const { app, admin, bladder, edit } = await setUp(t)
+    let etag = ''
+    async function refresh() {
+      const headers = {
+        authorization: `Bearer ${admin.token}`,
+        'if-none-match': etag,
+      }
+      const answer = await app.inject({ url: '/api/presses', headers })
+      etag = answer.headers.etag
+      return answer.body ? answer.json().items[0] : answer.statusCode
+    }
+    assert.equal((await refresh()).bladder, null)
+    assert.equal(await refresh(), 304)
+    await edit({ bladderInId: bladder.id })
+    assert.equal((await refresh()).bladder.wear, 'due')
+    await admin.ok.patch(`/bladders/${bladder.id}`, { cureLimit: 900 })
+    assert.equal((await refresh()).bladder.wear, 'ok')
+  })
+
   it('finds what a label names, in any letter case', async (t) => {
     const { technician, press, bladder } = await setUp(t)
     const tagged = (code) => technician.ok.get(`/tags?code=${code}`)

@@ -21,8 +21,9 @@ import { lastSizeIn } from '../bladders/stints.js'
 import { created } from '../http/replies.js'
 import { listOpenIssuesOnPress } from '../issues/records.js'
 import { editPress } from './editPress.js'
+import { createGridReader, gridSchema } from './grid.js'
 import { listPressLog } from './pressLog.js'
-import { findPress, listPresses, pressSorts, readGrid } from './records.js'
+import { findPress, listPresses, pressSorts } from './records.js'
 import { insertPress, updatePress } from './savePress.js'
 import { findTagged } from './tags.js'
 import { listPressTimeline } from './timeline.js'
@@ -37,15 +38,20 @@ const timelineEntrySchema = z.object({
 })
 
 export default async function pressRoutes(app, { db }) {
+  const readGridAnswer = createGridReader(db)
   const requirePress = async ({ id }) => found(await findPress(db, id))
 
   app.get('/presses', {
     config: { permission: 'presses.read' },
     schema: {
       summary: 'Every press in use, in one answer',
-      response: { 200: pageOf(pressSchema) },
+      response: { 200: gridSchema },
     },
-    handler: async () => ({ items: await readGrid(db), next: null }),
+    async handler(_request, reply) {
+      const { body, etag } = await readGridAnswer()
+      reply.type('application/json; charset=utf-8').header('etag', etag)
+      return body
+    },
   })
 
   app.get('/presses/register', {

@@ -4,6 +4,7 @@ import { recordChange } from '../audit/recordChange.js'
 import { codeColumns, refuseTakenCode } from '../db/codes.js'
 import { newId } from '../db/ids.js'
 import { editPress } from './editPress.js'
+import { announcePresses } from './grid.js'
 import { findPress } from './records.js'
 
 const columnsOf = ({ code, line, retired = false }) => ({
@@ -23,7 +24,7 @@ async function announce(trx, admin, id, before) {
     after,
     fields,
   })
-  trx.signal('presses', [id])
+  await announcePresses(trx, [id])
   return after
 }
 

@@ -45,6 +45,8 @@ export async function up(db) {
         or coalesce("reasonCode", "statusReason") is not null)
     )`,
     `create index presses_by_code on presses ("sortKey", id)`,
+    `create table "gridRevision" (revision bigint primary key)`,
+    `insert into "gridRevision" values (0)`,
     // A swap may be dated before the last status change. "at" is when it was
     // done; "statusAt", which never goes back, is when "toStatus" began to hold.
     `create table "pressLog" (
