@@ -87,9 +87,10 @@ export const parts = {
   async long() {
     await built('sqlite')
     if (!findProgram(['caddy'])) skipped.add(NO_CADDY)
-    await runNodeTests('Long runs', testsIn('test/faults', 'test/proxy'), {
+    const files = testsIn('test/faults', 'test/guards', 'test/proxy')
+    await runNodeTests('Long runs', files, {
       minutes: 60,
-      env: { TEST_KILLS: '100' },
+      env: { TEST_KILLS: '100', TEST_FUZZ_ROUNDS: '100' },
     })
   },
 

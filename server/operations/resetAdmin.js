@@ -26,8 +26,6 @@ export const resetAdmin = (db, email) =>
       throw new StartError(`Name one of the active admins: ${choices}`)
     }
     const [admin] = matches
-    // Attempts are stored by hash, so this admin's cannot be picked out.
-    await trx.deleteFrom('attempts').execute()
     return {
       email: admin.email,
       path: await issueCodePath(trx, 'reset', admin.authUid),

@@ -7,7 +7,7 @@ import { guardRoutes } from '#server/http/access.js'
 import { openServer } from '#test/plant.js'
 import { openBusyPlant } from './busyPlant.js'
 import { PUBLIC, expectedAccess } from './expectedAccess.js'
-import { routeTableOf } from './routeTable.js'
+import { operationIn, routeTableOf } from './routeTable.js'
 
 const LET_IN = 'let in'
 const FORBIDDEN = '403 forbidden'
@@ -121,9 +121,7 @@ it('The OpenAPI document describes every route: who may call it, its address and
   assert.deepEqual(components.schemas.Refusal.required, ['error'])
 
   for (const route of withoutHead(await routeTableOf(server))) {
-    const [method, path] = route.split(' ')
-    const operation =
-      paths[`/api${path.replace(/:(\w+)/g, '{$1}')}`]?.[method.toLowerCase()]
+    const operation = operationIn(paths, route)
     assert.ok(operation?.description, route)
     const { security, parameters = [], responses } = operation
     assert.equal(
@@ -135,7 +133,7 @@ it('The OpenAPI document describes every route: who may call it, its address and
       parameters
         .filter((part) => part.in === 'path')
         .map(({ name }) => `:${name}`),
-      path.match(/:\w+/g) ?? [],
+      route.match(/:\w+/g) ?? [],
       route
     )
     assert.match(Object.keys(responses).join(), /^2.*,default$/, route)

@@ -78,7 +78,7 @@ export function randomValues(seed, known) {
   const chance = (share) => random() < share
   const below = (count) => Math.floor(random() * count)
   const oneOf = (choices) => choices[below(choices.length)]
-  const several = (make) => Array.from({ length: 1 + below(3) }, make)
+  const several = (make) => Array.from({ length: oneOf([1, 1, 2, 3]) }, make)
   const bytes = (length) => Uint8Array.from({ length }, () => below(256))
   const junk = () => oneOf(oneOf([oddNumbers, oddTexts, oddShapes]))
   const recently = () =>
@@ -104,7 +104,7 @@ export function randomValues(seed, known) {
         /^(clientId|code|email|employeeNo|barcode)$/.test(name) ? 0.3 : 0.9
       )
     )
-      return oneOf(known.get(name))
+      return chance(0.6) ? known.get(name)[0] : oneOf(known.get(name))
     if (format === 'uuid') return uuid({ random: bytes(16) })
     if (format === 'date') return recently().slice(0, 10)
     if (format === 'date-time') return recently()

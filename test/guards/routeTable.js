@@ -16,3 +16,9 @@ export async function routeTableOf({ db, settings }) {
   await app.close()
   return routes
 }
+
+// The route's entry among the `paths` of the OpenAPI document.
+export function operationIn(paths, route) {
+  const [method, path] = route.split(' ')
+  return paths[`/api${path.replace(/:(\w+)/g, '{$1}')}`]?.[method.toLowerCase()]
+}
