@@ -16,6 +16,8 @@ export const importLimits = {
   },
 }
 
+export const MAX_EXPORT_ROWS = 500_000
+
 export const fileFormats = ['xlsx', 'csv']
 export const numberStyles = ['point', 'comma']
 export const dateStyles = ['dmy', 'mdy']

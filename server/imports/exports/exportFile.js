@@ -1,10 +1,9 @@
 import { refusal } from '#rules/errors.js'
+import { MAX_EXPORT_ROWS } from '#rules/imports.js'
 import { readCalendar, readPlant } from '../../plant/plant.js'
 import { derivedValues, exportColumns } from './columns.js'
 import { exportQueries } from './queries.js'
 import { fileWriters } from './writeFile.js'
-
-const MAX_ROWS = 500_000
 
 // `from` and `to` are production dates, and both count.
 async function rangeOf(db, { from, to }) {
@@ -17,11 +16,11 @@ async function rangeOf(db, { from, to }) {
 
 async function readRows(db, kind, dates) {
   const rows = await exportQueries[kind](db, await rangeOf(db, dates))
-    .limit(MAX_ROWS + 1)
+    .limit(MAX_EXPORT_ROWS + 1)
     .execute()
-  if (rows.length > MAX_ROWS) {
+  if (rows.length > MAX_EXPORT_ROWS) {
     throw refusal('export_too_large', {
-      params: { limit: MAX_ROWS.toLocaleString('en') },
+      params: { limit: MAX_EXPORT_ROWS.toLocaleString('en') },
     })
   }
   const names = Object.keys(exportColumns[kind])
