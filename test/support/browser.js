@@ -28,7 +28,7 @@ export async function launchBrowser(t, args = []) {
     assert.deepEqual(faults, [])
   })
 
-  return async function openPage(url, options) {
+  async function newPage(url, options) {
     const context = await browser.newContext({
       viewport: { width: 390, height: 844 },
       locale: 'en-GB',
@@ -43,8 +43,14 @@ export async function launchBrowser(t, args = []) {
       if (protocol.startsWith('http') && hostname !== new URL(url).hostname)
         faults.push(`Called ${request.url()}`)
     })
-    const page = await context.newPage()
+    return context.newPage()
+  }
+
+  async function openPage(url, options) {
+    const page = await newPage(url, options)
     await page.goto(url)
     return page
   }
+  // `blank` leaves it to the caller to go there.
+  return Object.assign(openPage, { blank: newPage })
 }

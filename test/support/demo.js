@@ -4,12 +4,18 @@ import { emailOf } from '../../dev/plant/people.js'
 import { buildStandIn } from '../../dev/standIn.js'
 import { launchBrowser } from './browser.js'
 import { clientOf } from './client.js'
+import { buildEmptyPlant } from './emptyPlant.js'
 import { asOffice, deskSize } from './office.js'
 import { asPhone } from './phone.js'
 
 // A fresh demo plant on a free port, and a browser, for as long as the test `t` runs.
-export async function openDemo(t, { browserArgs, days = 1, ...options } = {}) {
-  const demo = await buildStandIn({ days, ...options })
+export async function openDemo(
+  t,
+  { browserArgs, isEmpty, days = 1, ...options } = {}
+) {
+  const demo = await (isEmpty
+    ? buildEmptyPlant()
+    : buildStandIn({ days, ...options }))
   t.after(() => demo.app.close())
   const origin = await demo.app.listen({ host: '127.0.0.1', port: 0 })
   const openPage = await launchBrowser(t, browserArgs)
@@ -17,6 +23,7 @@ export async function openDemo(t, { browserArgs, days = 1, ...options } = {}) {
   return {
     ...demo,
     origin,
+    newPage: (pageOptions) => openPage.blank(origin, pageOptions),
     openPage: (path, pageOptions) => openPage(origin + path, pageOptions),
 
     // The app, signed in as `login` if one is given.

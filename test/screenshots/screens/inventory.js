@@ -1,0 +1,4 @@
+export default [
+  { name: 'search', path: '/?pane=search' },
+  { name: 'counts', path: '/?pane=counts' },
+]
