@@ -19,6 +19,7 @@ import plant from './plant/routes.js'
 import presses from './presses/routes.js'
 import stock from './stock/routes.js'
 import { guardRoutes } from './http/access.js'
+import { leanAnswers } from './http/leanAnswers.js'
 import { describeRoutes } from './http/openapi.js'
 import { checkSchemas } from './http/schemas.js'
 
@@ -47,6 +48,7 @@ const subjects = [
 export async function api(app, { context }) {
   checkSchemas(app)
   guardRoutes(app, context)
+  await leanAnswers(app)
   await describeRoutes(app)
   app.register(multipart)
   for (const routes of subjects) app.register(routes, context)
