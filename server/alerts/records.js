@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit'
+import { sql } from 'kysely'
 import { LRUCache } from 'lru-cache'
 import {
   UNREAD_COUNT_LIMIT,
@@ -61,17 +62,29 @@ export const toHandledAlerts = (db, rows, language) =>
     rows.map((row) => toAlert(row, language))
   )
 
-// The index keeps read and unread alerts apart, so a page merges the head of each part.
+const inTypeIndex = sql`type <> 'issue_new'`
+
+// The indexes keep read and unread alerts apart, and each type but new issues.
+function partsOf({ unread, topic }) {
+  const types = topic && typesOfTopic(topic)
+  const apart = types && !types.includes('issue_new') ? types : [types]
+  return apart.flatMap((type) =>
+    (unread ? [false] : [false, true]).map((read) => ({ read, type }))
+  )
+}
+
+// A page merges the head of each part.
 const pageQueryFor = memoize(
   ({ order, unread, topic }) =>
     prepared((db, slot) => {
-      const head = (read) =>
+      const head = ({ read, type }) =>
         db
           .selectFrom(
             db
               .selectFrom('alerts')
               .selectAll()
-              .$call(matching({ read, type: topic && typesOfTopic(topic) }))
+              .$call(matching({ read, type }))
+              .$if(typeof type === 'string', (part) => part.where(inTypeIndex))
               .where('userId', '=', slot('userId'))
               .where('seq', '>', slot('since'))
               .where('seq', '<', slot('before'))
@@ -80,7 +93,9 @@ const pageQueryFor = memoize(
               .as('part')
           )
           .selectAll()
-      const rows = unread ? head(false) : head(false).unionAll(head(true))
+      const rows = partsOf({ unread, topic })
+        .map(head)
+        .reduce((all, part) => all.unionAll(part))
       return selectAlerts(db, rows.as('alerts'))
         .orderBy('seq', order)
         .limit(slot('limit'))

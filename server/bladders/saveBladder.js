@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit'
+import { sql } from 'kysely'
 import { found } from '#rules/errors.js'
 import { identityKey, searchTextOf } from '#rules/text.js'
 import { recordChange } from '../audit/recordChange.js'
@@ -16,13 +17,18 @@ const columnsOf = ({ code, size, cureLimit }) => ({
   searchText: searchTextOf(code, size),
 })
 
+// Leaps through the index from each size to the next, where "distinct" would read every bladder.
+const registeredSizes = sql`
+  with recursive sizes (size) as (
+    select min(size) from bladders
+    union all
+    select (select min(size) from bladders where size > sizes.size)
+    from sizes where size is not null)
+  select size from sizes where size is not null`
+
 // "pcr-15" is the size that is already registered as "PCR-15".
 async function sizeSpeller(trx) {
-  const known = await trx
-    .selectFrom('bladders')
-    .select('size')
-    .distinct()
-    .execute()
+  const { rows: known } = await registeredSizes.execute(trx)
   const spell = memoize((size) => size, { getCacheKey: identityKey })
   for (const { size } of known) spell(size)
   return spell

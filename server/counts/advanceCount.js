@@ -1,14 +1,14 @@
 import { countSteps, differs } from '#rules/counts.js'
 import { refusal } from '#rules/errors.js'
 import { raiseAlert } from '../alerts/raiseAlert.js'
-import { writeRows } from '../stock/given.js'
+import { insertRows } from '../db/insertRows.js'
 import { postEntries } from '../stock/postEntries.js'
 import {
   againstBooks,
   checkpointOf,
   countedLines,
   lineKey,
-  lineTypes,
+  lineColumns,
 } from './lines.js'
 import { locationInUse } from './openCount.js'
 import { readSession } from './sessions.js'
@@ -22,7 +22,10 @@ async function settleFigures(trx, session) {
       row.expectedQty !== stored[index].expectedQty ||
       row.levelAfter !== stored[index].levelAfter
   )
-  await writeRows(trx, 'countLines', lineTypes, changed, { unique: lineKey })
+  await insertRows(trx, 'countLines', changed, {
+    columns: lineColumns,
+    unique: lineKey,
+  })
   return rows
 }
 

@@ -1,13 +1,10 @@
 import { stepAnswerSchema } from '#rules/schemas/counts.js'
 import { prepared } from '../db/prepared.js'
 import { serializerFor } from '../http/schemas.js'
-import { runTask } from '../tasks/runTask.js'
+import { FEW_ROWS, runTask } from '../tasks/runTask.js'
 import { advanceCount } from './advanceCount.js'
 import { readChanges, readCount } from './readCount.js'
 import { readSession } from './sessions.js'
-
-// Work on more rows than this would hold up other requests, and goes to a thread.
-const FEW_ROWS = 500
 
 const toJson = serializerFor(stepAnswerSchema)
 

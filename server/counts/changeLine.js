@@ -1,4 +1,3 @@
-import { mapValues } from 'es-toolkit'
 import {
   MAX_COUNT_LINES,
   MAX_LINE_ENTRIES,
@@ -13,14 +12,16 @@ import { newId } from '../db/ids.js'
 import { prepared } from '../db/prepared.js'
 import {
   againstBooks,
+  lineColumns,
   lineKey,
   lineOfProduct,
-  lineTypes,
   toLine,
 } from './lines.js'
 
 const saveLine = prepared((db, slot) => {
-  const values = mapValues(lineTypes, (_type, name) => slot(name))
+  const values = Object.fromEntries(
+    lineColumns.map((name) => [name, slot(name)])
+  )
   return db
     .insertInto('countLines')
     .values(values)

@@ -7,20 +7,20 @@ import { openBooks } from '../stock/books.js'
 
 export const lineKey = ['sessionId', 'productId']
 
-export const lineTypes = {
-  id: 'text',
-  clientId: 'text',
-  sessionId: 'text',
-  productId: 'text',
-  entries: 'text',
-  removed: 'integer',
-  countedQty: 'bigint',
-  expectedQty: 'bigint',
-  levelAfter: 'bigint',
-  scannedBy: 'text',
-  scannedAt: 'bigint',
-  revision: 'integer',
-}
+export const lineColumns = [
+  'id',
+  'clientId',
+  'sessionId',
+  'productId',
+  'entries',
+  'removed',
+  'countedQty',
+  'expectedQty',
+  'levelAfter',
+  'scannedBy',
+  'scannedAt',
+  'revision',
+]
 
 export const productColumns = [
   'products.code as productCode',

@@ -1,26 +1,19 @@
 import { groupBy, pick } from 'es-toolkit'
+import { sql } from 'kysely'
 import { totalOf } from '#rules/cures.js'
 import { insertRows } from '../db/insertRows.js'
 import { readCalendar } from '../plant/plant.js'
 
-function addTo(trx, table, keys, rows) {
-  const sumOf = (column) => (eb) =>
-    eb(`${table}.${column}`, '+', eb.ref(`excluded.${column}`))
-  return insertRows(
+const addTo = (trx, table, keys, rows) =>
+  insertRows(
     trx,
     table,
     rows.map((row) => ({
       ...pick(row, [...keys, 'defects']),
       cures: row.count,
     })),
-    (insert) =>
-      insert.onConflict((conflict) =>
-        conflict
-          .columns(keys)
-          .doUpdateSet({ cures: sumOf('cures'), defects: sumOf('defects') })
-      )
+    { unique: keys, merge: (stored, given) => sql`${stored} + ${given}` }
   )
-}
 
 // Reports read these sums, so that none of them has to read the ledger.
 export async function addToOutput(trx, postings) {

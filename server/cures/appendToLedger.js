@@ -6,13 +6,13 @@ export const appendToLedger = (trx, rows) =>
     'cureLedger',
     rows.map((row) => ({
       kind: row.kind,
-      pressId: row.pressId ?? null,
-      bladderId: row.bladderId ?? null,
+      pressId: row.pressId,
+      bladderId: row.bladderId,
       at: row.at,
       count: row.count,
       defects: row.defects ?? 0,
-      clientId: row.clientId ?? null,
-      userId: row.userId ?? null,
-      reason: row.reason ?? null,
+      clientId: row.clientId,
+      userId: row.userId,
+      reason: row.reason,
     }))
   )

@@ -7,9 +7,11 @@ import {
   sheetSchema,
 } from '#rules/schemas/cures.js'
 import { findShift } from '../plant/shifts.js'
+import { runBatch } from '../tasks/runTask.js'
 import { readSheet } from './readSheet.js'
-import { recordCures } from './recordCures.js'
 import { saveSheet } from './saveSheet.js'
+
+const feedTask = new URL('./feedCures.js', import.meta.url)
 
 // Room for a full batch with long clientIds.
 const bodyLimit = 4 * 2 ** 20
@@ -23,7 +25,8 @@ export default async function cureRoutes(app, { db }) {
       body: cureBatchInput,
       response: { 200: z.object({ created: z.int(), repeated: z.int() }) },
     },
-    handler: ({ body }) => db.write((trx) => recordCures(trx, body.items)),
+    handler: ({ body: { items } }) =>
+      runBatch(db, feedTask, items, items.length),
   })
 
   app.get('/cure-sheets/:date/:shift', {

@@ -29,6 +29,7 @@ export async function replaceSpans(trx, oldSpans, newSpans) {
       .where((eb) => eb.and(pick(span, keys)))
       .execute()
   }
-  const rows = newSpans.map((span) => pick(span, [...keys, ...values]))
-  await insertRows(trx, 'sheetSpans', rows)
+  await insertRows(trx, 'sheetSpans', newSpans, {
+    columns: [...keys, ...values],
+  })
 }

@@ -1,5 +1,5 @@
 import { emptyBook, enter, isCheckpoint, levelAt } from '#rules/stock.js'
-import { fromGiven, overRows } from './given.js'
+import { fromGiven, overRows } from '../db/given.js'
 
 export const placeTypes = { productId: 'text', locationId: 'text' }
 const placeKey = ({ productId, locationId }) => productId + locationId

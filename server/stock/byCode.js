@@ -1,5 +1,5 @@
 import { identityKey } from '#rules/text.js'
-import { overTexts } from './given.js'
+import { overTexts } from '../db/given.js'
 
 // Gives a function from any of `codes`, however typed, to its stored row.
 const lookUpIn = (table, columns) => async (db, codes) => {

@@ -1,8 +1,8 @@
 import { groupBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import { packProducts } from '#rules/catalogue.js'
+import { overTexts } from '../db/given.js'
 import { decodeCursor, encodeCursor } from '../db/paging.js'
-import { overTexts } from './given.js'
 import { selectDetails, selectLevels, toDetail } from './records.js'
 
 const START = [0, 0]

@@ -1,9 +1,9 @@
 import { refusal } from '#rules/errors.js'
 import { toThousandths } from '#rules/quantities.js'
 import { MINUTE } from '#rules/time.js'
+import { overRows } from '../db/given.js'
 import { atGivenPlaces, placeTypes } from './books.js'
 import { locationsByCode, productsByCode } from './byCode.js'
-import { overRows } from './given.js'
 import { postEntries } from './postEntries.js'
 
 // A movement dated later would be added to every count until that date.
@@ -40,7 +40,7 @@ async function toMovements(trx, items) {
   })
 }
 
-export async function feedMovements(trx, items) {
+async function postNewMovements(trx, items) {
   const movements = await toMovements(trx, items)
   const stored = await overRows(
     trx,
@@ -59,4 +59,8 @@ export async function feedMovements(trx, items) {
   })
   await postEntries(trx, fresh)
   return { created: fresh.length, repeated: items.length - fresh.length }
+}
+
+export default function feedMovements(db, items) {
+  return db.write((trx) => postNewMovements(trx, items))
 }

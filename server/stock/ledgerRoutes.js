@@ -7,12 +7,13 @@ import {
   movementFeedInput,
   productDetailSchema,
 } from '#rules/schemas/stock.js'
+import { runBatch } from '../tasks/runTask.js'
 import { adjustStock, stopKeeping } from './adjustStock.js'
-import { feedMovements } from './feedMovements.js'
 import { readHistory, readLedger } from './ledger.js'
 import { findProduct } from './records.js'
 
 const FEED_BYTES = 8 * 2 ** 20
+const feedTask = new URL('./feedMovements.js', import.meta.url)
 
 export default async function ledgerRoutes(app, { db }) {
   app.post('/stock-movements', {
@@ -22,7 +23,8 @@ export default async function ledgerRoutes(app, { db }) {
       body: movementFeedInput,
       response: { 200: z.object({ created: z.int(), repeated: z.int() }) },
     },
-    handler: ({ body }) => db.write((trx) => feedMovements(trx, body.items)),
+    handler: ({ body: { items } }) =>
+      runBatch(db, feedTask, items, items.length),
   })
 
   app.get('/stock-movements', {

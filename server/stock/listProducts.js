@@ -1,4 +1,3 @@
-import { identity } from 'es-toolkit'
 import { refusal } from '#rules/errors.js'
 import {
   parseSearch,
@@ -6,17 +5,10 @@ import {
   tierOf,
   tiers,
 } from '#rules/productSearch.js'
-import { decodeCursor, encodeCursor, readPage } from '../db/paging.js'
+import { decodeCursor, encodeCursor } from '../db/paging.js'
 import { toProduct } from './records.js'
-import { searchIndexOf } from './searchIndex.js'
-import {
-  fromProducts,
-  readIfSmall,
-  readTier,
-  selectScope,
-} from './searchTiers.js'
-
-export const productSorts = { code: 'sortKey', name: 'nameKey' }
+import { readIfSmall, readTier } from './searchTiers.js'
+import { sortProducts } from './sortProducts.js'
 
 function readCursor(after) {
   if (!after) return { tier: tiers[0] }
@@ -43,39 +35,11 @@ async function searchProducts(db, { search, scope }, { limit, after }) {
   }
 }
 
-function proposedFor(db, search) {
-  const index = searchIndexOf(db)
-  const lists = [search.words, search.sizeWords]
-    .filter(Boolean)
-    .map((words) => {
-      const values = index.values(words)
-      return index.select(db, (name) => values[name]).select('seq')
-    })
-  return fromProducts(db)
-    .select('seq')
-    .where('barcodeKey', '=', search.barcodeKey)
-    .unionAll(lists)
-}
-
-async function sortProducts(db, { search, scope }, sort, page) {
-  const query = selectScope(db, scope).$if(Boolean(search), (all) =>
-    all.where('seq', 'in', proposedFor(db, search))
-  )
-  const by = [productSorts[sort], 'seq']
-  const { items, next } = await readPage(query, {
-    ...page,
-    by,
-    toItem: identity,
-  })
-  const matches = items.filter((row) => !search || tierOf(row, search))
-  return { items: matches.map(toProduct), next }
-}
-
 // A search with no `sort` gives the best match first.
 export function listProducts(db, { q, low, retired, sort, ...page }) {
   const scope = (low && 'low') || (retired && 'retired') || 'current'
   const request = { search: parseSearch(q), scope }
   return request.search && !sort
     ? searchProducts(db, request, page)
-    : sortProducts(db, request, sort ?? 'code', page)
+    : sortProducts(db, { ...request, sort: sort ?? 'code', page })
 }

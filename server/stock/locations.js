@@ -3,25 +3,15 @@ import { naturalKey, searchTextOf } from '#rules/text.js'
 import { recordChange } from '../audit/recordChange.js'
 import { codeColumns, refuseTakenCode } from '../db/codes.js'
 import { holdingWords, matching } from '../db/filters.js'
+import { overTexts } from '../db/given.js'
 import { newId } from '../db/ids.js'
+import { insertRows } from '../db/insertRows.js'
 import { readPage } from '../db/paging.js'
-import { overTexts, writeRows } from './given.js'
 import { nextVersion, summariseProducts } from './summarise.js'
 
 export const locationSorts = {
   code: ['sortKey', 'id'],
   name: ['nameKey', 'id'],
-}
-
-const locationTypes = {
-  id: 'text',
-  code: 'text',
-  codeKey: 'text',
-  sortKey: 'text',
-  name: 'text',
-  nameKey: 'text',
-  searchText: 'text',
-  retired: 'integer',
 }
 
 const selectLocations = (db) =>
@@ -71,7 +61,7 @@ export async function saveLocations(trx, locations) {
     searchText: searchTextOf(code, name),
     retired: Number(retired),
   }))
-  await writeRows(trx, 'locations', locationTypes, rows, { unique: ['id'] })
+  await insertRows(trx, 'locations', rows, { unique: ['id'] })
   await resendProductsIn(trx, locations.map(({ id }) => id).filter(Boolean))
   return rows.map(({ id }) => id)
 }

@@ -2,30 +2,28 @@ import { refusal } from '#rules/errors.js'
 import { fromThousandths, MAX_QUANTITY } from '#rules/quantities.js'
 import { enter, raisesLowStock } from '#rules/stock.js'
 import { raiseAlert } from '../alerts/raiseAlert.js'
+import { overTexts } from '../db/given.js'
+import { insertRows } from '../db/insertRows.js'
 import { openBooks, placeTypes } from './books.js'
-import { overTexts, writeRows } from './given.js'
 import { summariseProducts } from './summarise.js'
 
-const entryTypes = {
-  ...placeTypes,
-  kind: 'text',
-  change: 'bigint',
-  qty: 'bigint',
-  superseded: 'integer',
-  at: 'bigint',
-  clientId: 'text',
-  refId: 'text',
-  reason: 'text',
-  userId: 'text',
-  createdAt: 'bigint',
-}
+const placeColumns = Object.keys(placeTypes)
 
-const levelTypes = {
-  ...placeTypes,
-  qty: 'bigint',
-  checkpointAt: 'bigint',
-  updatedAt: 'bigint',
-}
+const entryColumns = [
+  ...placeColumns,
+  'kind',
+  'change',
+  'qty',
+  'superseded',
+  'at',
+  'clientId',
+  'refId',
+  'reason',
+  'userId',
+  'createdAt',
+]
+
+const levelColumns = [...placeColumns, 'qty', 'checkpointAt', 'updatedAt']
 
 async function readById(trx, table, columns, ids) {
   const rows = await overTexts(trx, ids, (wanted) =>
@@ -110,13 +108,12 @@ export async function postEntries(trx, entries, now = Date.now()) {
     }
   }
 
-  await writeRows(trx, 'stockMovements', entryTypes, rows)
-  await writeRows(
+  await insertRows(trx, 'stockMovements', rows, { columns: entryColumns })
+  await insertRows(
     trx,
     'stockLevels',
-    levelTypes,
     books.filter((book) => book.isKept),
-    { unique: Object.keys(placeTypes) }
+    { columns: levelColumns, unique: placeColumns }
   )
   await summariseProducts(trx, changedIds, now)
   return levels

@@ -8,9 +8,10 @@ import {
   productSchema,
 } from '#rules/schemas/stock.js'
 import { created } from '../http/replies.js'
-import { listProducts, productSorts } from './listProducts.js'
+import { listProducts } from './listProducts.js'
 import { findProduct, findScannedProduct } from './records.js'
 import { insertProduct, updateProduct } from './saveProducts.js'
+import { productSorts } from './sortProducts.js'
 
 const sorts = Object.keys(productSorts)
 const productQuery = tableQuery(sorts).extend({

@@ -5,27 +5,12 @@ import { toThousandths } from '#rules/quantities.js'
 import { naturalKey } from '#rules/text.js'
 import { recordChange } from '../audit/recordChange.js'
 import { refuseTakenCode } from '../db/codes.js'
+import { overTexts } from '../db/given.js'
 import { newId } from '../db/ids.js'
-import { overTexts, writeRows } from './given.js'
+import { insertRows } from '../db/insertRows.js'
 import { findProduct } from './records.js'
 import { searchIndexOf } from './searchIndex.js'
 import { nextVersion, summariseProducts } from './summarise.js'
-
-const productTypes = {
-  id: 'text',
-  code: 'text',
-  codeKey: 'text',
-  sortKey: 'text',
-  barcode: 'text',
-  barcodeKey: 'text',
-  name: 'text',
-  nameKey: 'text',
-  searchText: 'text',
-  unit: 'text',
-  minLevel: 'bigint',
-  retired: 'integer',
-  version: 'bigint',
-}
 
 // Gives `{ index, error }` for each product whose barcode would be another's once
 // all were saved. Two products may swap theirs.
@@ -78,7 +63,7 @@ export async function saveProducts(trx, products) {
   await overTexts(trx, changedIds, (ids) =>
     trx.updateTable('products').set({ barcodeKey: null }).where('id', 'in', ids)
   )
-  const saved = await writeRows(trx, 'products', productTypes, rows, {
+  const saved = await insertRows(trx, 'products', rows, {
     unique: ['id'],
     returning: ['seq', 'searchText'],
   })

@@ -1,5 +1,5 @@
 import { range, sortBy, uniq } from 'es-toolkit'
-import { overRows } from './given.js'
+import { overRows } from '../db/given.js'
 
 // The index only proposes products, and may propose too many: rules/ decides.
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { overTexts } from './given.js'
+import { overTexts } from '../db/given.js'
 
 // An import that only confirms a level is in the ledger, but is no news to a person.
 export const isNews = sql`not (kind = 'import' and change = 0)`

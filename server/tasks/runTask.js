@@ -17,11 +17,13 @@ const openPool = once(async () => {
   })
 })
 
+const runHere = async (db, url, input) => (await import(url)).default(db, input)
+
 // Runs the default export of the module at `url` as `task(db, input)` on
 // another thread, so that long work holds up no request.
 export async function runTask(db, url, input) {
   // No other thread can open a database that lives in this one's memory.
-  if (db.location === ':memory:') return (await import(url)).default(db, input)
+  if (db.location === ':memory:') return runHere(db, url, input)
 
   const pool = await openPool()
   const task = { location: db.location, url: String(url), input }
@@ -30,3 +32,10 @@ export async function runTask(db, url, input) {
   if (failed) throw Object.assign(new Error(), failed)
   return result
 }
+
+// Work on more rows than this would hold up other requests.
+export const FEW_ROWS = 500
+
+// The same for work on so many `rows`. A few are done sooner without a thread.
+export const runBatch = (db, url, input, rows) =>
+  (rows > FEW_ROWS ? runTask : runHere)(db, url, input)

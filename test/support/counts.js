@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { range } from 'es-toolkit'
 import { toThousandths } from '#rules/quantities.js'
 import { DAY } from '#rules/time.js'
-import { lineTypes } from '#server/counts/lines.js'
-import { writeRows } from '#server/stock/given.js'
+import { insertRows } from '#server/db/insertRows.js'
 import { postEntries } from '#server/stock/postEntries.js'
 import { saveProducts } from '#server/stock/saveProducts.js'
 
@@ -71,7 +70,7 @@ export async function openLongCount(
     const rows = productIds
       .slice(0, lines)
       .map((productId, index) => storedLine(id, supervisor, productId, index))
-    await writeRows(trx, 'countLines', lineTypes, rows)
+    await insertRows(trx, 'countLines', rows)
     await trx
       .updateTable('countSessions')
       .set({ revision: lines, lineCount: lines })

@@ -28,6 +28,7 @@ export async function up(db) {
       "searchText" ${key} not null
     )`,
     `create index users_by_role on users (role, active, id)`,
+    `create index users_by_name on users ("searchText", id)`,
     `create table sessions (
       "tokenHash" ${key} primary key,
       "userId" ${key} not null references users,
@@ -64,6 +65,7 @@ export async function up(db) {
       "searchText" ${key} not null,
       "userId" ${key} not null references users,
       at bigint not null
-    )`
+    )`,
+    `create index audit_by_kind on "auditLog" (kind, seq)`
   )
 }

@@ -18,9 +18,12 @@ export async function up(db) {
       "scrapReasonCode" text,
       "scrapReason" text
     )`,
-    `create index bladders_by_code on bladders ("sortKey", id)`,
+    // With the text in it, a search reads only the rows that match.
+    `create index bladders_by_code on bladders ("sortKey", id, "searchText")`,
     `create index bladders_by_state on bladders (state, "sortKey", id)`,
-    `create index bladders_by_size on bladders (size)`,
+    `create index bladders_by_size on bladders (size, "sortKey", id)`,
+    `create index bladders_by_state_and_size on bladders (state, size, "sortKey", id)`,
+    `create index bladders_by_cures on bladders ("cureCount", "sortKey", id)`,
     `create index bladders_by_scrapping on bladders ("scrappedAt")`,
     // The link is stored on this side only, and is unique: one bladder, one press.
     `create table presses (

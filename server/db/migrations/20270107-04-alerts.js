@@ -15,6 +15,9 @@ export async function up(db) {
     )`,
     // One index serves the list, the badge and the stream, as each report pays for it.
     `create index alerts_by_user on alerts ("userId", read, seq)`,
+    // Finds a topic's few alerts among years of reports, and costs a report nothing.
+    `create index alerts_by_type on alerts ("userId", type, read, seq)
+      where type <> 'issue_new'`,
     `create table "alertSettings" (
       "userId" ${key} primary key references users,
       lines text not null default '[]',

@@ -55,6 +55,10 @@ export async function up(db) {
       where "lowSince" is not null`,
     `create index products_retired on products ("sortKey", seq)
       where retired = 1`,
+    `create index products_low_by_name on products ("nameKey", seq)
+      where "lowSince" is not null`,
+    `create index products_retired_by_name on products ("nameKey", seq)
+      where retired = 1`,
     `create table "stockLevels" (
       "productId" ${key} not null references products (id),
       "locationId" ${key} not null references locations,

@@ -1,3 +1,4 @@
+import { sql } from 'kysely'
 import { refusal } from '#rules/errors.js'
 import { MAX_EXPORT_ROWS } from '#rules/imports.js'
 import { readCalendar, readPlant } from '../../plant/plant.js'
@@ -15,16 +16,20 @@ async function rangeOf(db, { from, to }) {
 }
 
 async function readRows(db, kind, dates) {
-  const rows = await exportQueries[kind](db, await rangeOf(db, dates))
-    .limit(MAX_EXPORT_ROWS + 1)
-    .execute()
-  if (rows.length > MAX_EXPORT_ROWS) {
+  const query = exportQueries[kind](db, await rangeOf(db, dates))
+  const rowPastLimit = query
+    .clearSelect()
+    .clearOrderBy()
+    .select(sql`1`.as('one'))
+    .limit(1)
+    .offset(MAX_EXPORT_ROWS)
+  if (await rowPastLimit.executeTakeFirst()) {
     throw refusal('export_too_large', {
       params: { limit: MAX_EXPORT_ROWS.toLocaleString('en') },
     })
   }
   const names = Object.keys(exportColumns[kind])
-  return rows
+  return (await query.execute())
     .map((row) => Object.assign(row, derivedValues[kind]?.(row)))
     .map((row) => names.map((name) => row[name]))
 }

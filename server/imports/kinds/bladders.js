@@ -3,11 +3,17 @@ import { refusal } from '#rules/errors.js'
 import { pressEditProblem } from '#rules/presses.js'
 import { code } from '#rules/schemas/fields.js'
 import { newBladderInput } from '#rules/schemas/presses.js'
+import { identityKey } from '#rules/text.js'
 import { insertBladders, updateBladder } from '../../bladders/saveBladder.js'
+import { overTexts } from '../../db/given.js'
 import { editPress } from '../../presses/editPress.js'
 import { findPress } from '../../presses/records.js'
 import { exportQueries } from '../exports/queries.js'
-import { aftersOf, compareRecords } from '../planning/compareRecords.js'
+import {
+  aftersOf,
+  compareRecords,
+  valuesIn,
+} from '../planning/compareRecords.js'
 import { lookUpBy, reportingUnknown } from '../planning/lookUp.js'
 import { repeatChecker } from '../planning/repeats.js'
 import { saveEach } from '../planning/saveInParts.js'
@@ -16,6 +22,17 @@ import { pressesByCode } from './presses.js'
 const schema = newBladderInput.extend({ pressCode: code.optional() })
 // A registered bladder's count and press follow the floor, not a file.
 const changeable = ['code', 'size', 'cureLimit']
+
+const bladdersByCode = async (db, codes) =>
+  lookUpBy(
+    'code',
+    await overTexts(db, codes.map(identityKey), (keys) =>
+      exportQueries
+        .bladders(db)
+        .clearOrderBy()
+        .where('bladders.codeKey', 'in', keys)
+    )
+  )
 
 async function checkInstalls(db, created, problems) {
   const pressOf = reportingUnknown(
@@ -46,7 +63,7 @@ async function install(trx, admin, pressId, bladderInId) {
 
 export default async function planBladders(db, records, job) {
   const { admin, problems } = job
-  const storedOf = lookUpBy('code', await exportQueries.bladders(db).execute())
+  const storedOf = await bladdersByCode(db, valuesIn(records, 'code'))
   const applying = records.map(({ row, values }) => ({
     row,
     values: storedOf(values.code ?? '') ? pick(values, changeable) : values,

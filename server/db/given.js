@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit'
 import { sql } from 'kysely'
 
-const ROWS_PER_STATEMENT = 5000
+export const ROWS_PER_STATEMENT = 5000
 const unpack = {
   sqlite: (json) => sql`jsonb_each(${json})`,
   // Without the limit PostgreSQL plans for 100 rows, also when there is one.
@@ -37,34 +37,6 @@ export const overTexts = (db, texts, build) =>
     [...new Set(texts)].map((text) => ({ text })),
     (given) => build(db.selectFrom(given).select('given.text'))
   )
-
-// With `unique`, a row that has those columns' values already is overwritten.
-export function writeRows(trx, table, types, rows, { unique, returning } = {}) {
-  const names = Object.keys(types)
-  const overwritten = Object.fromEntries(
-    names
-      .filter((name) => !unique?.includes(name))
-      .map((name) => [name, sql.ref(`excluded.${name}`)])
-  )
-  return overRows(trx, types, rows, (given) =>
-    trx
-      .insertInto(table)
-      .columns(names)
-      // Without a "where", SQLite reads "on conflict" as part of a join.
-      .expression(
-        trx
-          .selectFrom(given)
-          .selectAll()
-          .where(sql`true`)
-      )
-      .$if(Boolean(unique), (insert) =>
-        insert.onConflict((clash) =>
-          clash.columns(unique).doUpdateSet(overwritten)
-        )
-      )
-      .$if(Boolean(returning), (insert) => insert.returning(returning))
-  )
-}
 
 // Selects from `given` and `table`, in an order that makes SQLite look each
 // given row up in the table's index, and never the other way round.

@@ -1,0 +1,50 @@
+import { identity } from 'es-toolkit'
+import { tierOf } from '#rules/productSearch.js'
+import { readPage } from '../db/paging.js'
+import { runTask } from '../tasks/runTask.js'
+import { toProduct } from './records.js'
+import { searchIndexOf } from './searchIndex.js'
+import { fromProducts, selectScope } from './searchTiers.js'
+
+export const productSorts = { code: 'sortKey', name: 'nameKey' }
+
+const MANY_MATCHES = 5000
+
+function proposedFor(db, search) {
+  const index = searchIndexOf(db)
+  const lists = [search.words, search.sizeWords]
+    .filter(Boolean)
+    .map((words) => {
+      const values = index.values(words)
+      return index.select(db, (name) => values[name]).select('seq')
+    })
+  return fromProducts(db)
+    .select('seq')
+    .where('barcodeKey', '=', search.barcodeKey)
+    .unionAll(lists)
+}
+
+export default async function readSorted(db, { search, scope, sort, page }) {
+  const query = selectScope(db, scope).$if(Boolean(search), (all) =>
+    all.where('seq', 'in', proposedFor(db, search))
+  )
+  const by = [productSorts[sort], 'seq']
+  const { items, next } = await readPage(query, {
+    ...page,
+    by,
+    toItem: identity,
+  })
+  const matches = items.filter((row) => !search || tierOf(row, search))
+  return { items: matches.map(toProduct), next }
+}
+
+// No index gives matches in order, so all are sorted, and SQLite sorts on the thread that asks.
+const wouldHoldUpOthers = (db, search) =>
+  search &&
+  db.engine === 'sqlite' &&
+  proposedFor(db, search).limit(1).offset(MANY_MATCHES).executeTakeFirst()
+
+export const sortProducts = async (db, request) =>
+  (await wouldHoldUpOthers(db, request.search))
+    ? runTask(db, import.meta.url, request)
+    : readSorted(db, request)
