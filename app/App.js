@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider, Portal } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import ErrorBoundary from './components/ErrorBoundary'
@@ -8,6 +7,7 @@ import Icon from './components/Icon'
 import QuestionHost from './components/QuestionHost'
 import ToastHost from './components/ToastHost'
 import useStartUp from './hooks/useStartUp'
+import GestureRoot from './navigation/GestureRoot'
 import RootNavigator from './navigation/RootNavigator'
 import LockGate from './screens/LockGate'
 import { queryClient } from './services/queryClient'
@@ -18,7 +18,7 @@ const paperSettings = { icon: (props) => <Icon {...props} /> }
 export default function App() {
   const isReady = useStartUp()
   return (
-    <GestureHandlerRootView style={layout.canvas}>
+    <GestureRoot style={layout.canvas}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={paperTheme} settings={paperSettings}>
@@ -33,6 +33,6 @@ export default function App() {
           </PaperProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }

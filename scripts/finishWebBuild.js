@@ -13,9 +13,11 @@ await copyFile(
 )
 await generateSW({
   globDirectory: dist,
-  globPatterns: ['**/*.{html,js,css,ttf,png,ico,wasm,webmanifest}'],
+  globPatterns: ['**/*.{html,js,css,ttf,woff2,png,ico,wasm,webmanifest}'],
   // Expo files its fonts under assets/node_modules, which Workbox skips by default.
   globIgnores: [],
+  // These are named for their content, so the page's own download of them will do.
+  dontCacheBustURLsMatching: /^(_expo|assets)\//,
   maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api|office|dev)\b/],
@@ -23,6 +25,5 @@ await generateSW({
   inlineWorkboxRuntime: true,
   sourcemap: false,
   clientsClaim: true,
-  skipWaiting: true,
 })
 await precompress(dist)

@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font'
 import { useEffect, useState } from 'react'
 import { outboxKinds } from '../features'
 import { lockAtStart, watchLock } from '../services/appLock'
@@ -6,19 +5,21 @@ import { restoreClock } from '../services/clock'
 import { restoreLanguage } from '../services/language'
 import { runOutbox } from '../services/outbox'
 import { restoreSession } from '../services/session'
+import { hideSplashScreen } from '../services/splashScreen'
+import { keepAnswersPruned } from '../services/storedAnswers'
 import { watchConnection } from '../services/watchConnection'
 import { setUpWebPage } from '../services/webPage'
-import fontFiles from '../styles/fontFiles'
+import loadFonts from '../styles/loadFonts'
 
 const restore = () =>
   Promise.allSettled([
+    loadFonts(),
     restoreClock(),
     restoreLanguage().finally(() => restoreSession().then(lockAtStart)),
   ])
 
-// True once the fonts and what the phone remembers are loaded. It never waits for the network.
+// True once the fonts and what the phone remembers are loaded. It never waits for an answer from the server.
 export default function useStartUp() {
-  const [hasFonts, fontError] = useFonts(fontFiles)
   const [isRestored, setIsRestored] = useState(false)
 
   useEffect(() => {
@@ -28,9 +29,15 @@ export default function useStartUp() {
 
   useEffect(() => {
     if (!isRestored) return
-    const stops = [watchConnection(), watchLock(), setUpWebPage()]
+    hideSplashScreen()
+    const stops = [
+      watchConnection(),
+      watchLock(),
+      setUpWebPage(),
+      keepAnswersPruned(),
+    ]
     return () => stops.forEach((stop) => stop?.())
   }, [isRestored])
 
-  return isRestored && (hasFonts || Boolean(fontError))
+  return isRestored
 }

@@ -1,4 +1,4 @@
-import { Activity, useState } from 'react'
+import { Activity, memo, useState } from 'react'
 import { View } from 'react-native'
 import Screen from '../components/Screen'
 import Segments from '../components/Segments'
@@ -7,6 +7,12 @@ import { useUser } from '../contexts/session'
 import { layout } from '../styles/theme'
 import TabBar from './TabBar'
 import { tabsOf } from './tabs'
+import useBackToFirstPane from './useBackToFirstPane'
+
+// A change of tab does not draw the panes again.
+const Pane = memo(function Pane({ component: Content }) {
+  return <Content />
+})
 
 // Shows the pane that `route.params.pane` names. Panes left behind keep their state.
 export default function HomeScreen({ navigation, route }) {
@@ -15,6 +21,8 @@ export default function HomeScreen({ navigation, route }) {
   const current =
     panes.find(({ name }) => name === route.params?.pane) ?? panes[0]
   const siblings = panes.filter(({ tab }) => tab === current.tab)
+
+  useBackToFirstPane(panes[0], current)
 
   const [visited, setVisited] = useState([current])
   if (visited[0] !== current)
@@ -44,7 +52,7 @@ export default function HomeScreen({ navigation, route }) {
             <Activity
               key={pane.name}
               mode={pane === current ? 'visible' : 'hidden'}>
-              <pane.component />
+              <Pane component={pane.component} />
             </Activity>
           ))}
       </Screen>

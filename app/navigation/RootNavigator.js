@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { Fragment } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 import { linkPrefix } from '../config/settings'
 import { useLanguage } from '../contexts/language'
-import { useUser } from '../contexts/session'
+import { useSession } from '../contexts/session'
 import useSignedInWork from '../hooks/useSignedInWork'
 import { navigationTheme } from '../styles/theme'
 import navigationRef from './navigationRef'
@@ -25,7 +26,7 @@ const documentTitle = { enabled: false }
 const screenOptions = { headerShown: false }
 
 export default function RootNavigator() {
-  const user = useUser()
+  const routes = useSession(useShallow(({ user }) => routesFor(user)))
   const { language } = useLanguage()
   useSignedInWork()
   return (
@@ -41,7 +42,7 @@ export default function RootNavigator() {
         screenLayout={({ children }) => (
           <Fragment key={language}>{children}</Fragment>
         )}>
-        {routesFor(user).map(({ name, component }) => (
+        {routes.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>

@@ -22,10 +22,32 @@
       #root {
         display: flex;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        justify-items: center;
+        gap: 8px;
+        background: #0f1a24;
+      }
+      #splash progress {
+        width: 96px;
+        accent-color: #10a2a7;
+      }
     </style>
   </head>
   <body>
-    <noscript>Treadshift needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="splash">
+      <img
+        src="/icon-192.png"
+        alt=""
+        width="160"
+        height="160"
+        fetchpriority="high" />
+      <progress aria-label="Treadshift"></progress>
+      <noscript>Treadshift needs JavaScript.</noscript>
+    </div>
   </body>
 </html>

@@ -4,7 +4,9 @@ import { wipeAtSignOut } from './session'
 // A browser's AsyncStorage is small, and is left to the outbox.
 const store = createStore('treadshift-cache', 'entries')
 
-wipeAtSignOut(() => clear(store))
+export const emptyBulkStorage = () => clear(store)
+
+wipeAtSignOut(emptyBulkStorage)
 
 export default {
   getItem: async (key) => (await get(key, store)) ?? null,

@@ -1,16 +1,6 @@
-import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core'
 import { QueryClient } from '@tanstack/react-query'
-import { DAY } from '#rules/time.js'
-import { appVersion } from '../config/settings'
 import { api } from './api'
-import { CACHE_PREFIX, cacheStorage } from './cacheStorage'
-
-const persister = createQueryPersister({
-  storage: cacheStorage,
-  prefix: `${CACHE_PREFIX}query`,
-  maxAge: 30 * DAY,
-  buster: appVersion,
-})
+import { persister } from './storedAnswers'
 
 // A query's key is `[path, params]`. Each answer is stored, to be shown offline.
 export const queryClient = new QueryClient({

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { replaceEqualDeep } from '@tanstack/react-query'
 import { endSession, useSession } from '../contexts/session'
 import { api } from './api'
 import { emptyCacheStorage, storeMakingRoom } from './cacheStorage'
@@ -41,7 +42,10 @@ async function keepSession({ token, user }) {
   useSession.setState({ token, user, endedBy: null })
 }
 
-export async function keepUser(user) {
+export async function keepUser(latest) {
+  const known = useSession.getState().user
+  const user = replaceEqualDeep(known, latest)
+  if (user === known) return
   useSession.setState({ user })
   await storeMakingRoom(USER_KEY, JSON.stringify(user))
 }

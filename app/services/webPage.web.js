@@ -4,25 +4,40 @@ import navigationRef from '../navigation/navigationRef'
 
 const SCREENS_WITH_NO_FORM = ['Home', 'SignIn']
 
-// A new release loads when nobody is looking and nothing is half typed. The outbox is on disk.
-function reloadWhenIdle() {
-  function reloadIfIdle() {
-    const screen = navigationRef.getCurrentRoute()?.name
-    if (document.hidden && SCREENS_WITH_NO_FORM.includes(screen))
-      location.reload()
+const isIdle = () =>
+  document.hidden &&
+  SCREENS_WITH_NO_FORM.includes(navigationRef.getCurrentRoute()?.name)
+
+// A new release takes over when nobody is looking and nothing is half typed.
+// Until then the old one keeps all of its files. The outbox is on disk.
+function keepUpdated(serviceWorker, registration) {
+  let hasRelease = Boolean(registration.active)
+  let isOutdated = false
+
+  function switchIfIdle() {
+    if (!isIdle()) return
+    if (isOutdated) location.reload()
+    else registration.waiting?.postMessage({ type: 'SKIP_WAITING' })
   }
-  document.addEventListener('visibilitychange', reloadIfIdle)
-  reloadIfIdle()
+  // With no connection, the next look will do.
+  const lookForRelease = () => registration.update().catch(() => {})
+
+  serviceWorker.addEventListener('controllerchange', () => {
+    isOutdated = hasRelease
+    hasRelease = true
+    switchIfIdle()
+  })
+  registration.addEventListener('updatefound', () =>
+    registration.installing.addEventListener('statechange', switchIfIdle)
+  )
+  document.addEventListener('visibilitychange', () =>
+    document.hidden ? switchIfIdle() : lookForRelease()
+  )
+  setInterval(lookForRelease, HOUR)
 }
 
 async function keepInstalled({ serviceWorker, storage }) {
-  let hasRelease = Boolean(serviceWorker.controller)
-  serviceWorker.addEventListener('controllerchange', () => {
-    if (hasRelease) reloadWhenIdle()
-    hasRelease = true
-  })
-  const registration = await serviceWorker.register('/service-worker.js')
-  setInterval(() => registration.update().catch(() => {}), HOUR)
+  keepUpdated(serviceWorker, await serviceWorker.register('/service-worker.js'))
   // Without this, a browser that runs short of space may drop the outbox.
   await storage.persist()
 }
