@@ -57,6 +57,14 @@ export function pressEditProblem(press, edit, incoming) {
   }
   const obstacle = edit.bladderInId && bladderInProblem(press, edit, incoming)
   if (obstacle) return problem(obstacle, 'bladderInId')
+  const consistent = [
+    undefined,
+    press.installedBladderId,
+    bladderIdAfter(press, edit),
+  ]
+  if (!consistent.includes(edit.installedBladderId)) {
+    return problem('bladder_needs_swap', 'installedBladderId')
+  }
   if (edit.status === 'running' && !bladderIdAfter(press, edit)) {
     return problem('running_needs_bladder', 'status')
   }

@@ -28,6 +28,9 @@ export const pressEditInput = z.object({
     })
     .nullish(),
   bladderInId: id.nullish(),
+  installedBladderId: id
+    .nullish()
+    .describe('Only checked. To change it, send bladderOut and bladderInId.'),
 })
 
 const bladderFields = z.object({ code, size: code, cureLimit: cures.min(1) })

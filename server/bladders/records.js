@@ -1,4 +1,5 @@
 import { wearOf } from '#rules/bladders.js'
+import { naturalKey } from '#rules/text.js'
 import { isoTime } from '#rules/time.js'
 import { holdingWords, matching } from '../db/filters.js'
 import { readPage } from '../db/paging.js'
@@ -38,13 +39,18 @@ export async function findBladder(db, id) {
 export const onlyInstallable = (query) =>
   query.where('state', '=', 'stock').whereRef('cureCount', '<', 'cureLimit')
 
+const withCode = (comparison, code) => (query) =>
+  query.where('bladders.sortKey', comparison, naturalKey(code))
+
 export function listBladders(
   db,
-  { q, state, size, installable, sort, ...page }
+  { q, state, size, installable, firstCode, lastCode, sort, ...page }
 ) {
   const query = selectBladders(db)
     .$call(holdingWords('bladders.searchText', q))
     .$call(matching({ state, size }))
     .$if(Boolean(installable), onlyInstallable)
+    .$if(Boolean(firstCode), withCode('>=', firstCode))
+    .$if(Boolean(lastCode), withCode('<=', lastCode))
   return readPage(query, { ...page, by: bladderSorts[sort], toItem: toBladder })
 }

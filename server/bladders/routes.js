@@ -37,6 +37,8 @@ const bladderQuery = tableQuery(Object.keys(bladderSorts)).extend({
   state: choices(bladderStates).optional(),
   size: code.optional(),
   installable: flag.optional(),
+  firstCode: code.optional(),
+  lastCode: code.optional(),
 })
 
 export default async function bladderRoutes(app, { db }) {
@@ -108,7 +110,12 @@ export default async function bladderRoutes(app, { db }) {
     config: { permission: 'plant.manage' },
     schema: {
       params: idParams,
-      body: bladderChangeInput,
+      body: bladderChangeInput.extend({
+        cureCount: z
+          .int()
+          .optional()
+          .describe('Only checked. To change it, use correct-count.'),
+      }),
       response: { 200: bladderRecordSchema },
     },
     handler: ({ user, params, body }) =>

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit'
 import { sql } from 'kysely'
-import { found } from '#rules/errors.js'
+import { found, refusal } from '#rules/errors.js'
 import { identityKey, searchTextOf } from '#rules/text.js'
 import { recordChange } from '../audit/recordChange.js'
 import { appendToLedger } from '../cures/appendToLedger.js'
@@ -82,6 +82,8 @@ export async function insertBladder(trx, admin, input) {
 export async function updateBladder(trx, admin, id, changes) {
   const before = found(await findBladder(trx, id))
   const bladder = { ...before, ...changes }
+  if (bladder.cureCount !== before.cureCount)
+    throw refusal('count_needs_correction', { field: 'cureCount' })
   if (bladder.size !== before.size)
     bladder.size = (await sizeSpeller(trx))(bladder.size)
   await refuseTakenCode(trx, 'bladders', bladder)

@@ -1,4 +1,5 @@
 import { found } from '#rules/errors.js'
+import { matchesSearch } from '#rules/text.js'
 import { isoTime } from '#rules/time.js'
 import { hashSecret, newSecret } from '../accounts/secrets.js'
 import { USE_NOTED_EVERY } from '../accounts/sessions.js'
@@ -39,13 +40,17 @@ export async function apiKeyOf(db, token) {
   return toApiKey(row)
 }
 
-export const listApiKeys = (db, page) =>
-  readPage(selectKeys(db), {
-    ...page,
-    by: ['id'],
-    order: 'desc',
-    toItem: toApiKey,
-  })
+export const keySorts = { createdAt: ['id'], name: ['name', 'id'] }
+
+// A plant has few keys, so their names are searched here and need no folded column.
+export async function listApiKeys(db, { q = '', sort, ...page }) {
+  const ids = (await selectKeys(db).execute())
+    .filter(({ name }) => matchesSearch(q, name))
+    .map(({ id }) => id)
+  if (ids.length === 0) return { items: [], next: null }
+  const query = selectKeys(db).where('id', 'in', ids)
+  return readPage(query, { ...page, by: keySorts[sort], toItem: toApiKey })
+}
 
 export const createApiKey = (db, admin, { name, scopes }) =>
   db.write(async (trx) => {

@@ -1,15 +1,16 @@
 import * as z from 'zod'
 import { apiKeySchema, newApiKeyInput } from '#rules/schemas/accounts.js'
-import { idParams, pageOf, pageQuery } from '#rules/schemas/fields.js'
+import { idParams, pageOf, tableQuery } from '#rules/schemas/fields.js'
 import { created, noContent } from '../http/replies.js'
-import { createApiKey, listApiKeys, revokeApiKey } from './apiKeys.js'
+import { createApiKey, keySorts, listApiKeys, revokeApiKey } from './apiKeys.js'
 
 const config = { permission: 'plant.manage' }
+const keyQuery = tableQuery(Object.keys(keySorts), 'desc')
 
 export default async function keyRoutes(app, { db }) {
   app.get('/api-keys', {
     config,
-    schema: { querystring: pageQuery, response: { 200: pageOf(apiKeySchema) } },
+    schema: { querystring: keyQuery, response: { 200: pageOf(apiKeySchema) } },
     handler: ({ query }) => listApiKeys(db, query),
   })
 

@@ -7,6 +7,10 @@ export default {
     row_given_twice: 'This press and bladder are given twice.',
     shifts_out_of_order:
       'Give each shift its own start, in the order in which they are worked.',
+    count_needs_correction:
+      'The cure count changes only through cures or a correction (correct-count), which needs a reason.',
+    bladder_needs_swap:
+      'To change the bladder, send bladderOut and bladderInId.',
     bladder_not_scrapped: '%{bladder} is not scrapped.',
     code_needs_number: 'End the code with a number, such as B-1001.',
   },

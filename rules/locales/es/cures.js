@@ -8,6 +8,10 @@ export default {
     row_given_twice: 'Esta prensa y esta vejiga aparecen dos veces.',
     shifts_out_of_order:
       'Indique un inicio distinto para cada turno, en el orden en que se trabajan.',
+    count_needs_correction:
+      'El número de ciclos solo cambia con vulcanizaciones o con una corrección (correct-count), que requiere un motivo.',
+    bladder_needs_swap:
+      'Para cambiar la vejiga, envíe bladderOut y bladderInId.',
     bladder_not_scrapped: '%{bladder} no está desechada.',
     code_needs_number: 'Termine el código con un número, como B-1001.',
   },

@@ -8,6 +8,9 @@ export default {
     row_given_twice: 'Máy và màng này bị nhập hai lần.',
     shifts_out_of_order:
       'Hãy nhập giờ bắt đầu riêng cho từng ca, theo thứ tự làm việc.',
+    count_needs_correction:
+      'Số lượt lưu hóa chỉ thay đổi khi ghi lượt mới hoặc khi điều chỉnh (correct-count) kèm lý do.',
+    bladder_needs_swap: 'Để thay màng, hãy gửi bladderOut và bladderInId.',
     bladder_not_scrapped: '%{bladder} chưa bị loại bỏ.',
     code_needs_number: 'Mã phải kết thúc bằng một số, ví dụ B-1001.',
   },
