@@ -33,8 +33,8 @@ export function parseSearch(typed = '') {
   if (!phrase) return null
   const [size] = tyreSizesIn(phrase)
   return {
-    ...scanKeys(text),
     phrase,
+    ...scanKeys(text),
     words: phrase.split(' '),
     sizeWords: size && [
       size.token,

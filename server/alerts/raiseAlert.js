@@ -1,7 +1,6 @@
-import { chunk, memoize, range } from 'es-toolkit'
 import { alertReaders, alertTypes } from '#rules/alerts.js'
 import { newId } from '../db/ids.js'
-import { prepared } from '../db/prepared.js'
+import { prepared, preparedInsert } from '../db/prepared.js'
 import { startTimers } from './startTimers.js'
 
 const activeUsersBy = (column) =>
@@ -15,37 +14,14 @@ const activeUsersBy = (column) =>
 const withRole = activeUsersBy('role')
 const withId = activeUsersBy('id')
 
-const READERS_PER_INSERT = 50
-
-// One statement for so many readers, as each is a round trip to PostgreSQL.
-const insertFor = memoize((count) =>
-  prepared((db, slot) =>
-    db.insertInto('alerts').values(
-      range(count).map((index) => ({
-        id: slot(`id${index}`),
-        userId: slot(`userId${index}`),
-        type: slot('type'),
-        refId: slot('refId'),
-        params: slot('params'),
-        createdAt: slot('createdAt'),
-      }))
-    )
-  )
-)
-
-async function insertAlerts(trx, alert, readers) {
-  const ids = []
-  for (const part of chunk(readers, READERS_PER_INSERT)) {
-    const values = { ...alert }
-    for (const [index, reader] of part.entries()) {
-      ids.push(newId())
-      values[`id${index}`] = ids.at(-1)
-      values[`userId${index}`] = reader.id
-    }
-    await insertFor(part.length)(trx, values)
-  }
-  return ids
-}
+const insertAlerts = preparedInsert('alerts', [
+  'id',
+  'userId',
+  'type',
+  'refId',
+  'params',
+  'createdAt',
+])
 
 async function possibleReaders(trx, type, { params, readerId }) {
   const roles = alertTypes[type].roles?.(params)
@@ -71,8 +47,14 @@ export async function raiseAlert(trx, type, event) {
     params: JSON.stringify(event.params),
     createdAt: event.at ?? Date.now(),
   }
-  const ids = await insertAlerts(trx, alert, readers)
-  await startTimers(trx, { ...event, type, at: alert.createdAt, alertIds: ids })
+  const rows = readers.map((reader) => ({
+    id: newId(),
+    userId: reader.id,
+    ...alert,
+  }))
+  await insertAlerts(trx, ...rows)
+  const ids = rows.map(({ id }) => id)
+  await startTimers(trx, { type, alertIds: ids, ...event, at: alert.createdAt })
   trx.signal('alerts')
   return ids
 }

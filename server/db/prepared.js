@@ -1,3 +1,4 @@
+import { chunk, memoize, range } from 'es-toolkit'
 import { sql } from 'kysely'
 
 class Slot {
@@ -22,9 +23,22 @@ export function prepared(build) {
   }
 }
 
-export const preparedInsert = (table, columns) =>
-  prepared((db) =>
-    db
-      .insertInto(table)
-      .values(Object.fromEntries(columns.map((name) => [name, slot(name)])))
+const ROWS_PER_INSERT = 50
+
+// Gives `insert(trx, ...rows)`. Rows share a statement, as each is a round trip to PostgreSQL.
+export function preparedInsert(table, columns) {
+  const slotsOf = (row) =>
+    Object.fromEntries(
+      columns.map((name, index) => [name, slot(row * columns.length + index)])
+    )
+  const insertOf = memoize((count) =>
+    prepared((db) => db.insertInto(table).values(range(count).map(slotsOf)))
   )
+
+  return async (trx, ...rows) => {
+    for (const part of chunk(rows, ROWS_PER_INSERT)) {
+      const values = part.flatMap((row) => columns.map((name) => row[name]))
+      await insertOf(part.length)(trx, values)
+    }
+  }
+}

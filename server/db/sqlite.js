@@ -4,6 +4,7 @@ import { SqliteDialect } from 'kysely'
 import { LRUCache } from 'lru-cache'
 
 const LOCK_POLL_MS = 5
+const CACHE_KB = 2000
 
 function dialectOn(connection) {
   const statements = new LRUCache({
@@ -26,6 +27,9 @@ export function sqliteEngine(file, deliver) {
   writer.pragma('busy_timeout = 0')
   // Reads have their own connection, so they see only what is committed.
   const reader = writer.memory ? writer : new Sqlite(file, { readonly: true })
+
+  // The system caches the file already, so the default of 16 MB each buys little.
+  for (const each of [reader, writer]) each.pragma(`cache_size = -${CACHE_KB}`)
 
   const otherThreads = writer.memory ? null : new BroadcastChannel(file)
   otherThreads?.addEventListener('message', ({ data }) => deliver(data))

@@ -82,9 +82,9 @@ export async function reportIssue(trx, user, input, now = Date.now()) {
   const capturedAt = cappedAt(now, input.capturedAt)
   const photoUrls = [...new Set(input.photoUrls)]
   const row = {
+    id: newId(),
     ...input,
     ...(await placeOf(trx, input, capturedAt)),
-    id: newId(),
     reporterId: user.id,
     reporterName: user.displayName,
     photoUrls: JSON.stringify(photoUrls),

@@ -68,14 +68,15 @@ export const selectLevels = (db) =>
     .orderBy('locations.sortKey')
 
 export const toDetail = (row, levels) => ({
-  ...toProduct(row),
   stock: levels.map((level) => ({
+    productId: row.id,
+    low: !row.retired && isLow(level.qty, row.minLevel),
     ...level,
     qty: fromThousandths(level.qty),
-    low: !row.retired && isLow(level.qty, row.minLevel),
     updatedAt: isoTime(level.updatedAt),
   })),
   lastMovement: row.kind ? toMovement(row) : null,
+  ...toProduct(row),
 })
 
 const levelsOf = prepared((db, slot) =>
