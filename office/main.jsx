@@ -19,7 +19,7 @@ createRoot(document.getElementById('root')).render(
     cssVariablesResolver={cssVariables}
     forceColorScheme="dark">
     <QueryClientProvider client={queryClient}>
-      <Notifications position="bottom-center" limit={2} />
+      <Notifications position="bottom-center" containerWidth={360} limit={2} />
       <BrowserRouter basename="/office">
         <App />
       </BrowserRouter>

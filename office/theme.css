@@ -21,3 +21,23 @@ body {
   border-radius: var(--mantine-radius-default);
   padding-block: 6px;
 }
+
+.mantine-Table-thead .mantine-Table-th {
+  background: var(--card);
+  color: var(--heading);
+  font-weight: 600;
+}
+.record-table tr > :first-child {
+  padding-left: var(--mantine-spacing-md);
+}
+.record-table tr > :last-child {
+  padding-right: var(--mantine-spacing-md);
+}
+
+.figure-cards {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
+  gap: var(--mantine-spacing-sm);
+  width: 100%;
+  overflow-wrap: anywhere;
+}

@@ -2,9 +2,7 @@ import { colorsTuple, createTheme } from '@mantine/core'
 import { colors, radii } from '#rules/theme.js'
 import { t } from './services/words.js'
 
-const closable = {
-  defaultProps: { closeButtonProps: { 'aria-label': t('common.close') } },
-}
+const closeButtonProps = { 'aria-label': t('common.close') }
 
 export const theme = createTheme({
   fontFamily: 'Inter, sans-serif',
@@ -36,9 +34,25 @@ export const theme = createTheme({
   },
   components: {
     Card: { defaultProps: { radius: radii.card, padding: 'lg' } },
-    Drawer: closable,
-    Modal: closable,
-    Notification: closable,
+    Drawer: { defaultProps: { closeButtonProps } },
+    // As a <header>, each would be the page's second banner.
+    DrawerHeader: { defaultProps: { component: 'div' } },
+    ModalHeader: { defaultProps: { component: 'div' } },
+    Modal: {
+      defaultProps: { centered: true, padding: 'lg', withCloseButton: false },
+    },
+    Notification: {
+      defaultProps: { closeButtonProps, bg: colors.raised, withBorder: true },
+    },
+    PasswordInput: {
+      defaultProps: {
+        visibilityToggleButtonProps: {
+          'aria-label': t('access.reveal'),
+          tabIndex: 0,
+        },
+      },
+    },
+    Select: { defaultProps: { allowDeselect: false } },
   },
 })
 

@@ -1,12 +1,11 @@
-import { Button, Drawer, Group, Stack } from '@mantine/core'
-import { t } from '../services/words.js'
-import Notice from './Notice.jsx'
+import { Drawer, Stack } from '@mantine/core'
+import FormButtons from './FormButtons.jsx'
 
 // A `useApiForm` in a drawer, shown for as long as it is mounted. `after` follows the form.
 export default function FormDrawer({
   title,
   form,
-  saveLabel = t('common.save'),
+  saveLabel,
   onClose,
   after,
   children,
@@ -24,15 +23,7 @@ export default function FormDrawer({
       closeOnEscape={isUntouched}>
       <Stack component="form" noValidate onSubmit={form.submit}>
         {children}
-        <Notice>{form.failure}</Notice>
-        <Group justify="flex-end" gap="sm" mt="xs">
-          <Button variant="default" onClick={onClose}>
-            {t('common.cancel')}
-          </Button>
-          <Button type="submit" loading={form.submitting}>
-            {saveLabel}
-          </Button>
-        </Group>
+        <FormButtons form={form} saveLabel={saveLabel} onCancel={onClose} />
       </Stack>
       {after}
     </Drawer>

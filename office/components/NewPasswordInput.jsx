@@ -6,7 +6,9 @@ export default function NewPasswordInput(props) {
   return (
     <PasswordInput
       label={t('access.newPassword')}
-      description={t('errors.too_short', { limit: MIN_PASSWORD_LENGTH })}
+      description={
+        !props.error && t('errors.too_short', { limit: MIN_PASSWORD_LENGTH })
+      }
       autoComplete="new-password"
       {...props}
     />

@@ -1,20 +1,21 @@
-import { Anchor, Card, Group, Table, Text, TextInput } from '@mantine/core'
+import { Anchor, Card, Group, Table, TextInput } from '@mantine/core'
 import { IconSearch } from '@tabler/icons-react'
+import { importKinds } from '#rules/imports.js'
 import useTable from '../hooks/useTable.js'
 import { t } from '../services/words.js'
+import EmptyState from './EmptyState.jsx'
 import LoadState from './LoadState.jsx'
 import Pager from './Pager.jsx'
 import SortHeading from './SortHeading.jsx'
 
-// The list at `path`, searched, sorted and paged by the server.
+// The list at `path`, searched, sorted and paged by the server, with its words under `name`.
 // Each column is `{ title, cell(record), sort?, align? }`. `children` are filter controls.
 export default function RecordTable({
-  path,
+  name,
+  path = `/${name}`,
   filters = {},
   columns,
   sorting,
-  searchLabel,
-  emptyText,
   onOpen,
   children,
 }) {
@@ -29,7 +30,14 @@ export default function RecordTable({
   // The first cell holds a button, so that a keyboard can open the row too.
   const drawCell = (record, { cell }, index) =>
     onOpen && index === 0 ? (
-      <Anchor component="button" fw={600} fz="sm" ta="left">
+      <Anchor
+        component="button"
+        fw={600}
+        fz="sm"
+        ta="left"
+        w="max-content"
+        maw={240}
+        style={{ overflowWrap: 'anywhere' }}>
         {cell(record)}
       </Anchor>
     ) : (
@@ -41,8 +49,8 @@ export default function RecordTable({
       <Group p="md" gap="sm">
         <TextInput
           type="search"
-          aria-label={searchLabel}
-          placeholder={searchLabel}
+          aria-label={t(`${name}.search`)}
+          placeholder={t(`${name}.search`)}
           leftSection={<IconSearch aria-hidden size={16} />}
           maxLength={200}
           value={table.search}
@@ -56,9 +64,9 @@ export default function RecordTable({
       <Table.ScrollContainer minWidth={600} type="native">
         <Table
           highlightOnHover={Boolean(onOpen)}
-          horizontalSpacing="md"
-          verticalSpacing={10}
-          tabularNums>
+          className="record-table"
+          aria-label={t(`menu.${name}`)}
+          verticalSpacing={10}>
           <Table.Thead>
             <Table.Tr>
               {columns.map((column) => (
@@ -84,9 +92,11 @@ export default function RecordTable({
       </Table.ScrollContainer>
       {!records && <LoadState query={table.query} />}
       {records?.length === 0 && (
-        <Text c="dimmed" ta="center" p={48}>
-          {isNarrowed ? t('table.noMatch') : emptyText}
-        </Text>
+        <EmptyState
+          isNarrowed={isNarrowed}
+          text={t(`${name}.empty`)}
+          importKind={importKinds.includes(name) && name}
+        />
       )}
       <Pager table={table} p="md" />
     </Card>

@@ -10,26 +10,25 @@ import {
 } from '@mantine/core'
 import { useDisclosure } from '@mantine/hooks'
 import { IconLogout } from '@tabler/icons-react'
-import { Suspense } from 'react'
-import { NavLink as RouterLink } from 'react-router'
+import { Navigate, Route, NavLink as RouterLink, Routes } from 'react-router'
 import { colors } from '#rules/theme.js'
 import { menu } from '../features/index.js'
 import { signOut } from '../services/session.js'
 import { t } from '../services/words.js'
-import LoadState from './LoadState.jsx'
 import Logo from './Logo.jsx'
+import PageLoader from './PageLoader.jsx'
 
-export default function Shell({ user, children }) {
+export default function Shell({ user }) {
   const [isMenuOpen, { toggle, close }] = useDisclosure()
   return (
     <AppShell
       header={{ height: 60 }}
       navbar={{
-        width: 224,
+        width: 208,
         breakpoint: 'sm',
         collapsed: { mobile: !isMenuOpen },
       }}
-      padding="xl">
+      padding={{ base: 'lg', lg: 'xl' }}>
       <AppShell.Header>
         <Group h="100%" px="md" gap="sm" wrap="nowrap">
           <Burger
@@ -46,11 +45,12 @@ export default function Shell({ user, children }) {
           <Text c="dimmed" size="sm" visibleFrom="sm">
             {t('common.backOffice')}
           </Text>
-          <Text ml="auto" size="sm" truncate>
+          <Text flex={1} ta="right" size="sm" truncate>
             {user.displayName}
           </Text>
           <Button
             variant="default"
+            flex="none"
             leftSection={<IconLogout aria-hidden size={16} />}
             onClick={signOut}>
             {t('access.signOut')}
@@ -78,7 +78,16 @@ export default function Shell({ user, children }) {
         ))}
       </AppShell.Navbar>
       <AppShell.Main>
-        <Suspense fallback={<LoadState query={{}} />}>{children}</Suspense>
+        <PageLoader>
+          <Routes>
+            {Object.values(menu)
+              .flat()
+              .map(({ path, Component }) => (
+                <Route key={path} path={path} element={<Component />} />
+              ))}
+            <Route path="*" element={<Navigate to="/" replace />} />
+          </Routes>
+        </PageLoader>
       </AppShell.Main>
     </AppShell>
   )

@@ -4,7 +4,6 @@ import {
   IconChevronUp,
   IconSelector,
 } from '@tabler/icons-react'
-import { colors } from '#rules/theme.js'
 
 const directions = {
   asc: ['ascending', IconChevronUp],
@@ -17,7 +16,7 @@ export default function SortHeading({ column: { title, sort, align }, table }) {
     ? directions[table.sorting.order]
     : [undefined, IconSelector]
   return (
-    <Table.Th aria-sort={ariaSort} ta={align} c={colors.heading} fw={600}>
+    <Table.Th aria-sort={ariaSort} ta={align}>
       {sort ? (
         <UnstyledButton fz="sm" onClick={() => table.sortBy(sort)}>
           <Group component="span" gap={4} wrap="nowrap">

@@ -6,12 +6,6 @@ export default function TimeZoneSelect(props) {
     ...new Set([props.value, 'UTC', ...Intl.supportedValuesOf('timeZone')]),
   ].sort()
   return (
-    <Select
-      label={t('common.timeZone')}
-      data={zones}
-      searchable
-      allowDeselect={false}
-      {...props}
-    />
+    <Select label={t('common.timeZone')} data={zones} searchable {...props} />
   )
 }

@@ -1,11 +1,17 @@
 import { useForm } from '@mantine/form'
+import { isEqual, pickBy } from 'es-toolkit'
+import { get, set } from 'es-toolkit/compat'
 import { useState } from 'react'
 import { validate } from '#rules/validation.js'
+import { readNumber } from '../services/readNumber.js'
 
 // A Mantine form that is checked by the server's own `schema`. A refusal shows
 // beside its field, or as `failure` when it belongs to none.
+// The fields in `numbers` stay text until then, as a number box would drop the
+// comma of "4,5" unseen. `save` gets the input, and the part of it that was edited.
 export default function useApiForm({
   defaults,
+  numbers = [],
   schema,
   toInput = (values) => values,
   save,
@@ -15,17 +21,32 @@ export default function useApiForm({
 
   function show({ fields = {}, message }) {
     const isOnForm = (path) => path.split('.')[0] in defaults
+    const first = Object.keys(fields).find(isOnForm)
     form.setErrors(fields)
-    if (!Object.keys(fields).some(isOnForm))
-      setFailure(message ?? Object.values(fields)[0])
+    if (first) form.getInputNode(first)?.focus()
+    else setFailure(message ?? Object.values(fields)[0])
   }
 
-  const submit = form.onSubmit(async (values) => {
+  function read(typed) {
+    const values = structuredClone(typed)
+    const unreadable = {}
+    for (const path of numbers) {
+      const { number, message } = readNumber(String(get(typed, path)))
+      set(values, path, number)
+      if (message) unreadable[path] = message
+    }
+    return { input: toInput(values), unreadable }
+  }
+
+  const submit = form.onSubmit(async (typed) => {
     setFailure(null)
-    const input = toInput(values)
-    const { fields } = validate(schema, input)
-    if (fields) return show({ fields })
-    await save(input, values).catch(show)
+    const { input, unreadable } = read(typed)
+    const fields = { ...validate(schema, input).fields, ...unreadable }
+    if (Object.keys(fields).length > 0) return show({ fields })
+
+    const before = read(form.getInitialValues()).input
+    const edited = pickBy(input, (value, name) => !isEqual(value, before[name]))
+    await save(input, edited).then(() => form.resetDirty(typed), show)
   })
 
   return { ...form, field: form.getInputProps, submit, failure }

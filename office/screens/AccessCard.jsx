@@ -1,4 +1,5 @@
 import { Button, Card, Center, Stack, Text, Title } from '@mantine/core'
+import { useDocumentTitle } from '@mantine/hooks'
 import Logo from '../components/Logo.jsx'
 import Notice from '../components/Notice.jsx'
 
@@ -11,6 +12,7 @@ export default function AccessCard({
   footer,
   children,
 }) {
+  useDocumentTitle(`${title} · Treadshift`)
   return (
     <Center component="main" mih="100dvh" p="md">
       <Stack w="100%" maw={440} align="center">

@@ -1,8 +1,9 @@
-import { Anchor, Button } from '@mantine/core'
+import { Button } from '@mantine/core'
 import { useState } from 'react'
-import { Link, useLocation } from 'react-router'
+import { useLocation } from 'react-router'
 import { resetInput } from '#rules/schemas/accounts.js'
 import NewPasswordInput from '../components/NewPasswordInput.jsx'
+import TextLink from '../components/TextLink.jsx'
 import useApiForm from '../hooks/useApiForm.js'
 import { api } from '../services/api.js'
 import { t } from '../services/words.js'
@@ -18,18 +19,13 @@ export default function ChoosePasswordScreen({ occasion }) {
     toInput: (values) => ({ ...values, code }),
     save: (input) => api.post('/auth/reset', input).then(() => setIsDone(true)),
   })
-  const link = (to, label) => (
-    <Anchor component={Link} to={to} size="sm">
-      {t(label)}
-    </Anchor>
-  )
 
   if (isDone) {
     return (
       <AccessCard
         title={t('access.done.title')}
         intro={t('access.done.intro')}
-        footer={link('/', 'access.done.office')}>
+        footer={<TextLink to="/">{t('access.done.office')}</TextLink>}>
         <Button component="a" href="/" size="lg" fz="md">
           {t('access.done.app')}
         </Button>
@@ -38,7 +34,7 @@ export default function ChoosePasswordScreen({ occasion }) {
   }
   const frame = {
     title: t(`access.${occasion}.title`),
-    footer: link('/forgot', 'access.askAgain'),
+    footer: <TextLink to="/forgot">{t('access.askAgain')}</TextLink>,
   }
   if (!code) return <AccessCard {...frame} intro={t('errors.code_invalid')} />
   return (

@@ -1,8 +1,8 @@
-import { Anchor, TextInput } from '@mantine/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
-import { Link } from 'react-router'
 import { forgotInput } from '#rules/schemas/accounts.js'
+import EmailInput from '../components/EmailInput.jsx'
+import TextLink from '../components/TextLink.jsx'
 import useApiForm from '../hooks/useApiForm.js'
 import { api } from '../services/api.js'
 import { t } from '../services/words.js'
@@ -19,11 +19,7 @@ export default function ForgotScreen() {
   })
   const frame = {
     title: t('access.forgot.title'),
-    footer: (
-      <Anchor component={Link} to="/" size="sm">
-        {t('access.backToSignIn')}
-      </Anchor>
-    ),
+    footer: <TextLink to="/">{t('access.backToSignIn')}</TextLink>,
   }
   if (health.data?.sendsMail === false)
     return <AccessCard {...frame} intro={t('access.forgot.noMail')} />
@@ -34,13 +30,7 @@ export default function ForgotScreen() {
       intro={t('access.forgot.intro')}
       form={form}
       submitLabel={t('access.forgot.submit')}>
-      <TextInput
-        type="email"
-        label={t('access.email')}
-        autoComplete="username"
-        autoFocus
-        {...form.field('email')}
-      />
+      <EmailInput autoFocus {...form.field('email')} />
     </AccessCard>
   )
 }

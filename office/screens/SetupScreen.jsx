@@ -1,6 +1,7 @@
 import { SimpleGrid, TextInput } from '@mantine/core'
 import { useLocation, useNavigate } from 'react-router'
 import { setupInput } from '#rules/schemas/accounts.js'
+import EmailInput from '../components/EmailInput.jsx'
 import NewPasswordInput from '../components/NewPasswordInput.jsx'
 import TimeZoneSelect from '../components/TimeZoneSelect.jsx'
 import useApiForm from '../hooks/useApiForm.js'
@@ -60,12 +61,7 @@ export default function SetupScreen() {
           {...form.field('employeeNo')}
         />
       </SimpleGrid>
-      <TextInput
-        type="email"
-        label={t('access.email')}
-        autoComplete="username"
-        {...form.field('email')}
-      />
+      <EmailInput {...form.field('email')} />
       <NewPasswordInput
         label={t('access.password')}
         {...form.field('password')}

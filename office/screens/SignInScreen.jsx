@@ -1,6 +1,7 @@
-import { Anchor, PasswordInput, TextInput } from '@mantine/core'
-import { Link } from 'react-router'
+import { Group, PasswordInput } from '@mantine/core'
 import { signInInput } from '#rules/schemas/accounts.js'
+import EmailInput from '../components/EmailInput.jsx'
+import TextLink from '../components/TextLink.jsx'
 import useApiForm from '../hooks/useApiForm.js'
 import { signIn } from '../services/session.js'
 import { t } from '../services/words.js'
@@ -19,17 +20,14 @@ export default function SignInScreen() {
       form={form}
       submitLabel={t('access.signIn')}
       footer={
-        <Anchor component={Link} to="/forgot" size="sm">
-          {t('access.forgot.link')}
-        </Anchor>
+        <Group gap="xl">
+          <TextLink to="/forgot">{t('access.forgot.link')}</TextLink>
+          <TextLink component="a" href="/">
+            {t('access.notAnAdmin')}
+          </TextLink>
+        </Group>
       }>
-      <TextInput
-        type="email"
-        label={t('access.email')}
-        autoComplete="username"
-        autoFocus
-        {...form.field('email')}
-      />
+      <EmailInput autoFocus {...form.field('email')} />
       <PasswordInput
         label={t('access.password')}
         autoComplete="current-password"

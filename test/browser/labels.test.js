@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { launchBrowser } from '#test/browser.js'
 import { openDemo } from '#test/demo.js'
@@ -12,7 +13,7 @@ async function printedLabel(office, kind, code, symbol) {
   await office.find('button', /^Print [1-9] label/).waitFor()
   await office.page.emulateMedia({ media: 'print' })
   const picture = await office.find('figure', code).screenshot()
-  await office.page.emulateMedia({ media: 'screen' })
+  await office.page.emulateMedia({ media: null })
   return picture
 }
 
@@ -62,4 +63,31 @@ test("what the back office prints, a phone's camera reads", async (t) => {
       await phone.see(opened)
     })
   }
+
+  await t.test(
+    'a new batch of bladders prints alone, on as many sheets as it fills',
+    async () => {
+      await office.open('Bladders')
+      await office.click('Register a batch')
+      await office.fill({
+        'First code': 'B-9990',
+        'How many': '30',
+        Size: 'PCR-15',
+        'Cure limit': '450',
+      })
+      await office.save('Register')
+      await office.click('Print their labels', 'link')
+      await office.find('button', 'Print 30 labels').waitFor()
+
+      const printedPages = async () =>
+        (await office.page.pdf({ preferCSSPageSize: true }))
+          .toString('latin1')
+          .match(/\/Type \/Page\b/g).length
+      assert.equal(await printedPages(), 2)
+      await office.select('Sheet', /^US Letter/)
+      assert.equal(await printedPages(), 1)
+      await office.select('Start at', 'Label 2 of a used sheet')
+      assert.equal(await printedPages(), 2)
+    }
+  )
 })

@@ -1,31 +1,33 @@
-import { Select, Text } from '@mantine/core'
 import { useState } from 'react'
+import FilterSelect from '../../components/FilterSelect.jsx'
 import Page from '../../components/Page.jsx'
 import RecordTable from '../../components/RecordTable.jsx'
-import { formatTime } from '../../services/format.js'
+import Time from '../../components/Time.jsx'
+import TwoLines from '../../components/TwoLines.jsx'
+import { optionsOf } from '../../services/optionsOf.js'
 import { t } from '../../services/words.js'
 import Changes from './Changes.jsx'
 
-const kindOptions = Object.entries(t('audit.kinds')).map(([value, label]) => ({
-  value,
-  label,
-}))
 const newestFirst = { sort: 'at', order: 'desc' }
 
 const recordCell = ({ kind, label }) => (
-  <>
-    <Text size="sm" fw={600}>
-      {label}
-    </Text>
-    <Text size="xs" c="dimmed">
-      {t(`audit.kinds.${kind}`)}
-    </Text>
-  </>
+  <TwoLines
+    first={label}
+    second={t(`audit.kinds.${kind}`)}
+    fw={600}
+    miw={110}
+    style={{ overflowWrap: 'anywhere' }}
+  />
 )
 
 const columns = [
-  { title: t('audit.when'), sort: 'at', cell: (entry) => formatTime(entry.at) },
-  { title: t('audit.who'), cell: (entry) => entry.userName },
+  {
+    title: t('audit.whenAndWho'),
+    sort: 'at',
+    cell: ({ at, userName }) => (
+      <TwoLines first={<Time at={at} />} second={userName} />
+    ),
+  },
   { title: t('audit.record'), cell: recordCell },
   {
     title: t('audit.action'),
@@ -39,18 +41,17 @@ export default function AuditPage() {
   return (
     <Page title={t('menu.audit')} intro={t('audit.intro')}>
       <RecordTable
+        name="audit"
         path="/audit-log"
         filters={{ kind }}
         columns={columns}
-        sorting={newestFirst}
-        searchLabel={t('audit.search')}>
-        <Select
-          aria-label={t('audit.byKind')}
-          placeholder={t('audit.anyKind')}
-          data={kindOptions}
+        sorting={newestFirst}>
+        <FilterSelect
+          label={t('audit.byKind')}
+          anyLabel={t('audit.anyKind')}
+          options={optionsOf('audit.kinds')}
           value={kind}
           onChange={setKind}
-          clearable
         />
       </RecordTable>
     </Page>

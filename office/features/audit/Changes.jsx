@@ -1,23 +1,37 @@
 import { Group, Text } from '@mantine/core'
 import { languageNames } from '#rules/translator.js'
+import { formatNumber } from '../../services/format.js'
 import { t } from '../../services/words.js'
+
+const inMinutes = (seconds) =>
+  t('audit.minutes', { minutes: formatNumber(seconds / 60) })
 
 const wordings = {
   role: (role) => t(`roles.${role}`),
   state: (state) => t(`bladderStates.${state}`),
   language: (language) => languageNames[language],
+  scopes: (scope) => t(`keys.scopes.${scope}.label`),
+  mailAfterSeconds: inMinutes,
+  escalateAfterSeconds: inMinutes,
 }
 
 function valueText(field, value) {
   if (value == null) return t('audit.none')
   if (typeof value === 'boolean') return t(value ? 'audit.yes' : 'audit.no')
-  return wordings[field]?.(value) ?? [value].flat().join(', ')
+  const plain = typeof value === 'number' ? formatNumber : String
+  return [value]
+    .flat()
+    .map(wordings[field] ?? plain)
+    .join(', ')
 }
+
+// That a new record is not retired goes without saying.
+const isNews = ({ field, from, to }) => field !== 'retired' || from || to
 
 export default function Changes({ action, changes }) {
   return (
     <Group maw={440} style={{ gap: '0 16px' }}>
-      {changes.map(({ field, from, to }) => (
+      {changes.filter(isNews).map(({ field, from, to }) => (
         <Text key={field} size="sm" style={{ overflowWrap: 'anywhere' }}>
           <Text span inherit c="dimmed">
             {t(`audit.fields.${field}`)}:{' '}

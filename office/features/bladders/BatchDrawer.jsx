@@ -1,11 +1,12 @@
-import { NumberInput, TextInput } from '@mantine/core'
+import { TextInput } from '@mantine/core'
 import { batchCodes } from '#rules/bladders.js'
 import { bladderBatchInput } from '#rules/schemas/presses.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
 import Notice from '../../components/Notice.jsx'
 import useApiForm from '../../hooks/useApiForm.js'
 import { api } from '../../services/api.js'
-import { announceChange } from '../../services/saveRecord.js'
+import { queryClient } from '../../services/queryClient.js'
+import { readNumber } from '../../services/readNumber.js'
 import { t } from '../../services/words.js'
 import SizeAndLimit from './SizeAndLimit.jsx'
 
@@ -17,17 +18,22 @@ const rangeOf = (codes) => ({
   last: codes.at(-1),
 })
 
-export default function BatchDrawer({ onClose }) {
+export default function BatchDrawer({ onRegistered, onClose }) {
   const form = useApiForm({
-    defaults: { firstCode: '', quantity: 20, size: '', cureLimit: '' },
+    defaults: { firstCode: '', quantity: '20', size: '', cureLimit: '' },
+    numbers: ['quantity', 'cureLimit'],
     schema: bladderBatchInput,
     async save(input) {
       const { codes } = await api.post('/bladders/batch', input)
-      announceChange(t('bladders.batch.done', rangeOf(codes)))
+      queryClient.invalidateQueries()
+      onRegistered(rangeOf(codes))
       onClose()
     },
   })
-  const batch = numbering.safeParse(form.values).data
+  const batch = numbering.safeParse({
+    ...form.values,
+    quantity: readNumber(form.values.quantity).number,
+  }).data
 
   return (
     <FormDrawer
@@ -41,10 +47,9 @@ export default function BatchDrawer({ onClose }) {
         data-autofocus
         {...form.field('firstCode')}
       />
-      <NumberInput
+      <TextInput
         label={t('bladders.batch.quantity')}
-        hideControls
-        allowDecimal={false}
+        inputMode="numeric"
         {...form.field('quantity')}
       />
       <SizeAndLimit form={form} />

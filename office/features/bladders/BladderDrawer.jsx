@@ -2,20 +2,21 @@ import { TextInput } from '@mantine/core'
 import { useState } from 'react'
 import { newBladderInput } from '#rules/schemas/presses.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
-import useApiForm from '../../hooks/useApiForm.js'
-import { saveRecord } from '../../services/saveRecord.js'
+import useRecordForm from '../../hooks/useRecordForm.js'
 import { t } from '../../services/words.js'
 import CorrectionButtons from './CorrectionButtons.jsx'
 import CorrectionDrawer from './CorrectionDrawer.jsx'
-import CuresInput from './CuresInput.jsx'
 import SizeAndLimit from './SizeAndLimit.jsx'
 
-export default function BladderDrawer({ bladder, onClose }) {
+export default function BladderDrawer({ record: bladder, onClose }) {
   const { code = '', size = '', cureLimit = '' } = bladder
-  const form = useApiForm({
+  const form = useRecordForm({
+    path: '/bladders',
+    id: bladder.id,
     defaults: { code, size, cureLimit, cureCount: 0 },
+    numbers: ['cureLimit', 'cureCount'],
     schema: newBladderInput,
-    save: (input) => saveRecord('/bladders', bladder, input).then(onClose),
+    onSaved: onClose,
   })
   const [correction, setCorrection] = useState(null)
   if (correction) {
@@ -41,7 +42,8 @@ export default function BladderDrawer({ bladder, onClose }) {
       />
       <SizeAndLimit form={form} />
       {!bladder.id && (
-        <CuresInput
+        <TextInput
+          inputMode="numeric"
           label={t('bladders.curesSoFar')}
           {...form.field('cureCount')}
         />

@@ -1,13 +1,16 @@
-import { Button, Group, Progress, Select, Text } from '@mantine/core'
+import { Button, Group, Progress, Text } from '@mantine/core'
 import { useState } from 'react'
-import { bladderStates, wearPercent } from '#rules/bladders.js'
+import { wearPercent } from '#rules/bladders.js'
 import { colors, wearColors } from '#rules/theme.js'
-import AddButton from '../../components/AddButton.jsx'
-import Page from '../../components/Page.jsx'
-import RecordTable from '../../components/RecordTable.jsx'
+import FilterSelect from '../../components/FilterSelect.jsx'
+import RecordPage from '../../components/RecordPage.jsx'
 import Tag from '../../components/Tag.jsx'
+import useOpened from '../../hooks/useOpened.js'
+import { formatNumber } from '../../services/format.js'
+import { optionsOf } from '../../services/optionsOf.js'
 import { t } from '../../services/words.js'
 import BatchDrawer from './BatchDrawer.jsx'
+import BatchNotice from './BatchNotice.jsx'
 import BladderDrawer from './BladderDrawer.jsx'
 import SpareCards from './SpareCards.jsx'
 
@@ -16,10 +19,6 @@ const stateColors = {
   installed: colors.good,
   scrapped: colors.muted,
 }
-const stateOptions = bladderStates.map((value) => ({
-  value,
-  label: t(`bladderStates.${value}`),
-}))
 
 const wearCell = (bladder) => (
   <Group gap="sm" wrap="nowrap">
@@ -29,7 +28,7 @@ const wearCell = (bladder) => (
       color={wearColors[bladder.wear]}
       w={90}
     />
-    <Text size="sm">{`${bladder.cureCount} / ${bladder.cureLimit}`}</Text>
+    <Text size="sm">{`${formatNumber(bladder.cureCount)} / ${formatNumber(bladder.cureLimit)}`}</Text>
   </Group>
 )
 
@@ -49,43 +48,37 @@ const columns = [
 
 export default function BladdersPage() {
   const [state, setState] = useState(null)
-  const [opened, setOpened] = useState(null)
-  const [isAddingBatch, setIsAddingBatch] = useState(false)
+  const [batch, openBatch, closeBatch] = useOpened()
+  const [registered, setRegistered] = useState(null)
   return (
-    <Page
-      title={t('menu.bladders')}
-      intro={t('bladders.intro')}
-      actions={
-        <>
-          <Button variant="default" onClick={() => setIsAddingBatch(true)}>
+    <>
+      <RecordPage
+        name="bladders"
+        actions={
+          <Button variant="default" onClick={() => openBatch({})}>
             {t('bladders.batch.add')}
           </Button>
-          <AddButton onClick={() => setOpened({})}>
-            {t('bladders.add')}
-          </AddButton>
-        </>
-      }>
-      <SpareCards />
-      <RecordTable
-        path="/bladders"
+        }
+        above={
+          <>
+            {registered && <BatchNotice {...registered} />}
+            <SpareCards />
+          </>
+        }
         filters={{ state }}
         columns={columns}
-        searchLabel={t('bladders.search')}
-        emptyText={t('bladders.empty')}
-        onOpen={setOpened}>
-        <Select
-          aria-label={t('bladders.byState')}
-          placeholder={t('bladders.anyState')}
-          data={stateOptions}
+        Editor={BladderDrawer}>
+        <FilterSelect
+          label={t('bladders.byState')}
+          anyLabel={t('bladders.anyState')}
+          options={optionsOf('bladderStates')}
           value={state}
           onChange={setState}
-          clearable
         />
-      </RecordTable>
-      {isAddingBatch && <BatchDrawer onClose={() => setIsAddingBatch(false)} />}
-      {opened && (
-        <BladderDrawer bladder={opened} onClose={() => setOpened(null)} />
+      </RecordPage>
+      {batch && (
+        <BatchDrawer onRegistered={setRegistered} onClose={closeBatch} />
       )}
-    </Page>
+    </>
   )
 }

@@ -1,6 +1,6 @@
-import { Button, Divider, Group, Stack, Text, Title } from '@mantine/core'
+import { Button, Divider, Group, Stack, Text } from '@mantine/core'
 import { reasonText } from '#rules/presses.js'
-import { colors } from '#rules/theme.js'
+import Heading from '../../components/Heading.jsx'
 import { formatTime } from '../../services/format.js'
 import { t } from '../../services/words.js'
 
@@ -14,9 +14,7 @@ export default function CorrectionButtons({ bladder, onChoose }) {
   return (
     <Stack gap="sm" mt="xl">
       <Divider />
-      <Title order={3} size={16} c={colors.heading}>
-        {t('bladders.putRight')}
-      </Title>
+      <Heading order={3}>{t('bladders.putRight')}</Heading>
       <Text c="dimmed" size="sm">
         {facts.filter(Boolean).join(' · ')}
       </Text>

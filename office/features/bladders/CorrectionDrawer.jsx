@@ -1,10 +1,10 @@
-import { Text, Textarea } from '@mantine/core'
+import { Text, TextInput, Textarea } from '@mantine/core'
 import { countCorrectionInput, undoScrapInput } from '#rules/schemas/presses.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
 import useApiForm from '../../hooks/useApiForm.js'
-import { saveRecord } from '../../services/saveRecord.js'
+import { announceChange } from '../../services/announceChange.js'
+import { api } from '../../services/api.js'
 import { t } from '../../services/words.js'
-import CuresInput from './CuresInput.jsx'
 
 const corrections = {
   count: { path: 'correct-count', schema: countCorrectionInput },
@@ -19,9 +19,13 @@ export default function CorrectionDrawer({ bladder, kind, onClose }) {
     t(`bladders.corrections.${kind}.${key}`, { code, cureCount })
   const form = useApiForm({
     defaults: { cureCount, reason: '' },
+    numbers: ['cureCount'],
     schema,
-    save: (input) =>
-      saveRecord(`/bladders/${id}/${path}`, {}, input).then(onClose),
+    async save(input) {
+      await api.post(`/bladders/${id}/${path}`, input)
+      announceChange(t('common.saved', { name: code }))
+      onClose()
+    },
   })
   return (
     <FormDrawer
@@ -31,7 +35,8 @@ export default function CorrectionDrawer({ bladder, kind, onClose }) {
       onClose={onClose}>
       <Text size="sm">{words('help')}</Text>
       {kind === 'count' && (
-        <CuresInput
+        <TextInput
+          inputMode="numeric"
           label={t('bladders.rightCount')}
           data-autofocus
           {...form.field('cureCount')}

@@ -1,6 +1,5 @@
-import { Autocomplete } from '@mantine/core'
+import { Autocomplete, TextInput } from '@mantine/core'
 import { t } from '../../services/words.js'
-import CuresInput from './CuresInput.jsx'
 import useSpares from './useSpares.js'
 
 export default function SizeAndLimit({ form }) {
@@ -12,7 +11,8 @@ export default function SizeAndLimit({ form }) {
         data={sizes}
         {...form.field('size')}
       />
-      <CuresInput
+      <TextInput
+        inputMode="numeric"
         label={t('bladders.cureLimit')}
         {...form.field('cureLimit')}
       />

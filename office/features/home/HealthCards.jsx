@@ -1,4 +1,3 @@
-import { Card, Group, SimpleGrid, Text } from '@mantine/core'
 import {
   IconAlertTriangle,
   IconCircleCheck,
@@ -7,7 +6,8 @@ import {
 import dayjs from 'dayjs'
 import relativeTime from 'dayjs/plugin/relativeTime'
 import { colors } from '#rules/theme.js'
-import { DAY } from '#rules/time.js'
+import { DAY, MINUTE } from '#rules/time.js'
+import FigureCards from '../../components/FigureCards.jsx'
 import { formatNumber, formatTime } from '../../services/format.js'
 import { t } from '../../services/words.js'
 
@@ -22,10 +22,11 @@ const QUIET_TOO_LONG = 1.25 * DAY
 
 function lastSeen(at, neverHelp) {
   if (!at) return { ...unused, figure: t('home.never'), note: t(neverHelp) }
-  const look = Date.now() - Date.parse(at) > QUIET_TOO_LONG ? worrying : fine
+  const age = Date.now() - Date.parse(at)
+  const look = age > QUIET_TOO_LONG ? worrying : fine
   return {
     ...look,
-    figure: dayjs(Math.min(Date.parse(at), Date.now())).fromNow(),
+    figure: age < MINUTE ? t('home.justNow') : dayjs(at).fromNow(),
     note: formatTime(at),
   }
 }
@@ -64,26 +65,13 @@ export default function HealthCards({ overview }) {
     backup: backupHealth(overview),
   }
   return (
-    <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
-      {Object.entries(cards).map(([name, { Icon, color, figure, note }]) => (
-        <Card
-          key={name}
-          padding="md"
-          style={{ borderLeft: `6px solid ${color}` }}>
-          <Group justify="space-between" wrap="nowrap">
-            <Text size="sm" c="dimmed">
-              {t(`home.cards.${name}`)}
-            </Text>
-            <Icon aria-hidden size={20} color={color} />
-          </Group>
-          <Text fz={20} fw={600}>
-            {figure}
-          </Text>
-          <Text size="sm" c="dimmed">
-            {note}
-          </Text>
-        </Card>
-      ))}
-    </SimpleGrid>
+    <FigureCards
+      label={t('home.health')}
+      cards={Object.entries(cards).map(([name, { Icon, ...card }]) => ({
+        ...card,
+        title: t(`home.cards.${name}`),
+        mark: <Icon aria-hidden size={18} color={card.color} />,
+      }))}
+    />
   )
 }

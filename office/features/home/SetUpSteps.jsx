@@ -1,15 +1,8 @@
-import {
-  Button,
-  Card,
-  Group,
-  Progress,
-  Stack,
-  Text,
-  Title,
-} from '@mantine/core'
+import { Button, Group, Progress, Stack, Text } from '@mantine/core'
 import { IconCircleCheckFilled, IconCircleDashed } from '@tabler/icons-react'
 import { Link } from 'react-router'
 import { colors } from '#rules/theme.js'
+import SectionCard from '../../components/SectionCard.jsx'
 import { t } from '../../services/words.js'
 
 const byFileOrHand = (kind, page = kind) => ({
@@ -62,27 +55,22 @@ function Step({ name, isDone, isNext }) {
   )
 }
 
-export default function SetUpSteps({ done }) {
+export default function SetUpSteps({ done, onlyLeft }) {
   const names = Object.keys(steps)
   const left = names.filter((name) => !done[name])
+  if (left.length === 0) return null
   const progress = { done: names.length - left.length, total: names.length }
   return (
-    <Card>
-      <Group justify="space-between">
-        <Title order={2} size={18} c={colors.heading}>
-          {t('home.setUp')}
-        </Title>
+    <SectionCard
+      title={t('home.setUp')}
+      aside={
         <Text size="sm" c="dimmed">
           {t('home.progress', progress)}
         </Text>
-      </Group>
-      <Progress
-        aria-hidden
-        value={(100 * progress.done) / progress.total}
-        my="md"
-      />
+      }>
+      <Progress aria-hidden value={(100 * progress.done) / progress.total} />
       <Stack component="ol" m={0} p={0} gap="sm">
-        {names.map((name) => (
+        {(onlyLeft ? left : names).map((name) => (
           <Step
             key={name}
             name={name}
@@ -91,6 +79,6 @@ export default function SetUpSteps({ done }) {
           />
         ))}
       </Stack>
-    </Card>
+    </SectionCard>
   )
 }

@@ -58,7 +58,6 @@ export default function ColumnRow({ job, field }) {
               source === 'fixed' ? '' : undefined
             )
           }
-          allowDeselect={false}
           error={
             problem &&
             !number &&

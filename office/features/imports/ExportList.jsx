@@ -30,7 +30,7 @@ export default function ExportList() {
   ))
 
   return (
-    <Card padding="xl">
+    <Card>
       <Text size="sm" c="dimmed">
         {t('imports.export.intro')}
       </Text>

@@ -1,23 +1,23 @@
 import { Code, Grid, Group, Stack, Text } from '@mantine/core'
 import { fileFormats, importColumns } from '#rules/imports.js'
 import { colors } from '#rules/theme.js'
+import Heading from '../../components/Heading.jsx'
 import { t } from '../../services/words.js'
 import DownloadButton from './DownloadButton.jsx'
 import FileDrop from './FileDrop.jsx'
-import Heading from './Heading.jsx'
 import KindPicker from './KindPicker.jsx'
 
 export default function FileStep({ job, kind, onKindChange }) {
   return (
     <Grid gap="xl">
-      <Grid.Col span={{ base: 12, md: 4 }}>
+      <Grid.Col span={{ base: 12, md: 5, lg: 4 }}>
         <KindPicker
           value={kind}
           onChange={onKindChange}
           disabled={job.reading.isPending}
         />
       </Grid.Col>
-      <Grid.Col span={{ base: 12, md: 8 }}>
+      <Grid.Col span={{ base: 12, md: 7, lg: 8 }}>
         <Stack gap="sm">
           <Heading>{t('imports.file.choose')}</Heading>
           <FileDrop kind={kind} job={job} />

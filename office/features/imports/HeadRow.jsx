@@ -1,5 +1,4 @@
 import { Table } from '@mantine/core'
-import { colors } from '#rules/theme.js'
 
 export default function HeadRow({ headings }) {
   return (
@@ -8,9 +7,7 @@ export default function HeadRow({ headings }) {
         {headings.map(({ title, ...style }) => (
           <Table.Th
             key={title}
-            bg={colors.card}
-            c={colors.heading}
-            fw={600}
+
             {...style}>
             {title}
           </Table.Th>

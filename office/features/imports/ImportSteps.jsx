@@ -35,7 +35,7 @@ export default function ImportSteps({ kind, onKindChange }) {
   const active = isSuccess ? steps.length : steps.indexOf(job.step)
 
   return (
-    <Card padding="xl" style={{ overflow: 'visible' }}>
+    <Card style={{ overflow: 'visible' }}>
       <Stepper
         active={active}
         size="sm"

@@ -1,8 +1,8 @@
 import { Radio, Stack } from '@mantine/core'
 import { importKinds } from '#rules/imports.js'
 import { colors } from '#rules/theme.js'
+import Heading from '../../components/Heading.jsx'
 import { t } from '../../services/words.js'
-import Heading from './Heading.jsx'
 import KindLabel from './KindLabel.jsx'
 
 export default function KindPicker({ value, onChange, disabled }) {

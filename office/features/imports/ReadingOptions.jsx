@@ -5,12 +5,10 @@ import {
   importColumns,
   numberStyles,
 } from '#rules/imports.js'
+import { optionsOf } from '../../services/optionsOf.js'
 import { t } from '../../services/words.js'
 
 const rowNumbers = Array.from({ length: 50 }, (_, index) => String(index + 1))
-
-const labelled = (values, words) =>
-  values.map((value) => ({ value, label: t(`imports.${words}.${value}`) }))
 
 // How the file is read. Only the choices that bear on this file are shown.
 export default function ReadingOptions({ job }) {
@@ -24,14 +22,13 @@ export default function ReadingOptions({ job }) {
       data={data}
       value={value}
       onChange={(chosen) => setOptions(changesFor(chosen))}
-      allowDeselect={false}
       w={width}
     />
   )
   const styleChoice = (name, styles) =>
     choice(
       name,
-      labelled(['auto', ...styles], 'styles'),
+      optionsOf('imports.styles', ['auto', ...styles]),
       options[name] ?? 'auto',
       (style) => ({
         [name]: style === 'auto' ? undefined : style,
@@ -48,7 +45,7 @@ export default function ReadingOptions({ job }) {
           }))
         : choice(
             'encoding',
-            labelled(encodings, 'encodings'),
+            optionsOf('imports.encodings', encodings),
             options.encoding ?? encodings[0],
             (encoding) => ({ encoding })
           )}

@@ -1,39 +1,70 @@
-import { Card, Text } from '@mantine/core'
-import { useQuery } from '@tanstack/react-query'
-import { useState } from 'react'
-import AddButton from '../../components/AddButton.jsx'
-import LoadState from '../../components/LoadState.jsx'
-import Page from '../../components/Page.jsx'
+import { Button, Text } from '@mantine/core'
+import { colors } from '#rules/theme.js'
+import RecordPage from '../../components/RecordPage.jsx'
+import Tag from '../../components/Tag.jsx'
+import Time from '../../components/Time.jsx'
+import useOpened from '../../hooks/useOpened.js'
 import { t } from '../../services/words.js'
-import KeyTable from './KeyTable.jsx'
 import NewKeyDrawer from './NewKeyDrawer.jsx'
 import RevokeDialog from './RevokeDialog.jsx'
 
+const columns = [
+  {
+    title: t('keys.name'),
+    sort: 'name',
+    cell: ({ name }) => (
+      <Text size="sm" fw={600}>
+        {name}
+      </Text>
+    ),
+  },
+  {
+    title: t('keys.may'),
+    cell: ({ scopes }) =>
+      scopes.map((scope) => t(`keys.scopes.${scope}.label`)).join(', '),
+  },
+  {
+    title: t('keys.created'),
+    sort: 'createdAt',
+    cell: ({ createdAt }) => <Time at={createdAt} />,
+  },
+  {
+    title: t('keys.lastUsed'),
+    cell: ({ lastUsedAt }) =>
+      lastUsedAt ? <Time at={lastUsedAt} /> : t('keys.never'),
+  },
+]
+
+const revokeColumn = (onRevoke) => ({
+  title: t('keys.access'),
+  align: 'right',
+  cell: (key) =>
+    key.revokedAt ? (
+      <Tag color={colors.muted}>{t('keys.revoked')}</Tag>
+    ) : (
+      <Button
+        variant="default"
+        size="xs"
+        aria-label={t('keys.revokeNamed', { name: key.name })}
+        onClick={() => onRevoke(key)}>
+        {t('keys.revoke')}
+      </Button>
+    ),
+})
+
 export default function KeysPage() {
-  const query = useQuery({ queryKey: ['/api-keys', { limit: 500 }] })
-  const [isAdding, setIsAdding] = useState(false)
-  const [revoking, setRevoking] = useState(null)
-  const keys = query.data?.items
+  const [revoking, openRevoke, closeRevoke] = useOpened()
   return (
-    <Page
-      title={t('menu.keys')}
-      intro={t('keys.intro')}
-      actions={
-        <AddButton onClick={() => setIsAdding(true)}>{t('keys.add')}</AddButton>
-      }>
-      <Card padding={0}>
-        {!keys && <LoadState query={query} />}
-        {keys?.length === 0 && (
-          <Text c="dimmed" ta="center" p={48}>
-            {t('keys.empty')}
-          </Text>
-        )}
-        {keys?.length > 0 && <KeyTable keys={keys} onRevoke={setRevoking} />}
-      </Card>
-      {isAdding && <NewKeyDrawer onClose={() => setIsAdding(false)} />}
-      {revoking && (
-        <RevokeDialog apiKey={revoking} onClose={() => setRevoking(null)} />
-      )}
-    </Page>
+    <>
+      <RecordPage
+        name="keys"
+        path="/api-keys"
+        columns={[...columns, revokeColumn(openRevoke)]}
+        sorting={{ sort: 'createdAt', order: 'desc' }}
+        Editor={NewKeyDrawer}
+        rowsOpen={false}
+      />
+      {revoking && <RevokeDialog apiKey={revoking} onClose={closeRevoke} />}
+    </>
   )
 }

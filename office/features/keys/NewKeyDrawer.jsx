@@ -5,7 +5,7 @@ import { newApiKeyInput } from '#rules/schemas/accounts.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
 import useApiForm from '../../hooks/useApiForm.js'
 import { api } from '../../services/api.js'
-import { announceChange } from '../../services/saveRecord.js'
+import { announceChange } from '../../services/announceChange.js'
 import { t } from '../../services/words.js'
 import SecretDialog from './SecretDialog.jsx'
 

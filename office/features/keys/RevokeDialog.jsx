@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import { colors } from '#rules/theme.js'
 import Notice from '../../components/Notice.jsx'
 import { api } from '../../services/api.js'
-import { announceChange } from '../../services/saveRecord.js'
+import { announceChange } from '../../services/announceChange.js'
 import { t } from '../../services/words.js'
 
 export default function RevokeDialog({ apiKey: { id, name }, onClose }) {
@@ -15,13 +15,7 @@ export default function RevokeDialog({ apiKey: { id, name }, onClose }) {
     },
   })
   return (
-    <Modal
-      opened
-      centered
-      padding="lg"
-      title={t('keys.revokeNamed', { name })}
-      onClose={onClose}
-      withCloseButton={false}>
+    <Modal opened title={t('keys.revokeNamed', { name })} onClose={onClose}>
       <Stack>
         <Text size="sm">{t('keys.revokeHelp')}</Text>
         <Notice>{revoking.error?.message}</Notice>

@@ -14,14 +14,11 @@ export default function SecretDialog({ apiKey: { name, key }, onClose }) {
   return (
     <Modal
       opened
-      centered
       size={720}
-      padding="lg"
       title={name}
       onClose={onClose}
       closeOnClickOutside={false}
-      closeOnEscape={false}
-      withCloseButton={false}>
+      closeOnEscape={false}>
       <Stack>
         <Notice kind="warning">{t('keys.shownOnce')}</Notice>
         <TextInput

@@ -1,6 +1,7 @@
+import { chunk } from 'es-toolkit'
 import { colors } from '#rules/theme.js'
 import Barcode, { fitsInBars } from '../../components/Barcode.jsx'
-import { papers } from './labelKinds.js'
+import { labelsPerSheet, papers } from './labelKinds.js'
 import './labels.css'
 
 const LONG_CODE = 8
@@ -37,19 +38,19 @@ function Label({ code, text, note, symbol: wanted }) {
   )
 }
 
-export default function LabelSheets({ labels, paper, symbol }) {
-  const perSheet = papers[paper].columns * papers[paper].rows
-  return Array.from(
-    { length: Math.ceil(labels.length / perSheet) },
-    (_, sheet) => (
-      <div
-        key={sheet}
-        className="label-sheet"
-        style={sheetStyle(papers[paper])}>
-        {labels.slice(sheet * perSheet, (sheet + 1) * perSheet).map((label) => (
-          <Label key={label.code} symbol={symbol} {...label} />
-        ))}
-      </div>
-    )
-  )
+// `used` places stay blank at the start, for a sheet that is partly peeled.
+export default function LabelSheets({ labels, paper, symbol, used }) {
+  const places = [
+    ...Array.from({ length: used }, (_, place) => (
+      <div key={`used ${place}`} />
+    )),
+    ...labels.map((label) => (
+      <Label key={label.code} symbol={symbol} {...label} />
+    )),
+  ]
+  return chunk(places, labelsPerSheet(paper)).map((onSheet, sheet) => (
+    <div key={sheet} className="label-sheet" style={sheetStyle(papers[paper])}>
+      {onSheet}
+    </div>
+  ))
 }

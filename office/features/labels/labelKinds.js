@@ -13,6 +13,7 @@ export const labelKinds = {
   bladders: {
     path: '/bladders',
     filters: { state: 'stock,installed' },
+    rangeFields: ['firstCode', 'lastCode'],
     labelOf: ({ code, size, cureLimit }) => ({
       text: code,
       note: t('labels.bladder', { size, cureLimit }),
@@ -53,3 +54,6 @@ export const papers = {
     gap: 3.2,
   },
 }
+
+export const labelsPerSheet = (paper) =>
+  papers[paper].columns * papers[paper].rows

@@ -62,11 +62,18 @@
   text-overflow: ellipsis;
 }
 
+.label-desk {
+  display: grid;
+  gap: var(--mantine-spacing-md);
+  @media (min-width: 62em) {
+    grid-template-columns: 280px 1fr;
+  }
+}
 .label-preview {
   display: flex;
   flex-wrap: wrap;
   gap: 24px;
-  zoom: 0.7;
+  zoom: 0.515;
 }
 .label-preview .label-sheet {
   border-radius: 6px;

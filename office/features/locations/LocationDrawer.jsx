@@ -1,16 +1,18 @@
-import { Switch, TextInput } from '@mantine/core'
+import { TextInput } from '@mantine/core'
 import { newLocationInput } from '#rules/schemas/stock.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
-import useApiForm from '../../hooks/useApiForm.js'
-import { saveRecord } from '../../services/saveRecord.js'
+import RetiredSwitch from '../../components/RetiredSwitch.jsx'
+import useRecordForm from '../../hooks/useRecordForm.js'
 import { t } from '../../services/words.js'
 
-export default function LocationDrawer({ location, onClose }) {
-  const { id, code = '', name = '', retired = false } = location
-  const form = useApiForm({
+export default function LocationDrawer({ record, onClose }) {
+  const { id, code = '', name = '', retired = false } = record
+  const form = useRecordForm({
+    path: '/locations',
+    id,
     defaults: { code, name, retired },
     schema: newLocationInput,
-    save: (input) => saveRecord('/locations', location, input).then(onClose),
+    onSaved: onClose,
   })
   return (
     <FormDrawer
@@ -24,13 +26,7 @@ export default function LocationDrawer({ location, onClose }) {
         {...form.field('code')}
       />
       <TextInput label={t('locations.name')} {...form.field('name')} />
-      {id && (
-        <Switch
-          label={t('common.retired')}
-          description={t('locations.retiredHelp')}
-          {...form.field('retired', { type: 'checkbox' })}
-        />
-      )}
+      {id && <RetiredSwitch form={form} help={t('locations.retiredHelp')} />}
     </FormDrawer>
   )
 }

@@ -1,9 +1,7 @@
 import { useState } from 'react'
-import AddButton from '../../components/AddButton.jsx'
-import Page from '../../components/Page.jsx'
-import RecordTable from '../../components/RecordTable.jsx'
+import RecordPage from '../../components/RecordPage.jsx'
+import ViewSwitch from '../../components/ViewSwitch.jsx'
 import { t } from '../../services/words.js'
-import ViewSwitch from '../products/ViewSwitch.jsx'
 import LocationDrawer from './LocationDrawer.jsx'
 
 const columns = [
@@ -12,33 +10,14 @@ const columns = [
 ]
 
 export default function LocationsPage() {
-  const [opened, setOpened] = useState(null)
   const [filters, setFilters] = useState({})
   return (
-    <Page
-      title={t('menu.locations')}
-      intro={t('locations.intro')}
-      actions={
-        <AddButton onClick={() => setOpened({})}>
-          {t('locations.add')}
-        </AddButton>
-      }>
-      <RecordTable
-        path="/locations"
-        filters={filters}
-        columns={columns}
-        searchLabel={t('locations.search')}
-        emptyText={t('locations.empty')}
-        onOpen={setOpened}>
-        <ViewSwitch
-          flags={['retired']}
-          filters={filters}
-          onChange={setFilters}
-        />
-      </RecordTable>
-      {opened && (
-        <LocationDrawer location={opened} onClose={() => setOpened(null)} />
-      )}
-    </Page>
+    <RecordPage
+      name="locations"
+      filters={filters}
+      columns={columns}
+      Editor={LocationDrawer}>
+      <ViewSwitch flags={['retired']} filters={filters} onChange={setFilters} />
+    </RecordPage>
   )
 }

@@ -2,7 +2,7 @@ import { Button, Group, Menu } from '@mantine/core'
 import { useMutation } from '@tanstack/react-query'
 import { colors } from '#rules/theme.js'
 import { api } from '../../services/api.js'
-import { announceChange } from '../../services/saveRecord.js'
+import { announceChange } from '../../services/announceChange.js'
 import { t } from '../../services/words.js'
 
 const useAction = (mutationFn, doneText) =>

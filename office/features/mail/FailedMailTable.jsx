@@ -1,20 +1,18 @@
-import { Text } from '@mantine/core'
 import { colors } from '#rules/theme.js'
 import RecordTable from '../../components/RecordTable.jsx'
 import Tag from '../../components/Tag.jsx'
+import TwoLines from '../../components/TwoLines.jsx'
 import { formatTime } from '../../services/format.js'
 import { t } from '../../services/words.js'
 import FailedMailActions from './FailedMailActions.jsx'
 
 const twoLines = (first, second) => (
-  <>
-    <Text size="sm" maw={320} style={{ overflowWrap: 'anywhere' }}>
-      {first}
-    </Text>
-    <Text size="sm" c="dimmed">
-      {second}
-    </Text>
-  </>
+  <TwoLines
+    first={first}
+    second={second}
+    maw={320}
+    style={{ overflowWrap: 'anywhere' }}
+  />
 )
 
 const columns = [
@@ -52,11 +50,10 @@ const columns = [
 export default function FailedMailTable() {
   return (
     <RecordTable
+      name="mail"
       path="/mail/failed"
       columns={columns}
       sorting={{ sort: 'createdAt', order: 'desc' }}
-      searchLabel={t('mail.search')}
-      emptyText={t('mail.empty')}
     />
   )
 }

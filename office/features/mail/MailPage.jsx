@@ -1,8 +1,11 @@
-import { Button, Card, Group, Text, Title } from '@mantine/core'
+import { Button } from '@mantine/core'
 import { useInterval } from '@mantine/hooks'
 import { IconSend } from '@tabler/icons-react'
 import { useMutation, useQuery } from '@tanstack/react-query'
+import { colors } from '#rules/theme.js'
 import { SECOND } from '#rules/time.js'
+import FigureCards from '../../components/FigureCards.jsx'
+import Heading from '../../components/Heading.jsx'
 import LoadState from '../../components/LoadState.jsx'
 import Notice from '../../components/Notice.jsx'
 import Page from '../../components/Page.jsx'
@@ -18,20 +21,24 @@ const reload = () =>
     { cancelRefetch: false }
   )
 
-const Facts = ({ health }) => (
-  <Group align="stretch">
-    {['server', 'from', 'retrying', 'givenUp'].map((name) => (
-      <Card key={name} flex="auto">
-        <Text c="dimmed" size="sm">
-          {t(`mail.${name}`)}
-        </Text>
-        <Text fw={600} style={{ overflowWrap: 'anywhere' }}>
-          {health[name]}
-        </Text>
-      </Card>
-    ))}
-  </Group>
-)
+const cardsOf = ({ server, from, retrying, givenUp }) => [
+  {
+    title: t('mail.server'),
+    figure: server,
+    note: t('mail.from', { from }),
+    color: colors.action,
+  },
+  {
+    title: t('mail.retrying'),
+    figure: retrying,
+    color: retrying ? colors.amber : colors.good,
+  },
+  {
+    title: t('mail.givenUp'),
+    figure: givenUp,
+    color: givenUp ? colors.danger : colors.good,
+  },
+]
 
 export default function MailPage() {
   const query = useQuery({ queryKey: ['/mail/health'] })
@@ -60,15 +67,13 @@ export default function MailPage() {
       {health ? (
         <>
           {health.isSet ? (
-            <Facts health={health} />
+            <FigureCards cards={cardsOf(health)} />
           ) : (
             <Notice kind="warning">
               <b>{t('mail.notSet')}</b> {t('mail.notSetHelp')}
             </Notice>
           )}
-          <Title order={2} size={20}>
-            {t('mail.failed')}
-          </Title>
+          <Heading>{t('mail.failed')}</Heading>
           <FailedMailTable />
         </>
       ) : (

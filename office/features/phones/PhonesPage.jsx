@@ -1,85 +1,74 @@
-import {
-  Card,
-  Paper,
-  Select,
-  SimpleGrid,
-  Stack,
-  Text,
-  Title,
-} from '@mantine/core'
+import { Group, Select, SimpleGrid, Stack, Text } from '@mantine/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
-import { colors } from '#rules/theme.js'
-import Barcode from '../../components/Barcode.jsx'
 import LoadState from '../../components/LoadState.jsx'
+import Notice from '../../components/Notice.jsx'
 import Page from '../../components/Page.jsx'
+import SectionCard from '../../components/SectionCard.jsx'
 import { t } from '../../services/words.js'
 import CertificateSteps from './CertificateSteps.jsx'
+import LinkCode from './LinkCode.jsx'
 
-function StepCard({ title, link, children }) {
-  return (
-    <Card>
-      <Stack>
-        <Title order={2} size={18} c={colors.heading}>
-          {title}
-        </Title>
-        {link && (
-          <Stack gap="xs" align="center">
-            <Paper
-              role="img"
-              aria-label={t('phones.codeOf', { link })}
-              bg={colors.paper}
-              p={24}
-              lh={0}>
-              <Barcode text={link} width={190} height={190} />
-            </Paper>
-            <Text size="sm" fw={600} style={{ overflowWrap: 'anywhere' }}>
-              {link}
-            </Text>
-          </Stack>
-        )}
-        {children}
-      </Stack>
-    </Card>
+const isLoopback = (url) =>
+  /^(localhost$|127\.|\[::1\])/.test(new URL(url).hostname)
+
+function Steps({ addresses, certificate }) {
+  const [address, setAddress] = useState(
+    addresses.find((url) => url === location.origin) ?? addresses[0]
   )
-}
-
-export default function PhonesPage() {
-  const query = useQuery({ queryKey: ['/phone-access'] })
-  const [chosen, setChosen] = useState(null)
-  if (!query.data) return <LoadState query={query} />
-
-  const { addresses, certificate } = query.data
-  const address =
-    chosen ?? addresses.find((url) => url === location.origin) ?? addresses[0]
   return (
-    <Page title={t('menu.phones')} intro={t('phones.intro')}>
+    <>
       {addresses.length > 1 && (
         <Select
           label={t('phones.address')}
           description={t('phones.addressHelp')}
           data={addresses}
           value={address}
-          onChange={setChosen}
-          allowDeselect={false}
+          onChange={setAddress}
           maw={420}
         />
       )}
-      <SimpleGrid cols={{ base: 1, md: 2 }}>
-        <StepCard
-          title={t('phones.trust')}
-          link={certificate && `${address}/api/plant-certificate`}>
-          {certificate ? (
+      <Notice kind="warning">
+        {isLoopback(address) && t('phones.loopback')}
+      </Notice>
+      <SimpleGrid cols={{ base: 1, md: certificate ? 2 : 1 }}>
+        {certificate && (
+          <SectionCard title={t('phones.trust')}>
+            <LinkCode link={`${address}/api/plant-certificate`} />
             <CertificateSteps {...certificate} />
-          ) : (
-            <Text size="sm">{t('phones.noCertificate')}</Text>
-          )}
-        </StepCard>
-        <StepCard title={t('phones.connect')} link={address}>
-          <Text size="sm">{t('phones.installedApp')}</Text>
-          <Text size="sm">{t('phones.webApp')}</Text>
-        </StepCard>
+          </SectionCard>
+        )}
+        <SectionCard
+          title={t(certificate ? 'phones.thenConnect' : 'phones.connect')}>
+          <Group gap="xl" justify="center">
+            <LinkCode link={address} />
+            <Stack flex="1 1 320px">
+              {['installedApp', 'webApp'].map((way) => (
+                <div key={way}>
+                  <Text size="sm" fw={600}>
+                    {t(`phones.${way}.title`)}
+                  </Text>
+                  <Text size="sm">{t(`phones.${way}.help`)}</Text>
+                </div>
+              ))}
+              {!certificate && (
+                <Text size="sm" c="dimmed">
+                  {t('phones.noCertificate')}
+                </Text>
+              )}
+            </Stack>
+          </Group>
+        </SectionCard>
       </SimpleGrid>
+    </>
+  )
+}
+
+export default function PhonesPage() {
+  const query = useQuery({ queryKey: ['/phone-access'] })
+  return (
+    <Page title={t('menu.phones')} intro={t('phones.intro')}>
+      {query.data ? <Steps {...query.data} /> : <LoadState query={query} />}
     </Page>
   )
 }

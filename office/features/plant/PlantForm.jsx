@@ -1,20 +1,15 @@
-import {
-  Button,
-  Group,
-  NumberInput,
-  SimpleGrid,
-  Stack,
-  TextInput,
-} from '@mantine/core'
+import { SimpleGrid, Stack, Text, TextInput } from '@mantine/core'
 import dayjs from 'dayjs'
+import * as z from 'zod'
 import { plantChangeInput } from '#rules/schemas/plant.js'
+import FormButtons from '../../components/FormButtons.jsx'
 import Notice from '../../components/Notice.jsx'
+import SectionCard from '../../components/SectionCard.jsx'
 import TimeZoneSelect from '../../components/TimeZoneSelect.jsx'
 import useApiForm from '../../hooks/useApiForm.js'
+import { announceChange } from '../../services/announceChange.js'
 import { api } from '../../services/api.js'
-import { announceChange } from '../../services/saveRecord.js'
 import { t } from '../../services/words.js'
-import SettingsCard from './SettingsCard.jsx'
 import ShiftFields from './ShiftFields.jsx'
 
 const delayFields = {
@@ -26,51 +21,63 @@ const delayFields = {
 // The form holds the delays in minutes, under the API's names so that refusals find their fields.
 const withDelays = (plant, convert) => ({
   ...plant,
-  mailAfterSeconds: convert(plant.mailAfterSeconds),
-  escalateAfterSeconds: plant.escalateAfterSeconds.map(convert),
+  mailAfterSeconds: plant.mailAfterSeconds && convert(plant.mailAfterSeconds),
+  escalateAfterSeconds: plant.escalateAfterSeconds?.map(convert),
 })
-const toSeconds = (minutes) =>
-  minutes === '' ? '' : Math.max(1, Math.round(minutes * 60))
+const toMinutes = (seconds) => Number((seconds / 60).toFixed(2))
+const toSeconds = (minutes) => Math.round(minutes * 60)
+
+// So that a limit is told in the unit that was typed.
+const minutes = z
+  .number()
+  .min(0.01)
+  .max(24 * 60)
+const schema = plantChangeInput.extend({
+  mailAfterSeconds: minutes,
+  escalateAfterSeconds: z.array(minutes),
+})
 
 export default function PlantForm({ plant }) {
   const form = useApiForm({
-    defaults: withDelays(plant, (seconds) => seconds / 60),
-    schema: plantChangeInput,
-    toInput: (values) => withDelays(values, toSeconds),
-    async save(input) {
-      await api.patch('/plant', input)
+    defaults: withDelays(plant, toMinutes),
+    numbers: Object.values(delayFields),
+    schema,
+    async save(_input, edited) {
+      await api.patch('/plant', withDelays(edited, toSeconds))
       announceChange(t('common.saved', { name: t('menu.plant') }))
     },
   })
 
   return (
     <Stack component="form" noValidate onSubmit={form.submit}>
-      <SimpleGrid cols={{ base: 1, lg: 2 }}>
+      <SimpleGrid cols={{ base: 1, md: 2 }}>
         <Stack>
-          <SettingsCard title={t('plant.general')}>
+          <SectionCard title={t('plant.general')}>
             <TextInput
               label={t('access.setup.plantName')}
               {...form.field('name')}
             />
-          </SettingsCard>
-          <SettingsCard title={t('plant.alerts')} help={t('plant.alertsHelp')}>
+          </SectionCard>
+          <SectionCard title={t('plant.alerts')} help={t('plant.alertsHelp')}>
             {Object.entries(delayFields).map(([name, path]) => (
-              <NumberInput
+              <TextInput
                 key={name}
                 label={t(`plant.delays.${name}`)}
-                suffix={t('plant.minutes')}
-                min={0}
-                max={24 * 60}
-                clampBehavior="strict"
-                decimalScale={2}
-                hideControls
+                inputMode="decimal"
+                rightSection={
+                  <Text size="sm" c="dimmed">
+                    {t('plant.minutes')}
+                  </Text>
+                }
+                rightSectionWidth={48}
+                maw={200}
                 {...form.field(path)}
               />
             ))}
             <Notice>{form.errors.escalateAfterSeconds}</Notice>
-          </SettingsCard>
+          </SectionCard>
         </Stack>
-        <SettingsCard title={t('plant.time')} help={t('plant.timeHelp')}>
+        <SectionCard title={t('plant.time')} help={t('plant.timeHelp')}>
           <TimeZoneSelect {...form.field('timeZone')} />
           <ShiftFields form={form} />
           <Notice kind="info">
@@ -79,14 +86,9 @@ export default function PlantForm({ plant }) {
                 date: dayjs(plant.shiftsApplyFrom).format('D MMMM'),
               })}
           </Notice>
-        </SettingsCard>
+        </SectionCard>
       </SimpleGrid>
-      <Notice>{form.failure}</Notice>
-      <Group justify="flex-end">
-        <Button type="submit" loading={form.submitting}>
-          {t('common.save')}
-        </Button>
-      </Group>
+      <FormButtons form={form} />
     </Stack>
   )
 }

@@ -17,7 +17,6 @@ export default function ShiftFields({ form }) {
       <Select
         label={t('plant.shiftCount')}
         data={['1', '2', '3', '4']}
-        allowDeselect={false}
         value={String(starts.length)}
         onChange={(count) =>
           form.setFieldValue(

@@ -1,20 +1,22 @@
-import { Switch, TextInput } from '@mantine/core'
+import { TextInput } from '@mantine/core'
 import { newPressInput } from '#rules/schemas/presses.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
-import useApiForm from '../../hooks/useApiForm.js'
-import { saveRecord } from '../../services/saveRecord.js'
+import RetiredSwitch from '../../components/RetiredSwitch.jsx'
+import useRecordForm from '../../hooks/useRecordForm.js'
 import { t } from '../../services/words.js'
 
-export default function PressDrawer({ press, onClose }) {
-  const { code = '', line = '', retired = false } = press
-  const form = useApiForm({
+export default function PressDrawer({ record, onClose }) {
+  const { id, code = '', line = '', retired = false } = record
+  const form = useRecordForm({
+    path: '/presses',
+    id,
     defaults: { code, line, retired },
     schema: newPressInput,
-    save: (input) => saveRecord('/presses', press, input).then(onClose),
+    onSaved: onClose,
   })
   return (
     <FormDrawer
-      title={press.id ? t('presses.named', { code }) : t('presses.add')}
+      title={id ? t('presses.named', { code }) : t('presses.add')}
       form={form}
       onClose={onClose}>
       <TextInput
@@ -24,13 +26,7 @@ export default function PressDrawer({ press, onClose }) {
         {...form.field('code')}
       />
       <TextInput label={t('presses.line')} {...form.field('line')} />
-      {press.id && (
-        <Switch
-          label={t('common.retired')}
-          description={t('presses.retiredHelp')}
-          {...form.field('retired', { type: 'checkbox' })}
-        />
-      )}
+      {id && <RetiredSwitch form={form} help={t('presses.retiredHelp')} />}
     </FormDrawer>
   )
 }

@@ -1,10 +1,7 @@
-import { useState } from 'react'
 import { colors, pressStatusColors } from '#rules/theme.js'
-import AddButton from '../../components/AddButton.jsx'
-import Page from '../../components/Page.jsx'
-import RecordTable from '../../components/RecordTable.jsx'
+import RecordPage from '../../components/RecordPage.jsx'
 import Tag from '../../components/Tag.jsx'
-import { formatTime } from '../../services/format.js'
+import Time from '../../components/Time.jsx'
 import { t } from '../../services/words.js'
 import PressDrawer from './PressDrawer.jsx'
 
@@ -19,7 +16,10 @@ const columns = [
   { title: t('common.code'), sort: 'code', cell: (press) => press.code },
   { title: t('presses.line'), sort: 'line', cell: (press) => press.line },
   { title: t('presses.status'), sort: 'status', cell: statusTag },
-  { title: t('presses.since'), cell: (press) => formatTime(press.statusSince) },
+  {
+    title: t('presses.since'),
+    cell: (press) => <Time at={press.statusSince} />,
+  },
   {
     title: t('presses.bladder'),
     cell: ({ bladder }) => bladder && `${bladder.code} · ${bladder.size}`,
@@ -27,22 +27,12 @@ const columns = [
 ]
 
 export default function PressesPage() {
-  const [opened, setOpened] = useState(null)
   return (
-    <Page
-      title={t('menu.presses')}
-      intro={t('presses.intro')}
-      actions={
-        <AddButton onClick={() => setOpened({})}>{t('presses.add')}</AddButton>
-      }>
-      <RecordTable
-        path="/presses/register"
-        columns={columns}
-        searchLabel={t('presses.search')}
-        emptyText={t('presses.empty')}
-        onOpen={setOpened}
-      />
-      {opened && <PressDrawer press={opened} onClose={() => setOpened(null)} />}
-    </Page>
+    <RecordPage
+      name="presses"
+      path="/presses/register"
+      columns={columns}
+      Editor={PressDrawer}
+    />
   )
 }

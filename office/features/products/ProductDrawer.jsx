@@ -1,32 +1,28 @@
-import { Group, Switch, TextInput } from '@mantine/core'
+import { Group, TextInput } from '@mantine/core'
 import { newProductInput } from '#rules/schemas/stock.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
-import useApiForm from '../../hooks/useApiForm.js'
-import { saveRecord } from '../../services/saveRecord.js'
+import RetiredSwitch from '../../components/RetiredSwitch.jsx'
+import useRecordForm from '../../hooks/useRecordForm.js'
 import { t } from '../../services/words.js'
 import ProductMovements from './ProductMovements.jsx'
 import ProductStock from './ProductStock.jsx'
-import { quantityIn } from './quantityIn.js'
 
-const textFields = newProductInput.omit({ minLevel: true })
-
-export default function ProductDrawer({ product, onClose }) {
+export default function ProductDrawer({ record: product, onClose }) {
   const { id, code = '', name = '', unit = '', retired = false } = product
-  const form = useApiForm({
+  const form = useRecordForm({
+    path: '/products',
+    id,
     defaults: {
       code,
       name,
       barcode: product.barcode ?? '',
       unit,
-      minLevel: String(product.minLevel ?? 0),
+      minLevel: product.minLevel ?? 0,
       retired,
     },
-    schema: textFields,
-    async save(values) {
-      const minLevel = quantityIn(values, 'minLevel')
-      await saveRecord('/products', product, { ...values, minLevel })
-      onClose()
-    },
+    numbers: ['minLevel'],
+    schema: newProductInput,
+    onSaved: onClose,
   })
   return (
     <FormDrawer
@@ -65,13 +61,7 @@ export default function ProductDrawer({ product, onClose }) {
         description={t('products.barcodeHelp')}
         {...form.field('barcode')}
       />
-      {id && (
-        <Switch
-          label={t('common.retired')}
-          description={t('products.retiredHelp')}
-          {...form.field('retired', { type: 'checkbox' })}
-        />
-      )}
+      {id && <RetiredSwitch form={form} help={t('products.retiredHelp')} />}
     </FormDrawer>
   )
 }

@@ -1,7 +1,8 @@
-import { Stack, Table, Text, Title } from '@mantine/core'
+import { Stack, Table } from '@mantine/core'
 import { useQuery } from '@tanstack/react-query'
 import { movementName } from '#rules/stock.js'
-import { colors } from '#rules/theme.js'
+import Heading from '../../components/Heading.jsx'
+import TwoLines from '../../components/TwoLines.jsx'
 import { formatTime } from '../../services/format.js'
 import { t } from '../../services/words.js'
 import Amount from './Amount.jsx'
@@ -24,18 +25,16 @@ export default function ProductMovements({ id, unit }) {
   if (!data?.items.length) return null
   return (
     <Stack gap="xs" mt="xl">
-      <Title order={3} size={17} c={colors.heading}>
-        {t('stock.lastMovements')}
-      </Title>
+      <Heading order={3}>{t('stock.lastMovements')}</Heading>
       <Table horizontalSpacing={0} tabularNums>
         <Table.Tbody>
           {data.items.map((movement) => (
             <Table.Tr key={movement.seq}>
               <Table.Td>
-                {t(`stockMovements.${movementName(movement)}`)}
-                <Text size="xs" c="dimmed">
-                  {captionOf(movement)}
-                </Text>
+                <TwoLines
+                  first={t(`stockMovements.${movementName(movement)}`)}
+                  second={captionOf(movement)}
+                />
               </Table.Td>
               <Table.Td pl="sm">
                 <Amount qty={movement.change} unit={unit} />

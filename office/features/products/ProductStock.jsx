@@ -1,11 +1,11 @@
-import { Anchor, Button, Stack, Table, Text, Title } from '@mantine/core'
+import { Anchor, Button, Stack, Table, Text } from '@mantine/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
-import { colors } from '#rules/theme.js'
+import Heading from '../../components/Heading.jsx'
 import LoadState from '../../components/LoadState.jsx'
 import Notice from '../../components/Notice.jsx'
+import { announceChange } from '../../services/announceChange.js'
 import { api } from '../../services/api.js'
-import { announceChange } from '../../services/saveRecord.js'
 import { t } from '../../services/words.js'
 import AdjustmentForm from './AdjustmentForm.jsx'
 import Amount from './Amount.jsx'
@@ -53,9 +53,7 @@ export default function ProductStock({ id }) {
 
   return (
     <Stack gap="xs" mt="xl">
-      <Title order={3} size={17} c={colors.heading}>
-        {t('stock.byLocation')}
-      </Title>
+      <Heading order={3}>{t('stock.byLocation')}</Heading>
       {product.stock.length === 0 ? (
         <Text size="sm" c="dimmed">
           {t('stock.nowhere')}

@@ -1,11 +1,9 @@
 import { useState } from 'react'
-import AddButton from '../../components/AddButton.jsx'
-import Page from '../../components/Page.jsx'
-import RecordTable from '../../components/RecordTable.jsx'
+import RecordPage from '../../components/RecordPage.jsx'
+import ViewSwitch from '../../components/ViewSwitch.jsx'
 import { t } from '../../services/words.js'
 import Amount from './Amount.jsx'
 import ProductDrawer from './ProductDrawer.jsx'
-import ViewSwitch from './ViewSwitch.jsx'
 
 const columns = [
   { title: t('common.code'), sort: 'code', cell: ({ code }) => code },
@@ -29,32 +27,19 @@ const columns = [
 const unsorted = {}
 
 export default function ProductsPage() {
-  const [opened, setOpened] = useState(null)
   const [filters, setFilters] = useState({})
   return (
-    <Page
-      title={t('menu.products')}
-      intro={t('products.intro')}
-      actions={
-        <AddButton onClick={() => setOpened({})}>{t('products.add')}</AddButton>
-      }>
-      <RecordTable
-        path="/products"
+    <RecordPage
+      name="products"
+      filters={filters}
+      columns={columns}
+      sorting={unsorted}
+      Editor={ProductDrawer}>
+      <ViewSwitch
+        flags={['low', 'retired']}
         filters={filters}
-        columns={columns}
-        sorting={unsorted}
-        searchLabel={t('products.search')}
-        emptyText={t('products.empty')}
-        onOpen={setOpened}>
-        <ViewSwitch
-          flags={['low', 'retired']}
-          filters={filters}
-          onChange={setFilters}
-        />
-      </RecordTable>
-      {opened && (
-        <ProductDrawer product={opened} onClose={() => setOpened(null)} />
-      )}
-    </Page>
+        onChange={setFilters}
+      />
+    </RecordPage>
   )
 }

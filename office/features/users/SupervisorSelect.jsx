@@ -22,6 +22,11 @@ export default function SupervisorSelect({ userId, ...props }) {
       data={options}
       searchable
       clearable
+      clearButtonProps={{
+        'aria-label': t('users.clearSupervisor'),
+        'aria-hidden': false,
+        tabIndex: 0,
+      }}
       {...props}
     />
   )

@@ -3,16 +3,17 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import { canSupervise } from '#rules/permissions.js'
 import { newUserInput, userChangeInput } from '#rules/schemas/accounts.js'
 import { languageNames } from '#rules/translator.js'
+import EmailInput from '../../components/EmailInput.jsx'
 import FormDrawer from '../../components/FormDrawer.jsx'
 import NewPasswordInput from '../../components/NewPasswordInput.jsx'
 import Notice from '../../components/Notice.jsx'
-import useApiForm from '../../hooks/useApiForm.js'
+import useRecordForm from '../../hooks/useRecordForm.js'
+import { announceChange } from '../../services/announceChange.js'
 import { api } from '../../services/api.js'
-import { announceChange, saveRecord } from '../../services/saveRecord.js'
+import { optionsOf } from '../../services/optionsOf.js'
 import { t } from '../../services/words.js'
 import ReportsWarning from './ReportsWarning.jsx'
 import SupervisorSelect from './SupervisorSelect.jsx'
-import { roleOptions } from './roleOptions.js'
 
 const languageOptions = Object.entries(languageNames).map(([value, label]) => ({
   value,
@@ -30,16 +31,18 @@ const blank = {
   active: true,
 }
 
-export default function UserDrawer({ user, onClose }) {
+export default function UserDrawer({ record: user, onClose }) {
   const sendsMail = useQuery({ queryKey: ['/health'] }).data?.sendsMail
-  const form = useApiForm({
+  const form = useRecordForm({
+    path: '/users',
+    id: user.id,
     defaults: { ...blank, ...user },
     schema: user.id ? userChangeInput : newUserInput,
     toInput: (values) => ({
       ...values,
       password: values.password || undefined,
     }),
-    save: (input) => saveRecord('/users', user, input).then(onClose),
+    onSaved: onClose,
   })
   const invitation = useMutation({
     mutationFn: () => api.post(`/users/${user.id}/invitation`),
@@ -58,23 +61,16 @@ export default function UserDrawer({ user, onClose }) {
         {...form.field('displayName')}
       />
       <TextInput label={t('users.employeeNo')} {...form.field('employeeNo')} />
-      <TextInput
-        type="email"
-        label={t('access.email')}
-        autoComplete="off"
-        {...form.field('email')}
-      />
+      <EmailInput autoComplete="off" {...form.field('email')} />
       <Select
         label={t('users.role')}
-        data={roleOptions}
-        allowDeselect={false}
+        data={optionsOf('roles')}
         {...form.field('role')}
       />
       <SupervisorSelect userId={user.id} {...form.field('supervisorId')} />
       <Select
         label={t('users.language')}
         data={languageOptions}
-        allowDeselect={false}
         {...form.field('language')}
       />
       <NewPasswordInput

@@ -1,13 +1,11 @@
-import { Select } from '@mantine/core'
 import { useState } from 'react'
 import { colors } from '#rules/theme.js'
-import AddButton from '../../components/AddButton.jsx'
-import Page from '../../components/Page.jsx'
-import RecordTable from '../../components/RecordTable.jsx'
+import FilterSelect from '../../components/FilterSelect.jsx'
+import RecordPage from '../../components/RecordPage.jsx'
 import Tag from '../../components/Tag.jsx'
+import { optionsOf } from '../../services/optionsOf.js'
 import { t } from '../../services/words.js'
 import UserDrawer from './UserDrawer.jsx'
-import { roleOptions } from './roleOptions.js'
 
 function accessTag({ active, hasPassword, mustChangePassword }) {
   const tag = (state, color) => (
@@ -43,30 +41,19 @@ const columns = [
 
 export default function UsersPage() {
   const [role, setRole] = useState(null)
-  const [opened, setOpened] = useState(null)
   return (
-    <Page
-      title={t('menu.users')}
-      intro={t('users.intro')}
-      actions={
-        <AddButton onClick={() => setOpened({})}>{t('users.add')}</AddButton>
-      }>
-      <RecordTable
-        path="/users"
-        filters={{ role }}
-        columns={columns}
-        searchLabel={t('users.search')}
-        onOpen={setOpened}>
-        <Select
-          aria-label={t('users.byRole')}
-          placeholder={t('users.anyRole')}
-          data={roleOptions}
-          value={role}
-          onChange={setRole}
-          clearable
-        />
-      </RecordTable>
-      {opened && <UserDrawer user={opened} onClose={() => setOpened(null)} />}
-    </Page>
+    <RecordPage
+      name="users"
+      filters={{ role }}
+      columns={columns}
+      Editor={UserDrawer}>
+      <FilterSelect
+        label={t('users.byRole')}
+        anyLabel={t('users.anyRole')}
+        options={optionsOf('roles')}
+        value={role}
+        onChange={setRole}
+      />
+    </RecordPage>
   )
 }

@@ -35,9 +35,10 @@ export default {
         other: 'Adds %{count} new bladders to stock: %{first} to %{last}.',
       },
       done: {
-        one: '%{first} registered',
-        other: '%{first} to %{last} registered',
+        one: '%{first} is registered.',
+        other: '%{first} to %{last} are registered.',
       },
+      print: { one: 'Print its label', other: 'Print their labels' },
     },
     putRight: 'Put a mistake right',
     onRecord: { one: '1 cure on record', other: '%{count} cures on record' },

@@ -10,11 +10,15 @@ export default {
     code: 'Code',
     retired: 'Retired',
     timeZone: 'Time zone',
+    pageFailed:
+      'This page could not be opened. Check the connection and try again.',
     unreachable:
       'The server does not answer. Check the connection and try again.',
   },
   table: {
     noMatch: 'Nothing matches. Try other words or filters.',
+    show: 'Show',
+    views: { current: 'In use', low: 'Low only', retired: 'Retired' },
     page: 'Page %{number}',
     previous: 'Previous',
     next: 'Next',
@@ -42,8 +46,10 @@ export default {
     signInIntro: 'For the information department.',
     adminsOnly:
       'The back office is for admins. Use the Treadshift app instead.',
+    notAnAdmin: 'Not an admin? Open the app',
     email: 'Work e-mail',
     password: 'Password',
+    reveal: 'Show what is typed',
     newPassword: 'New password',
     savePassword: 'Save password',
     backToSignIn: 'Back to sign-in',

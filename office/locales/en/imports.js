@@ -74,7 +74,6 @@ export default {
     file: {
       kind: 'What does the file hold?',
       choose: 'Choose the file',
-      input: 'File to import',
       drop: 'Drop the file here, or click to choose it',
       limits: 'CSV or xlsx, up to %{megabytes} MB and %{rows} rows',
       rejected: 'Choose one file of at most %{megabytes} MB.',

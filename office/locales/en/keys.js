@@ -4,6 +4,7 @@ export default {
       'A key lets press controllers or the ERP send data without signing in.',
     add: 'New key',
     create: 'Create key',
+    search: 'Search name',
     empty:
       'No keys yet. Create one for each system that will send cures or stock movements.',
     name: 'Name',
@@ -12,8 +13,7 @@ export default {
     created: 'Created',
     lastUsed: 'Last used',
     never: 'Never',
-    state: 'State',
-    active: 'Active',
+    access: 'Access',
     revoked: 'Revoked',
     scopes: {
       cures: {

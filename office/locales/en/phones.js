@@ -6,9 +6,12 @@ export default {
       "If phones cannot find the server's name, choose its network address.",
     codeOf: 'QR code of %{link}',
     trust: '1. Install the plant certificate',
-    connect: '2. Open Treadshift',
+    thenConnect: '2. Open Treadshift',
+    connect: 'Open Treadshift',
+    loopback:
+      'This address works only on the server itself. Set TREADSHIFT_PUBLIC_URL to one that phones can reach, then restart the server.',
     noCertificate:
-      'Nothing to install from here: this server does not use a certificate of its own making.',
+      'There is no plant certificate to install, as this server does not make its own.',
     fetch:
       "Scan this code with the phone's camera. The browser warns once, as it does not know the certificate yet; go on to the download.",
     platforms: {
@@ -30,9 +33,13 @@ export default {
     fingerprint:
       'Check that the phone shows this SHA-256 fingerprint: %{fingerprint}',
     download: 'Download the certificate',
-    installedApp:
-      'In the installed app: on Sign-in, tap Plant server, then Scan the QR code.',
-    webApp:
-      "With no installed app: scan it with the phone's camera, then choose Add to Home Screen in the browser's menu.",
+    installedApp: {
+      title: 'In the installed app',
+      help: 'On Sign-in, tap Plant server, then Scan the QR code.',
+    },
+    webApp: {
+      title: 'With no installed app',
+      help: "Scan this code with the phone's camera, then choose Add to Home Screen in the browser's menu.",
+    },
   },
 }

@@ -18,6 +18,6 @@ export default {
       managers: 'Tell managers after',
       executives: 'Tell executives after',
     },
-    minutes: ' min',
+    minutes: 'min',
   },
 }

@@ -18,8 +18,6 @@ export default {
       'A retired product leaves search and raises no alerts. Its history stays.',
   },
   stock: {
-    show: 'Show',
-    views: { current: 'In use', low: 'Low only', retired: 'Retired' },
     byLocation: 'Stock by location',
     nowhere: 'No location keeps this product yet.',
     adjust: 'Adjust',

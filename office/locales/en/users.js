@@ -3,6 +3,7 @@ export default {
     intro: 'Only people who are registered here, and active, can sign in.',
     add: 'Register user',
     search: 'Search name, number or e-mail',
+    empty: 'Nobody is registered yet.',
     name: 'Name',
     number: 'No.',
     employeeNo: 'Employee number',
@@ -13,6 +14,7 @@ export default {
     supervisor: 'Supervisor',
     supervisorHelp: 'Gets their leave messages.',
     noSupervisor: 'None',
+    clearSupervisor: 'Remove the supervisor',
     noLeads: 'No active supervisor or manager found',
     leftBehind: {
       one: '%{names} reports to them, and can send no leave message until given a new supervisor.',

@@ -1,5 +1,93 @@
+import { lines } from '#test/imports.js'
+
+const filled = ['filled']
+const at = (name, path, more) => ({ name, path: `/office/${path}`, ...more })
+const signedOut = (name, path) =>
+  at(name, path, { login: null, states: filled })
+
+// With no connection, a table shows it at the next search.
+const table = (name) =>
+  at(name, name, {
+    async act(office, { state }) {
+      if (state !== 'offline') return
+      await office.page.getByRole('searchbox').fill('12')
+      await office.see('The server does not answer.')
+    },
+  })
+
+const drawer = (name, path, buttons, more) =>
+  at(name, path, {
+    states: filled,
+    async reach(office) {
+      for (const button of buttons) await office.click(button)
+    },
+    ...more,
+  })
+
+const importing = (name, ...rows) =>
+  at(name, 'imports?kind=products', {
+    states: filled,
+    async reach(office) {
+      await office.page.locator('input[type=file]').setInputFiles({
+        name: 'items.csv',
+        mimeType: 'text/csv',
+        buffer: Buffer.from(lines(...rows)),
+      })
+      await office.see('Choose another file')
+    },
+  })
+
 export default [
-  { name: 'sign-in', path: '/office/', login: null, states: ['filled'] },
-  { name: 'home', path: '/office/' },
-  { name: 'users', path: '/office/users' },
+  signedOut('sign-in', ''),
+  signedOut('setup', 'setup#code'),
+  signedOut('invitation', 'welcome#code'),
+  signedOut('reset', 'reset#code'),
+  signedOut('forgot', 'forgot'),
+  at('home', ''),
+  table('users'),
+  drawer('user', 'users', ['Sofia Reyes']),
+  table('presses'),
+  drawer('press', 'presses', ['P-12'], {
+    states: ['filled', 'offline'],
+    act: (office, { state }) => state === 'offline' && office.click('Save'),
+  }),
+  table('bladders'),
+  drawer('bladder', 'bladders', ['B-204']),
+  drawer('bladder-count', 'bladders', ['B-204', 'Correct the count']),
+  drawer('bladder-batch', 'bladders', ['Register a batch', 'Register']),
+  table('products'),
+  drawer('product', 'products', ['CH-1042']),
+  drawer('product-adjust', 'products', ['CH-1042', 'Adjust Curing store']),
+  table('locations'),
+  drawer('location', 'locations', ['CUR']),
+  at('import', 'imports', { states: filled }),
+  importing('import-columns', 'Ref.;Name;Unit', 'CH-9;Talc;kg'),
+  importing(
+    'import-preview',
+    'code;name;unit;minLevel',
+    'CH-9;Talc;kg;2,5',
+    'CH-1042;Release agent;L;60'
+  ),
+  importing(
+    'import-problems',
+    'code;name;unit;barcode',
+    'CH-9;Talc;kg;4.01E+12',
+    'CH-10;;kg;'
+  ),
+  at('export', 'imports', {
+    states: filled,
+    reach: (office) => office.click('Export', 'tab'),
+  }),
+  table('labels'),
+  at(
+    'labels-of-a-batch',
+    'labels?kind=bladders&firstCode=B-231&lastCode=B-238',
+    { states: filled }
+  ),
+  at('phones', 'phones', { states: ['filled', 'failing'] }),
+  at('plant', 'plant', { states: ['filled', 'failing'] }),
+  table('keys'),
+  drawer('key', 'keys', ['New key']),
+  table('mail'),
+  table('audit'),
 ]

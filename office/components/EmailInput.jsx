@@ -1,0 +1,13 @@
+import { TextInput } from '@mantine/core'
+import { t } from '../services/words.js'
+
+export default function EmailInput(props) {
+  return (
+    <TextInput
+      type="email"
+      label={t('access.email')}
+      autoComplete="username"
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,9 @@
+import { formatTime } from '../services/format.js'
+
+export default function Time({ at }) {
+  return (
+    <time dateTime={at} style={{ whiteSpace: 'nowrap' }}>
+      {formatTime(at)}
+    </time>
+  )
+}
