@@ -29,6 +29,8 @@ export default function Field({
           keyboardAppearance="dark"
           placeholderTextColor={colors.muted}
           selectionColor={colors.actionText}
+          // iOS lifts a multiline input over the keyboard only if it does not scroll.
+          scrollEnabled={input.multiline ? false : undefined}
           onChangeText={onChange}
           onFocus={() => setHasFocus(true)}
           onBlur={() => setHasFocus(false)}

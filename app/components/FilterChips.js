@@ -3,6 +3,7 @@ import { layout, space } from '../styles/theme'
 import Chip from './Chip'
 
 // One row of filters that scrolls sideways, out to the page's edges. `children` follow them.
+// Where they all fit, they share the row's width.
 export default function FilterChips({
   label,
   options,
@@ -17,13 +18,17 @@ export default function FilterChips({
       keyboardShouldPersistTaps="handled"
       style={styles.bleed}
       contentContainerStyle={styles.content}>
-      <View role="radiogroup" aria-label={label} style={layout.row}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[layout.row, layout.grow]}>
         {options.map(({ value: choice, ...chip }) => (
           <Chip
             key={String(choice)}
             role="radio"
             selected={choice === value}
             onPress={() => onChange(choice)}
+            style={layout.grow}
             {...chip}
           />
         ))}
@@ -35,5 +40,5 @@ export default function FilterChips({
 
 const styles = StyleSheet.create({
   bleed: { marginHorizontal: -space.lg, flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: space.lg, gap: space.sm },
+  content: { flexGrow: 1, paddingHorizontal: space.lg, gap: space.sm },
 })

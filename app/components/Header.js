@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    paddingVertical: space.xs,
     paddingHorizontal: space.lg,
   },
   back: { marginLeft: -space.md },

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { forgetLaterPages } from '../hooks/usePages'
 import { layout, space } from '../styles/theme'
 import EmptyState from './EmptyState'
 import LoadState from './LoadState'
@@ -48,6 +49,7 @@ export default function List({
           !query.isFetchingNextPage &&
           query.fetchNextPage()
         }
+        onStartReached={() => forgetLaterPages()}
         onEndReachedThreshold={1}
         refreshing={isPulled}
         onRefresh={pull}

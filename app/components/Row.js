@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { colors, layout, sizes, space } from '../styles/theme'
+import { colors, sizes, space } from '../styles/theme'
 import Icon from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
@@ -20,7 +20,7 @@ export default function Row({
   return (
     <Frame style={styles.row} {...props}>
       {icon && <Icon name={icon} size={24} color={iconColor} />}
-      <View style={layout.fill}>
+      <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </View>
@@ -36,4 +36,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
   },
+  words: { flex: 1, paddingVertical: space.xs },
 })

@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { t } from '../contexts/language'
+import { useIsLocked } from '../contexts/lock'
 import useCameraAccess from '../hooks/useCameraAccess'
 import { prepareDecoder } from '../services/barcodeDecoder'
 import { colors, radii, space } from '../styles/theme'
+import CameraSettingsButton from './CameraSettingsButton'
 import Field from './Field'
 import IconButton from './IconButton'
 import Notice from './Notice'
@@ -16,14 +19,17 @@ export default function Scanner({ onCode, paused, height = 280 }) {
   const [typed, setTyped] = useState('')
   const [wantsKeyboard, setWantsKeyboard] = useState(false)
   const input = useRef()
+  // On Android, a camera that opens and closes over this one leaves it black.
+  const isInView = useIsFocused()
+  const isResting = useIsLocked() || paused
   const isDenied = access === 'denied'
   const showsKeyboard = wantsKeyboard || isDenied
 
   // A hardware scanner types into whatever has the focus. The keyboard stays down until asked for.
   useEffect(() => {
     input.current.blur()
-    if (!paused) input.current.focus()
-  }, [paused, showsKeyboard])
+    if (!isResting) input.current.focus()
+  }, [isResting, showsKeyboard])
 
   function submit(text) {
     setTyped('')
@@ -36,14 +42,15 @@ export default function Scanner({ onCode, paused, height = 280 }) {
         <Notice
           kind="info"
           title={t('scanner.noCamera')}
-          message={t('scanner.noCameraHelp')}
-        />
+          message={t('scanner.noCameraHelp')}>
+          <CameraSettingsButton />
+        </Notice>
       ) : (
         <View style={[styles.camera, { height }]}>
-          {access === 'granted' && (
+          {access === 'granted' && isInView && (
             <Viewfinder
               onCode={onCode}
-              paused={paused}
+              paused={isResting}
               onMountError={onMountError}
             />
           )}

@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: '29%',
     minHeight: sizes.touch,
     justifyContent: 'center',
     paddingHorizontal: space.sm,

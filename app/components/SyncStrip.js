@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
-import { StyleSheet } from 'react-native'
+import { useNavigation, useRoute } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
 import { useIsOnline } from '../contexts/connection'
 import { t } from '../contexts/language'
 import useStaleSince from '../hooks/useStaleSince'
@@ -20,6 +20,7 @@ function offlineText(since) {
 // Shows while the phone is offline or holds something unsent, and opens the outbox.
 export default function SyncStrip() {
   const navigation = useNavigation()
+  const isLink = useRoute().name !== 'Outbox'
   const isOnline = useIsOnline()
   const staleSince = useStaleSince()
   const { waiting, refused } = useUnsentItems()
@@ -34,11 +35,13 @@ export default function SyncStrip() {
   if (!text) return null
 
   const icon = isOnline ? 'cloud-upload' : 'cloud-offline'
+  const Frame = isLink ? Touchable : View
+  const link = isLink && {
+    'aria-label': text,
+    onPress: () => navigation.navigate('Outbox'),
+  }
   return (
-    <Touchable
-      aria-label={text}
-      style={[styles.strip, refused > 0 && styles.refused]}
-      onPress={() => navigation.navigate('Outbox')}>
+    <Frame style={[styles.strip, refused > 0 && styles.refused]} {...link}>
       <Icon
         name={refused > 0 ? 'alert-circle' : icon}
         size={18}
@@ -50,8 +53,8 @@ export default function SyncStrip() {
         style={[layout.fill, styles.text]}>
         {text}
       </Text>
-      <Icon name="chevron-forward" size={16} color={colors.ink} />
-    </Touchable>
+      {isLink && <Icon name="chevron-forward" size={16} color={colors.ink} />}
+    </Frame>
   )
 }
 

@@ -33,7 +33,9 @@ export default function Viewfinder({ onCode, paused, onMountError }) {
     latest.current = { onCode, paused }
   })
 
-  const read = useCallback(({ data, type }) => {
+  const read = useCallback(({ data: shown, raw, type }) => {
+    // Android's `data` is a form for display, which may lack a GS1 code's separators.
+    const data = raw ?? shown
     const now = Date.now()
     const isStillInSight = now - lastSeenAt.current.get(data) < SAME_LABEL_GAP
     if (latest.current.paused && !isStillInSight) return

@@ -19,6 +19,7 @@ export default function useForm({
   const { errors, isDirty } = state.formState
   const [failure, setFailure] = useState(null)
   const [isSaving, setIsSaving] = useState(false)
+  const [tries, setTries] = useState(0)
   const isBusy = useRef(false)
 
   function set(changes) {
@@ -46,6 +47,7 @@ export default function useForm({
     if (isBusy.current) return
     state.clearErrors()
     setFailure(null)
+    setTries((count) => count + 1)
     const values = state.getValues()
     const input = toInput(values)
     const { fields } = schema ? validate(schema, input, t) : {}
@@ -81,6 +83,7 @@ export default function useForm({
     reset: (next = defaults) => state.reset(next),
     submit,
     failure,
+    tries,
     hasErrors: Object.keys(errors).length > 0,
     isDirty,
     isSaving,

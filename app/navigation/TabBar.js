@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
-    minWidth: 56,
+    // Five tabs are equally wide, until one needs more for its name.
+    minWidth: '18%',
     maxWidth: 160,
     minHeight: 64,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { BackHandler, StyleSheet, View } from 'react-native'
 import Button from '../components/Button'
 import Logo from '../components/Logo'
 import Page from '../components/Page'
@@ -9,8 +9,18 @@ import { unlock } from '../services/appLock'
 import { signOut } from '../services/session'
 import { colors, layout, space } from '../styles/theme'
 
+// Android's Back would otherwise close the screens behind the lock.
+function leaveAppOnBack() {
+  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+    BackHandler.exitApp()
+    return true
+  })
+  return () => listener.remove()
+}
+
 export default function LockScreen() {
   useEffect(() => void unlock(), [])
+  useEffect(leaveAppOnBack, [])
   return (
     <Page
       footer={

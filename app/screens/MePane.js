@@ -21,7 +21,8 @@ export default function MePane() {
   const navigation = useNavigation()
   const { user, serverUrl } = useSession()
   const unsent = useOutbox(({ items }) => items.length)
-  const hasOutbox = useMay('issues.report')
+  // Even those who only read queue their alerts' read marks.
+  const hasOutbox = useMay('alerts.read')
   return (
     <ScrollView contentContainerStyle={layout.page}>
       <ProfileCard user={user} />

@@ -34,7 +34,7 @@ export default function SignInScreen({ navigation }) {
 
   return (
     <Page scroll top={<View style={{ height: top }} />}>
-      <View style={styles.middle}>
+      <View role="form" style={styles.middle}>
         <Entrance style={styles.brand}>
           <Logo />
           <Text role="heading" variant="brand">

@@ -1,7 +1,6 @@
 import { DarkTheme } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
-import { MD3DarkTheme, configureFonts } from 'react-native-paper'
-import { colors, radii } from '#rules/theme.js'
+import { colors } from '#rules/theme.js'
 
 export * from '#rules/theme.js'
 
@@ -41,6 +40,7 @@ const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' }
 export const layout = StyleSheet.create({
   canvas: { flex: 1, backgroundColor: colors.canvas },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   centerText: { textAlign: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
@@ -58,26 +58,8 @@ export const layout = StyleSheet.create({
   pressed: { opacity: 0.7 },
 })
 
-export const paperTheme = {
-  ...MD3DarkTheme,
-  roundness: radii.card / 4,
-  fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
-  colors: {
-    ...MD3DarkTheme.colors,
-    primary: colors.actionText,
-    onPrimary: colors.ink,
-    background: colors.canvas,
-    surface: colors.card,
-    onSurface: colors.text,
-    onSurfaceVariant: colors.muted,
-    secondaryContainer: colors.raised,
-    outline: colors.outline,
-    outlineVariant: colors.divider,
-    error: colors.danger,
-    onError: colors.ink,
-    backdrop: colors.scrim,
-  },
-}
+// Paper draws only the dialogs' backdrop.
+export const paperTheme = { dark: true, colors: { backdrop: colors.scrim } }
 
 export const navigationTheme = {
   ...DarkTheme,

@@ -15,16 +15,20 @@ function moveTo(path) {
   dispatchEvent(new PopStateEvent('popstate'))
 }
 
+// By way of another screen, so that this one starts afresh.
 async function movePhoneOn(phone, path, { t, settle }) {
   async function answer(word) {
     const button = phone.page.getByLabel(t(word), { exact: true }).last()
     if (await button.isVisible()) await button.dispatchEvent('click')
   }
   await answer('common.close')
-  await phone.page.evaluate(moveTo, path)
+  await phone.page.evaluate(moveTo, '/outbox')
   await settle()
   if (await phone.text(t('common.leaveTitle')).isVisible())
     await answer('common.discard')
+  await phone.find('heading', t('outbox.title')).waitFor()
+  await settle()
+  await phone.page.evaluate(moveTo, path)
 }
 
 // By way of a page outside the menu, which closes any drawer.

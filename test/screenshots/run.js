@@ -4,13 +4,10 @@ import { test } from 'node:test'
 import { Option, program } from 'commander'
 import { memoize } from 'es-toolkit'
 import { languages } from '#rules/translator.js'
-import { openDemo } from '#test/demo.js'
-import { fakeCamera } from '#test/fakeCamera.js'
-import { drawnPhoto } from '#test/photos.js'
 import { writeContactSheets } from './contactSheets.js'
 import { devices } from './devices.js'
 import { screens, states } from './screens/index.js'
-import { createStudio } from './studio.js'
+import { openStudio } from './studio.js'
 
 const SHEETS = 'screenshots/sheets'
 const widths = Object.values(devices).flatMap(({ sizes }) =>
@@ -51,10 +48,7 @@ const visits = wanted.state.flatMap((state) =>
 if (visits.length === 0) program.error('No screen matches those filters.')
 
 test('Screenshots', async (t) => {
-  const browserArgs = await fakeCamera(t, await drawnPhoto(640, 480).toBuffer())
-  const studioOf = memoize(async (isEmpty) =>
-    createStudio(await openDemo(t, { isEmpty, days: 8, browserArgs }))
-  )
+  const studioOf = memoize((isEmpty) => openStudio(t, { isEmpty }))
   const pictures = []
 
   for (const { screen, state, language } of visits) {

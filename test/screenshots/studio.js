@@ -1,3 +1,6 @@
+import { openDemo } from '#test/demo.js'
+import { fakeCamera } from '#test/fakeCamera.js'
+import { drawnPhoto } from '#test/photos.js'
 import { devices, wordsIn } from './devices.js'
 import { watchPage } from './watchPage.js'
 
@@ -14,7 +17,10 @@ const serverFault = {
 }
 
 // Shows the screens of one plant, one after another, in as few pages as it can.
-export function createStudio(plant) {
+export async function openStudio(test, plantOptions) {
+  const view = await drawnPhoto(640, 480).toBuffer()
+  const browserArgs = await fakeCamera(test, view)
+  const plant = await openDemo(test, { days: 8, browserArgs, ...plantOptions })
   const sessions = {}
   let stage = null
 
@@ -62,7 +68,8 @@ export function createStudio(plant) {
 
     await page.setViewportSize(size)
     await page.context().setOffline(false)
-    if (isReused) await devices[device].moveOn(driver, address, { t, settle })
+    if (isReused && login)
+      await devices[device].moveOn(driver, address, { t, settle })
     else await page.goto(plant.origin + address)
     await settle()
 

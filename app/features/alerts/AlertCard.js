@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Platform, StyleSheet, Text as Span, View } from 'react-native'
 import { alertTone } from '#rules/alerts.js'
 import { HOUR, MINUTE } from '#rules/time.js'
@@ -40,7 +41,7 @@ function withCodeWhole(title, code) {
   )
 }
 
-export default function AlertCard({ alert, now }) {
+function AlertCard({ alert, now }) {
   const { read, handled } = alert
   const { icon, color } = alertLook(alert)
   const { title, body } = alertWords(alert)
@@ -80,13 +81,15 @@ export default function AlertCard({ alert, now }) {
           {read && age}
         </Touchable>
         {!read && (
-          <Touchable
-            aria-label={t('alerts.markRead', { title })}
-            onPress={() => markRead(alert)}
-            style={styles.mark}>
+          <View style={styles.side}>
             {age}
-            <Icon name="mail-open-outline" color={colors.actionText} />
-          </Touchable>
+            <Touchable
+              aria-label={t('alerts.markRead', { title })}
+              onPress={() => markRead(alert)}
+              style={styles.mark}>
+              <Icon name="mail-open-outline" color={colors.actionText} />
+            </Touchable>
+          </View>
         )}
       </View>
       {needsAnswer && (
@@ -96,6 +99,8 @@ export default function AlertCard({ alert, now }) {
   )
 }
 
+export default memo(AlertCard)
+
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   unread: { backgroundColor: colors.raised },
@@ -104,12 +109,19 @@ const styles = StyleSheet.create({
   besideMark: { paddingRight: 0 },
   whole: Platform.select({ web: { whiteSpace: 'nowrap' }, default: {} }),
   words: { gap: 2 },
-  mark: {
+  side: {
     minWidth: sizes.mainAction,
     alignItems: 'flex-end',
-    gap: 6,
     padding: space.md,
     paddingLeft: space.sm,
+  },
+  // It lies over the whole side, the time included.
+  mark: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    paddingTop: 34,
+    paddingRight: space.md,
   },
   answer: {
     margin: space.md,

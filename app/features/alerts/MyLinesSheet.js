@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Chip from '../../components/Chip'
 import LoadState from '../../components/LoadState'
 import SaveButton from '../../components/SaveButton'
@@ -43,6 +43,7 @@ export default function MyLinesSheet({ saved, onClose }) {
           label={t('alertSettings.allLines')}
           selected={lines.length === 0}
           onPress={() => form.set({ lines: [] })}
+          style={styles.all}
         />
         {offered.map((line) => (
           <Chip
@@ -51,6 +52,7 @@ export default function MyLinesSheet({ saved, onClose }) {
             label={t('alertSettings.line', { line })}
             selected={lines.includes(line)}
             onPress={() => toggle(line)}
+            style={styles.line}
           />
         ))}
       </View>
@@ -58,3 +60,8 @@ export default function MyLinesSheet({ saved, onClose }) {
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  all: { width: '100%' },
+  line: { flexGrow: 1, minWidth: '30%' },
+})

@@ -1,10 +1,9 @@
-import { View } from 'react-native'
 import Card from '../../components/Card'
+import Row from '../../components/Row'
 import Section from '../../components/Section'
 import Status from '../../components/Status'
-import Text from '../../components/Text'
 import { t } from '../../contexts/language'
-import { colors, layout } from '../../styles/theme'
+import { colors } from '../../styles/theme'
 
 const verdictOn = (count) =>
   count > 0
@@ -24,15 +23,12 @@ export default function SparesCard({ sizes }) {
     <Section title={t('bladdersDue.spares')}>
       <Card>
         {sizes.map(({ size, needed, spares }) => (
-          <View key={size} style={layout.spread}>
-            <View style={layout.fill}>
-              <Text variant="strong">{size}</Text>
-              <Text variant="caption">
-                {t('bladdersDue.need', { needed, spares })}
-              </Text>
-            </View>
-            <Status {...verdictOn(needed - spares)} />
-          </View>
+          <Row
+            key={size}
+            title={size}
+            caption={t('bladdersDue.need', { needed, spares })}
+            trailing={<Status {...verdictOn(needed - spares)} />}
+          />
         ))}
       </Card>
     </Section>

@@ -46,16 +46,22 @@ export default function IssueFilters({ filters, filter }) {
         onChange={(status) => filter({ status })}
       />
       {seesAll && (
-        <View style={layout.wrap}>
+        <View style={layout.row}>
           <Chip
             icon="flame-outline"
-            label={severityLabel(filters.severity)}
+            label={
+              filters.severity
+                ? severityLabel(filters.severity)
+                : t('issues.severity')
+            }
+            style={layout.fill}
             selected={Boolean(filters.severity)}
             onPress={pickSeverity}
           />
           <Chip
             icon="grid-outline"
-            label={press?.code ?? t('issues.anyPress')}
+            label={press?.code ?? t('presses.press')}
+            style={layout.fill}
             selected={Boolean(press)}
             onPress={() => setIsPickingPress(true)}
           />

@@ -1,12 +1,26 @@
 import { CameraView } from 'expo-camera'
 import { useRef, useState } from 'react'
 import Button from '../../components/Button'
+import CameraSettingsButton from '../../components/CameraSettingsButton'
 import EmptyState from '../../components/EmptyState'
 import FieldError from '../../components/FieldError'
 import Sheet from '../../components/Sheet'
 import { t } from '../../contexts/language'
 import useCameraAccess from '../../hooks/useCameraAccess'
 import { layout } from '../../styles/theme'
+
+const FRAME_WAIT = 100
+
+// A browser calls its camera ready before the first frame has come.
+async function takePicture(camera, triesLeft = 100) {
+  try {
+    return await camera.current.takePictureAsync({ imageType: 'jpg' })
+  } catch (error) {
+    if (error.code !== 'ERR_CAMERA_NOT_READY' || triesLeft === 0) throw error
+    await new Promise((resolve) => setTimeout(resolve, FRAME_WAIT))
+    return takePicture(camera, triesLeft - 1)
+  }
+}
 
 export default function PhotoCamera({ onTaken, onClose }) {
   const { access, onMountError } = useCameraAccess()
@@ -16,7 +30,7 @@ export default function PhotoCamera({ onTaken, onClose }) {
   async function takePhoto() {
     setShutter('busy')
     try {
-      onTaken((await camera.current.takePictureAsync({ imageType: 'jpg' })).uri)
+      onTaken((await takePicture(camera)).uri)
       onClose()
     } catch {
       setShutter('failed')
@@ -51,11 +65,14 @@ export default function PhotoCamera({ onTaken, onClose }) {
         />
       )}
       {access === 'denied' && (
-        <EmptyState
-          icon="videocam-off-outline"
-          title={t('scanner.noCamera')}
-          message={t('photos.noCameraHelp')}
-        />
+        <>
+          <EmptyState
+            icon="videocam-off-outline"
+            title={t('scanner.noCamera')}
+            message={t('photos.noCameraHelp')}
+          />
+          <CameraSettingsButton />
+        </>
       )}
     </Sheet>
   )

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { issueCategories, severities } from '#rules/issues.js'
 import Card from '../../components/Card'
 import Choices from '../../components/Choices'
+import Notice from '../../components/Notice'
 import SaveButton from '../../components/SaveButton'
 import Screen from '../../components/Screen'
 import Section from '../../components/Section'
@@ -9,6 +10,7 @@ import SwitchRow from '../../components/SwitchRow'
 import { useIsOnline } from '../../contexts/connection'
 import { t } from '../../contexts/language'
 import { colors } from '../../styles/theme'
+import { errorText } from '../../utils/errorText'
 import OpenIssuesOnPress from './OpenIssuesOnPress'
 import PhotoField from './PhotoField'
 import PressField from './PressField'
@@ -17,7 +19,9 @@ import { severityLook } from './looks'
 import useReportIssue from './useReportIssue'
 
 export default function ReportIssueScreen({ route }) {
-  const { form, press, canMarkDown } = useReportIssue(route.params ?? {})
+  const { form, press, canMarkDown, refusal } = useReportIssue(
+    route.params ?? {}
+  )
   const [isAddingPhoto, setIsAddingPhoto] = useState(false)
   const submitLabel = t(useIsOnline() ? 'report.send' : 'report.sendLater')
   const categoryOptions = issueCategories.map((value) => ({
@@ -41,6 +45,7 @@ export default function ReportIssueScreen({ route }) {
           disabled={isAddingPhoto}
         />
       }>
+      {refusal && <Notice kind="warning" title={errorText(refusal)} />}
       <PressField press={press} {...form.field('pressId')} />
       {press && (
         <OpenIssuesOnPress

@@ -5,6 +5,7 @@ import Choices from '../../components/Choices'
 import Field from '../../components/Field'
 import Section from '../../components/Section'
 import { t } from '../../contexts/language'
+import { layout } from '../../styles/theme'
 
 const FIRST_SHOWN = 3
 const allSymptoms = Object.keys(symptoms)
@@ -39,13 +40,18 @@ export default function SymptomFields({ form }) {
   return (
     <Section title={t('report.whatHappened')}>
       <Choices
+        fill
         optional
         label={t('report.symptom')}
         options={options}
         value={symptom}
         onChange={(next) => form.set(withSymptom(form.values, next))}>
         {!showsAll && (
-          <Chip label={t('common.more')} onPress={() => setShowsAll(true)} />
+          <Chip
+            label={t('common.more')}
+            onPress={() => setShowsAll(true)}
+            style={layout.grow}
+          />
         )}
       </Choices>
       <Field

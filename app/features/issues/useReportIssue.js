@@ -85,5 +85,5 @@ export default function useReportIssue({ outboxId, ...given }) {
       )
   }, [refused])
 
-  return { form, press, canMarkDown }
+  return { form, press, canMarkDown, refusal: refused?.problem }
 }

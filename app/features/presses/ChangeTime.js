@@ -15,7 +15,8 @@ const FIRST_GUESS = 15 * MINUTE
 const steps = [-60, -5, 5, 60].map((minutes) => minutes * MINUTE)
 
 // When a change was really made: null for now. Large steps suit gloves better than a clock face.
-export default function ChangeTime({ value, onChange, error }) {
+// `earliest` is how far back the server said that it may go.
+export default function ChangeTime({ value, onChange, error, earliest }) {
   const options = [
     { value: false, label: t('pressEdit.justNow') },
     { value: true, label: t('pressEdit.earlier') },
@@ -52,6 +53,13 @@ export default function ChangeTime({ value, onChange, error }) {
         </Card>
       )}
       <FieldError message={error} />
+      {error && earliest && (
+        <Chip
+          icon="time-outline"
+          label={t('pressEdit.useEarliest', { time: formatMoment(earliest) })}
+          onPress={() => onChange(Date.parse(earliest))}
+        />
+      )}
     </Section>
   )
 }

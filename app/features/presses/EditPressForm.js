@@ -47,7 +47,7 @@ export default function EditPressForm({ opened }) {
       {(!press.bladder || bladderOut) && (
         <IncomingBladder press={press} form={form} />
       )}
-      <ChangeTime {...form.field('changedAt')} />
+      <ChangeTime earliest={editing.earliest} {...form.field('changedAt')} />
     </Screen>
   )
 }

@@ -20,6 +20,7 @@ export default function ReasonFields({ label, codes, code, text }) {
   return (
     <>
       <Choices
+        fill
         optional
         label={label}
         options={options}

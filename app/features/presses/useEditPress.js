@@ -15,6 +15,7 @@ export default function useEditPress(opened) {
   const navigation = useNavigation()
   // The press as its editor saw it. Live changes stay out, so that the server can spot a clash.
   const [press, setPress] = useState(opened)
+  const [earliest, setEarliest] = useState()
   const clientIds = useRef({})
 
   async function save(edit) {
@@ -23,6 +24,7 @@ export default function useEditPress(opened) {
     try {
       await savePressEdit(press.id, { ...edit, clientId })
     } catch (error) {
+      setEarliest(error.earliest)
       if (error.status) refresh('/bladders')
       if (error.code === 'press_changed') {
         const reloaded = await reloadPress(press.id)
@@ -57,5 +59,5 @@ export default function useEditPress(opened) {
     })
   }
 
-  return { press, form, summary, reportInstead }
+  return { press, form, summary, earliest, reportInstead }
 }

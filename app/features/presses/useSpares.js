@@ -4,6 +4,8 @@ import { identityKey } from '#rules/text.js'
 import useAnswer from '../../hooks/useAnswer'
 import usePages from '../../hooks/usePages'
 
+const leastUsedFirst = (a, b) => a.cureCount - b.cureCount
+
 // The bladders in stock, with those of the press's own size apart from the rest.
 export default function useSpares(press) {
   const query = usePages('/bladders', { state: 'stock', limit: 500 })
@@ -22,7 +24,7 @@ export default function useSpares(press) {
       !size || identityKey(bladder.size) === identityKey(size)
     const spares = data ?? []
     const usableFirst = [
-      ...spares.filter((spare) => !installObstacle(spare)),
+      ...spares.filter((spare) => !installObstacle(spare)).sort(leastUsedFirst),
       ...spares.filter(installObstacle),
     ]
     return {

@@ -80,8 +80,8 @@ export default {
     lookUp: 'Look up',
     torchOn: 'Turn the torch on',
     torchOff: 'Turn the torch off',
+    openSettings: 'Open settings',
     noCamera: 'The camera is off for Treadshift',
-    noCameraHelp:
-      "Type the code below. To scan, allow the camera in the phone's settings.",
+    noCameraHelp: 'Type the code, or allow the camera.',
   },
 }

@@ -89,6 +89,7 @@ export default {
     when: 'When was it done?',
     justNow: 'Just now',
     earlier: 'Earlier',
+    useEarliest: 'Use the earliest time: %{time}',
     does: {
       stock: 'returns %{code} to stock',
       scrapped: 'scraps %{code}',

@@ -82,8 +82,8 @@ export default {
     lookUp: 'Buscar',
     torchOn: 'Encender la linterna',
     torchOff: 'Apagar la linterna',
+    openSettings: 'Abrir los ajustes',
     noCamera: 'Treadshift no puede usar la cámara',
-    noCameraHelp:
-      'Escriba el código abajo. Para escanear, permita la cámara en los ajustes del teléfono.',
+    noCameraHelp: 'Escriba el código o permita la cámara.',
   },
 }

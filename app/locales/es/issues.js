@@ -6,8 +6,8 @@ export default {
     category: 'Categoría',
     severity: 'Gravedad',
     status: 'Estado',
-    anySeverity: 'Toda gravedad',
-    anyPress: 'Toda prensa',
+    anySeverity: 'Cualquier gravedad',
+    anyPress: 'Cualquier prensa',
     ofCategory: {
       bladder: 'Incidencia de vejiga',
       mould: 'Incidencia de molde',

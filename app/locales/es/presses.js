@@ -12,8 +12,8 @@ export default {
     counters: {
       running: 'En marcha',
       down: 'Averiadas',
-      stopped: 'Otras paradas',
-      due: 'Vejiga gastada',
+      stopped: 'Paradas',
+      due: 'Desgaste',
     },
     noBladder: 'Sin vejiga',
     bladderLine: 'Vejiga %{code} · %{cures} de %{limit} ciclos',
@@ -90,6 +90,7 @@ export default {
     when: '¿Cuándo se hizo?',
     justNow: 'Ahora mismo',
     earlier: 'Antes',
+    useEarliest: 'Usar la primera hora posible: %{time}',
     does: {
       stock: 'devuelve %{code} al almacén',
       scrapped: 'desecha %{code}',

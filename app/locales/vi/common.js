@@ -77,8 +77,8 @@ export default {
     lookUp: 'Tra cứu',
     torchOn: 'Bật đèn pin',
     torchOff: 'Tắt đèn pin',
+    openSettings: 'Mở cài đặt',
     noCamera: 'Treadshift chưa được dùng máy ảnh',
-    noCameraHelp:
-      'Hãy nhập mã bên dưới. Để quét, hãy cho phép máy ảnh trong cài đặt điện thoại.',
+    noCameraHelp: 'Hãy nhập mã, hoặc cho phép dùng máy ảnh.',
   },
 }

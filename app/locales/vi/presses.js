@@ -81,6 +81,7 @@ export default {
     when: 'Thực hiện lúc nào?',
     justNow: 'Vừa xong',
     earlier: 'Trước đó',
+    useEarliest: 'Dùng giờ sớm nhất: %{time}',
     does: {
       stock: 'trả %{code} về kho',
       scrapped: 'loại bỏ %{code}',
