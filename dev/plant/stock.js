@@ -1,4 +1,4 @@
-import { keyBy, sortBy, sum } from 'es-toolkit'
+import { keyBy, partition, sortBy, sum } from 'es-toolkit'
 import { toThousandths } from '#rules/quantities.js'
 import { DAY, HOUR, MINUTE } from '#rules/time.js'
 import { saveLocations } from '#server/stock/locations.js'
@@ -10,6 +10,12 @@ const BUSY_PRODUCTS = 9
 // Newest first, as shares of the minimum.
 const SWINGS = [-0.25, -0.4, -0.15, -0.8, 0.75, -0.3, -0.5, 0.75]
 const ONE_FALL = [-1, -0.5]
+// How long ago each low product fell below its minimum.
+const fellAgo = {
+  'CH-1043': 50 * MINUTE,
+  'SP-2214': 27 * HOUR,
+  'SP-4120': 70 * HOUR,
+}
 
 // An opening figure and some movements, which end at the level `qty`.
 function historyOf(product, place, qty, turn, now) {
@@ -17,11 +23,14 @@ function historyOf(product, place, qty, turn, now) {
     turn < BUSY_PRODUCTS
       ? SWINGS.slice(Math.round(qty) % 4)
       : SWINGS.slice(0, 1)
-  const swings = qty < product.minLevel ? ONE_FALL : usual
+  const isLow = qty < product.minLevel
+  const swings = isLow ? ONE_FALL : usual
   const changes = swings.map((share) =>
     toThousandths(Math.round(share * product.minLevel))
   )
-  const newest = now - 5 * HOUR - ((turn * 197 + qty * 7) % 1200) * MINUTE
+  const newest = isLow
+    ? now - fellAgo[product.code]
+    : now - 5 * HOUR - ((turn * 197 + qty * 7) % 1200) * MINUTE
   return [
     {
       ...place,
@@ -33,6 +42,7 @@ function historyOf(product, place, qty, turn, now) {
       ...place,
       kind: 'movement',
       change,
+      isFall: isLow && age === 0,
       at: newest - age * 41 * HOUR,
     })),
   ]
@@ -60,6 +70,12 @@ export const seedStock = ({ db, now }) =>
         return historyOf(product, place, qty, turn, now)
       })
     )
-    await postEntries(trx, sortBy(entries, ['at']), now - 5 * HOUR)
+    // Each fall is posted at its own time, which dates its alert.
+    const [falls, others] = partition(
+      sortBy(entries, ['at']),
+      ({ isFall }) => isFall
+    )
+    await postEntries(trx, others, now - 5 * HOUR)
+    for (const fall of falls) await postEntries(trx, [fall], fall.at)
     return { products, locations }
   })

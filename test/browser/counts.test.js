@@ -66,7 +66,7 @@ test('Acceptance check 7: duplicate scan', async (t) => {
   assert.deepEqual(await countedAfter(2), { 'CH-1042': 42.5 })
 
   await enter('SP-3307', 6)
-  await phone.find('button', /Steam trap.*New item/).waitFor()
+  await phone.find('button', /Steam trap.*new item/).waitFor()
 })
 
 test('Acceptance check 8: closing a count', async (t) => {
@@ -132,6 +132,37 @@ test('a count goes on offline after a restart, and asks about a line that a coll
   await tapEach(phone, /Counted twice/, /^Add, making 24/)
   await phone.see('Submitted. A supervisor will close it.')
   assert.deepEqual(await countedAfter(5), { 'SP-2210': 24, 'SP-1180': 1500 })
+})
+
+test('a recount leads with what differs and with Replace, and a line sent after the close is shown as late', async (t) => {
+  const { manager, path, join, enter, countedAfter } = await setUp(t)
+  await enter('CH-1042', 45)
+  await enter('SP-2210', 24)
+  await manager.ok.post(`${path}/submit`)
+  await manager.ok.post(`${path}/recount`)
+  const phone = await join('employee')
+  const topOf = async (name) =>
+    (await phone.find('button', name).boundingBox()).y
+  await phone.see('2 lines · 1 differs · 4 to go')
+  await eventually(
+    async () => (await topOf(/CH-1042/)) < (await topOf(/SP-2210/))
+  )
+
+  await scanAndType(phone, 'CH-1042', 49)
+  await eventually(
+    async () => (await topOf(/^Replace/)) < (await topOf(/^Add, making/))
+  )
+  await phone.tap(/^Replace with 49/)
+  assert.deepEqual(await countedAfter(3), { 'CH-1042': 49, 'SP-2210': 24 })
+
+  await phone.setOffline(true)
+  await scanAndType(phone, 'SP-1180', 520)
+  await phone.see('Counted 520')
+  await manager.ok.post(`${path}/submit`)
+  await manager.ok.post(`${path}/close`)
+  await phone.setOffline(false)
+  await phone.see('Lines arrived after the close')
+  await phone.see('Expected 500 · Counted 520')
 })
 
 test('in Spanish, 1234,5 saved untouched stays, and the comma key marks decimals', async (t) => {

@@ -113,7 +113,7 @@ test('the dashboard refreshes itself, and is marked stale after an offline resta
   await phone.page.clock.install()
   await phone.tap(/^Date range/)
   await phone.choose('30 days')
-  await phone.see('Cures per shift, by day')
+  await phone.see('Cures per day')
 
   await ok.post('/issues', anIssue())
   await phone.page.clock.fastForward(30_000)
@@ -131,7 +131,13 @@ test('the dashboard refreshes itself, and is marked stale after an offline resta
   await phone.setOffline(true)
   await phone.page.reload()
   await phone.see(/stale since .*\d\d:\d\d/)
-  await phone.see('Cures per shift, by day')
+  await phone.see('Cures per day')
+  await refreshed.waitFor()
+
+  await phone.tap(/^Date range/)
+  await phone.choose('13 weeks')
+  await phone.see('That choice needs a connection')
+  await phone.see('Cures per day')
   await refreshed.waitFor()
 })
 

@@ -3,30 +3,30 @@ import LoadState from '../../components/LoadState'
 import Screen from '../../components/Screen'
 import { useIsOnline } from '../../contexts/connection'
 import { t } from '../../contexts/language'
-import CountingView from './CountingView'
-import SummaryView from './SummaryView'
+import CountingView from './scanning/CountingView'
+import SummaryView from './summary/SummaryView'
 import useCount from './useCount'
 import useCountPlace from './useCountPlace'
 
 function Count({ id, from }) {
   const { query, count } = useCount(id)
-  const { view, ...place } = useCountPlace(count)
+  const place = useCountPlace(count)
+  const isScanning = place.view === 'scanner'
   const isOnline = useIsOnline()
 
   // An alert may know better than the stored status, so the server is heard first.
   const [isSure, setIsSure] = useState(from === 'list')
   if (!isSure && !(isOnline && query.isFetching)) setIsSure(true)
 
-  if (!count || (view === 'scanner' && !isSure)) {
+  if (!count || (isScanning && !isSure)) {
     return (
       <Screen title={t('counts.count')}>
         <LoadState query={query} />
       </Screen>
     )
   }
-  const View = view === 'scanner' ? CountingView : SummaryView
-  const title = t('counts.title', count.session)
-  return <View title={title} query={query} count={count} {...place} />
+  const View = isScanning ? CountingView : SummaryView
+  return <View query={query} count={count} place={place} />
 }
 
 export default function CountScreen({ route: { params } }) {

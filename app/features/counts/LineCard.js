@@ -7,8 +7,8 @@ import { t } from '../../contexts/language'
 import { colors, fonts, layout } from '../../styles/theme'
 import { formatNumber } from '../../utils/format'
 import { unsentLook } from '../issues/looks'
+import { isClash } from './entries/settleClash'
 import { varianceLook } from './looks'
-import { isClash } from './settleClash'
 
 // Expected against counted. A line may lack either, and then brings its own `look`.
 export default function LineCard({

@@ -1,10 +1,10 @@
 import { t } from '../../contexts/language'
 import { toast } from '../../services/toast'
-import CountListPane from './CountListPane'
+import { amountText } from '../products/looks'
 import CountScreen from './CountScreen'
-import { amountText } from './looks'
-import { isClash, settleClash } from './settleClash'
-import { keepPages } from './syncSheet'
+import { isClash, settleClash } from './entries/settleClash'
+import CountListPane from './list/CountListPane'
+import { keepPages } from './sheet/syncSheet'
 
 function describeEntry({ body, details: { product, locationName } }) {
   const change =

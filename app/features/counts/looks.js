@@ -1,6 +1,7 @@
 import { t } from '../../contexts/language'
 import { colors } from '../../styles/theme'
 import { formatMoment, formatNumber, formatSigned } from '../../utils/format'
+import { amountText } from '../products/looks'
 
 const NAMED_ENTRIES = 4
 
@@ -12,8 +13,14 @@ const statusLooks = {
   recount: { icon: 'refresh-circle', color: colors.planned },
 }
 
-export function countStatusLook({ status, recounts }) {
-  const name = status === 'open' && recounts > 0 ? 'recount' : status
+export const isRecount = ({ status, recounts }) =>
+  status === 'open' && recounts > 0
+
+export const stageOf = (session) =>
+  isRecount(session) ? 'recount' : session.status
+
+export function countStatusLook(session) {
+  const name = stageOf(session)
   return { ...statusLooks[name], label: t(`counts.statuses.${name}`) }
 }
 
@@ -35,8 +42,6 @@ export function varianceLook({ variance, variancePercent }) {
     label: `${rounded ? formatSigned(rounded) : `<${formatNumber(0.1)}`}%`,
   }
 }
-
-export const amountText = (qty, { unit }) => `${formatNumber(qty)}\u00a0${unit}`
 
 // "12 kg (Ana Ruiz) + 3 kg (Minh Le)"
 export function entriesText(line) {

@@ -4,8 +4,8 @@ import { useMemo } from 'react'
 import { REFRESH_EVERY } from '../../config/settings'
 import { useUser } from '../../contexts/session'
 import { useOutbox } from '../../services/outbox'
-import { linesInView } from './countSheet'
-import { sheetKey, syncSheet } from './syncSheet'
+import { linesInView } from './sheet/countSheet'
+import { sheetKey, syncSheet } from './sheet/syncSheet'
 import useCountEvents from './useCountEvents'
 
 // One count: what the server has, joined with what this phone has not sent yet.

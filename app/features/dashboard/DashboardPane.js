@@ -3,21 +3,23 @@ import { useState } from 'react'
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import Card from '../../components/Card'
 import LoadState from '../../components/LoadState'
+import RefreshFailure from '../../components/RefreshFailure'
 import Row from '../../components/Row'
 import { t } from '../../contexts/language'
 import { colors, layout, space } from '../../styles/theme'
 import KpiCards from './KpiCards'
 import MissingSources from './MissingSources'
-import RefreshFailure from './RefreshFailure'
 import Charts from './charts/Charts'
 import FilterBar from './filters/FilterBar'
 import useDashboard from './useDashboard'
+import useLastSnapshot from './useLastSnapshot'
 
 export default function DashboardPane() {
   const navigation = useNavigation()
   const query = useDashboard()
   const { data, isPlaceholderData } = query
   const [isPulled, setIsPulled] = useState(false)
+  useLastSnapshot(query)
 
   function pull() {
     setIsPulled(true)

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
+import FigureCards from '../../components/FigureCards'
 import { t } from '../../contexts/language'
 import { colors } from '../../styles/theme'
 import { formatNumber } from '../../utils/format'
-import FigureCards from './FigureCards'
 import { NO_FIGURE } from './figureText'
 
 const note = (key, params) => t(`dashboard.notes.${key}`, params)
@@ -10,6 +10,10 @@ const gap = (key) => ({
   value: NO_FIGURE,
   note: note(key),
   color: colors.muted,
+})
+const tally = (key, count, warningColor) => ({
+  note: note(key, { count }),
+  color: count > 0 ? warningColor : colors.good,
 })
 
 const outputCard = ({ kpis, recorded, series }) => ({
@@ -23,19 +27,17 @@ const outputCard = ({ kpis, recorded, series }) => ({
 
 function pressCard({ kpis: { presses, pressesRunning, pressesDown } }) {
   if (presses === 0) return gap('noPresses')
-  return {
-    value: `${formatNumber(pressesRunning)} / ${formatNumber(presses)}`,
-    note: note('down', { count: pressesDown }),
-    color: pressesDown > 0 ? colors.danger : colors.good,
-  }
+  const value = `${formatNumber(pressesRunning)} / ${formatNumber(presses)}`
+  if (pressesDown > 0)
+    return { value, ...tally('down', pressesDown, colors.danger) }
+  return { value, ...tally('stopped', presses - pressesRunning, colors.amber) }
 }
 
 function issueCard({ kpis: { openIssues, criticalIssues }, recorded }) {
   if (!recorded.issues) return gap('noIssues')
   return {
     value: formatNumber(openIssues),
-    note: note('critical', { count: criticalIssues }),
-    color: criticalIssues > 0 ? colors.danger : colors.good,
+    ...tally('critical', criticalIssues, colors.danger),
   }
 }
 

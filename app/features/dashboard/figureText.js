@@ -1,4 +1,4 @@
-import { DAY, SECOND } from '#rules/time.js'
+import { HOUR, SECOND } from '#rules/time.js'
 import { t } from '../../contexts/language'
 import { formatDuration, formatNumber } from '../../utils/format'
 
@@ -11,11 +11,10 @@ export const percentText = (value) =>
     ? NO_FIGURE
     : t('dashboard.percent', { value: formatNumber(rounded(value, 1)) })
 
-// Plants reckon downtime in hours, however many days they make.
+// Plants reckon downtime in hours and tenths, so that a column can be added up.
 export function hoursText(seconds) {
-  if (seconds === 0) return t('time.minutes', { count: 0 })
-  if (seconds * SECOND < DAY) return formatDuration(seconds * SECOND)
-  return t('dashboard.hours', {
-    hours: formatNumber(rounded(seconds / 3600, 1)),
-  })
+  const ms = seconds * SECOND
+  if (ms === 0) return t('time.minutes', { count: 0 })
+  if (ms < HOUR) return formatDuration(ms)
+  return t('time.hours', { count: formatNumber(rounded(ms / HOUR, 1)) })
 }

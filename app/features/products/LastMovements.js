@@ -12,7 +12,8 @@ import MovementRow from './MovementRow'
 
 const SHOWN = 4
 
-export default function LastMovements({ product: { id, unit, lastMovement } }) {
+export default function LastMovements({ product }) {
+  const { id, lastMovement } = product
   const navigation = useNavigation()
   const history = useAnswer(
     `/products/${id}/movements`,
@@ -35,10 +36,10 @@ export default function LastMovements({ product: { id, unit, lastMovement } }) {
           />
         )
       }>
-      <Card>
+      <Card style={styles.card}>
         {lastMovement ? (
           movements.map((movement, index) => (
-            <MovementRow key={index} movement={movement} unit={unit} />
+            <MovementRow key={index} movement={movement} product={product} />
           ))
         ) : (
           <Text color={colors.muted}>{t('products.noMovements')}</Text>
@@ -48,4 +49,7 @@ export default function LastMovements({ product: { id, unit, lastMovement } }) {
   )
 }
 
-const styles = StyleSheet.create({ link: { marginVertical: -space.sm } })
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  link: { marginVertical: -space.sm },
+})

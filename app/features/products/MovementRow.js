@@ -7,12 +7,13 @@ import { formatMoment, formatSigned } from '../../utils/format'
 import { amountText, movementLook } from './looks'
 
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator)
+const unbroken = (text) => text.replace(/ /g, '\u00a0')
 
-export default function MovementRow({ movement, unit }) {
+export default function MovementRow({ movement, product }) {
   const { icon, title, color } = movementLook(movement)
   const setTo =
     isCheckpoint(movement) &&
-    t('products.setTo', { amount: amountText(movement.qty, unit) })
+    t('products.setTo', { amount: amountText(movement.qty, product) })
   return (
     <Row
       accessible
@@ -20,14 +21,14 @@ export default function MovementRow({ movement, unit }) {
       title={title}
       caption={joined(
         '\n',
-        joined(' · ', movement.locationName, formatMoment(movement.at)),
+        `${movement.locationName} · ${unbroken(formatMoment(movement.at))}`,
         joined(' · ', setTo, movement.userName),
         movement.reason,
         movement.superseded && t('products.superseded')
       )}
       trailing={
         <Text variant="strong" color={color} style={styles.change}>
-          {`${formatSigned(movement.change)} ${unit}`}
+          {`${formatSigned(movement.change)} ${product.unit}`}
         </Text>
       }
     />

@@ -1,11 +1,12 @@
 import Card from '../../components/Card'
 import List from '../../components/List'
 import LoadState from '../../components/LoadState'
-import Row from '../../components/Row'
+import RefreshFailure from '../../components/RefreshFailure'
 import Screen from '../../components/Screen'
 import { t } from '../../contexts/language'
 import usePages from '../../hooks/usePages'
 import MovementRow from './MovementRow'
+import ProductName from './ProductName'
 import useProduct from './useProduct'
 
 export default function MovementsScreen({ route }) {
@@ -17,10 +18,15 @@ export default function MovementsScreen({ route }) {
         <List
           query={movements}
           keyExtractor={({ seq }) => String(seq)}
-          header={<Row title={product.name} caption={product.code} />}
+          header={
+            <>
+              <ProductName product={product} />
+              <RefreshFailure query={movements} />
+            </>
+          }
           renderItem={({ item }) => (
             <Card>
-              <MovementRow movement={item} unit={product.unit} />
+              <MovementRow movement={item} product={product} />
             </Card>
           )}
           empty={{ icon: 'swap-vertical', title: t('products.noMovements') }}

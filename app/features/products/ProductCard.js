@@ -6,6 +6,7 @@ import Card from '../../components/Card'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
 import { colors, space } from '../../styles/theme'
+import LowPlaces from './LowPlaces'
 import MarkedText from './MarkedText'
 import { amountText, levelColor } from './looks'
 
@@ -21,36 +22,38 @@ export default memo(function ProductCard({ product, search, onPress }) {
   return (
     <Card
       stripe={product.low ? colors.amber : colors.action}
-      style={styles.card}
       onPress={() => onPress(product)}>
-      <View style={styles.names}>
-        <MarkedText
-          variant="strong"
-          numberOfLines={3}
-          text={product.name}
-          search={search}
-        />
-        <MarkedText
-          variant="caption"
-          text={captionOf(product, search)}
-          search={search}
-        />
+      <View style={styles.row}>
+        <View style={styles.names}>
+          <MarkedText
+            variant="strong"
+            numberOfLines={3}
+            text={product.name}
+            search={search}
+          />
+          <MarkedText
+            variant="caption"
+            text={captionOf(product, search)}
+            search={search}
+          />
+        </View>
+        <View style={styles.figures}>
+          <Text
+            variant="strong"
+            color={levelColor(product.onHand)}
+            style={styles.amount}>
+            {amountText(product.onHand, product)}
+          </Text>
+          {product.low && <Badge label={t('products.low')} />}
+        </View>
       </View>
-      <View style={styles.figures}>
-        <Text
-          variant="strong"
-          color={levelColor(product.onHand)}
-          style={styles.amount}>
-          {amountText(product.onHand, product.unit)}
-        </Text>
-        {product.low && <Badge label={t('products.low')} />}
-      </View>
+      {product.low && <LowPlaces product={product} />}
     </Card>
   )
 })
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: space.md },
+  row: { flexDirection: 'row', gap: space.md },
   names: { flex: 1, gap: space.xs },
   figures: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
   amount: { textAlign: 'right' },

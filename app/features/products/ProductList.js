@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef } from 'react'
 import { ActivityIndicator, Keyboard, View } from 'react-native'
 import { parseSearch } from '#rules/productSearch.js'
 import List from '../../components/List'
+import RefreshFailure from '../../components/RefreshFailure'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
 import { colors, layout } from '../../styles/theme'
@@ -24,7 +25,7 @@ function whyEmpty({ q, low, mayMiss }) {
 
 // The products that match what is `typed`. `intro` heads the list while nothing is.
 export default function ProductList({ typed = '', low, intro, onPress }) {
-  const { q, query, isSlow, hasFailed, mayMiss } = useProductSearch(typed, low)
+  const { q, query, isSlow, failure, mayMiss } = useProductSearch(typed, low)
   const search = useMemo(() => parseSearch(q), [q])
   const reason = whyEmpty({ q, low, mayMiss })
 
@@ -33,8 +34,7 @@ export default function ProductList({ typed = '', low, intro, onPress }) {
     list.current.scrollToOffset({ offset: 0, animated: false })
   }, [q, low])
 
-  const caveat =
-    (isSlow && 'waiting') || (hasFailed && 'failed') || (mayMiss && 'partial')
+  const caveat = (isSlow && 'waiting') || (mayMiss && 'partial')
   const remark = query.data?.length > 0 && caveat && (
     <View style={layout.row}>
       {isSlow && <ActivityIndicator aria-hidden color={colors.actionText} />}
@@ -50,8 +50,9 @@ export default function ProductList({ typed = '', low, intro, onPress }) {
       ref={list}
       query={query}
       header={
-        (opening || remark) && (
+        (failure || opening || remark) && (
           <>
+            {failure && <RefreshFailure {...failure} />}
             {opening}
             {remark}
           </>

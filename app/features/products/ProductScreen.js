@@ -1,16 +1,26 @@
 import { useState } from 'react'
+import FigureCards from '../../components/FigureCards'
 import HeaderButton from '../../components/HeaderButton'
 import LoadState from '../../components/LoadState'
+import RefreshFailure from '../../components/RefreshFailure'
 import Screen from '../../components/Screen'
 import { t } from '../../contexts/language'
 import LastMovements from './LastMovements'
-import ProductHeading from './ProductHeading'
+import ProductName from './ProductName'
 import ProductScanner from './ProductScanner'
 import StockByLocation from './StockByLocation'
+import { amountText, levelColor } from './looks'
 import useProduct from './useProduct'
 
+const figuresOf = (product) =>
+  ['onHand', 'minLevel'].map((name) => ({
+    label: t(`products.${name}`),
+    value: amountText(product[name], product),
+    valueColor: levelColor(product[name]),
+  }))
+
 export default function ProductScreen({ route }) {
-  const { query, product } = useProduct(route.params.id)
+  const { query, product, readAt } = useProduct(route.params.id)
   const [isScanning, setIsScanning] = useState(false)
   return (
     <Screen
@@ -25,7 +35,9 @@ export default function ProductScreen({ route }) {
       }>
       {product ? (
         <>
-          <ProductHeading product={product} />
+          <RefreshFailure query={query} since={readAt} />
+          <ProductName product={product} />
+          <FigureCards figures={figuresOf(product)} />
           <StockByLocation product={product} />
           <LastMovements product={product} />
         </>

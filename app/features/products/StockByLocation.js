@@ -11,11 +11,7 @@ import { amountText, levelColor } from './looks'
 // The longest bar stops short of the end, so that it does not read as "full".
 const HEADROOM = 1.1
 
-function Level({
-  level: { locationName, qty, low },
-  product: { unit, minLevel },
-  scale,
-}) {
+function Level({ level: { locationName, qty, low }, product, scale }) {
   return (
     <View accessible style={styles.level}>
       <View style={[layout.spread, styles.wrapping]}>
@@ -24,18 +20,18 @@ function Level({
           {low && (
             <Badge
               label={t('products.below', {
-                amount: amountText(minLevel - qty, unit),
+                amount: amountText(product.minLevel - qty, product),
               })}
             />
           )}
           <Text variant="strong" color={levelColor(qty)}>
-            {amountText(qty, unit)}
+            {amountText(qty, product)}
           </Text>
         </View>
       </View>
       <Meter
         share={qty / scale}
-        mark={minLevel / scale}
+        mark={product.minLevel / scale}
         color={low ? colors.amber : colors.action}
       />
     </View>

@@ -3,7 +3,7 @@ import { t } from '../../contexts/language'
 import { colors } from '../../styles/theme'
 import { formatNumber } from '../../utils/format'
 
-export const amountText = (qty, unit) => `${formatNumber(qty)} ${unit}`
+export const amountText = (qty, { unit }) => `${formatNumber(qty)}\u00a0${unit}`
 
 // A level below zero is a fault in the books, and stands out as one.
 export const levelColor = (qty) => (qty < 0 ? colors.danger : colors.text)

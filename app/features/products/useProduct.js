@@ -23,5 +23,5 @@ export default function useProduct(id) {
     if (mayKeep) catalogue().noteUse(product)
   }, [mayKeep, product])
 
-  return { query, product }
+  return { query, product, readAt: isStored ? syncedAt : query.dataUpdatedAt }
 }

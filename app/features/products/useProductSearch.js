@@ -53,7 +53,9 @@ export default function useProductSearch(typed, low) {
     q,
     query: isStored ? { ...stored, refetch: asked.refetch } : asked,
     isSlow: isSlow && isOnline,
-    hasFailed: isStored && isOnline && asked.isError,
+    failure: isStored &&
+      isOnline &&
+      asked.isError && { query: asked, since: status.syncedAt },
     mayMiss: isStored && !status.isWhole,
   }
 }

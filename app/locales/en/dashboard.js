@@ -1,22 +1,16 @@
 export default {
-  panes: {
-    dashboard: 'Dashboard',
+  panes: { dashboard: 'Dashboard' },
+  common: { earlier: 'Earlier', later: 'Later' },
+  sync: { outdated: 'Not refreshed, stale since %{time}' },
+  time: {
+    weekdayPattern: 'ddd',
+    weekdayAndDayPattern: 'ddd D',
+    monthPattern: 'MMM YYYY',
   },
   dashboard: {
     updated: 'Updated %{time}',
-    stale: 'Stale since %{time}',
     reportsLink: 'Shift handover and reports',
-    earlier: 'Earlier',
-    later: 'Later',
     percent: '%{value}%',
-    hours: '%{hours} h',
-    datePatterns: {
-      weekday: 'ddd',
-      weekdayAndDay: 'ddd D',
-      day: 'D MMM',
-      month: 'MMM YYYY',
-      full: 'D MMM YYYY',
-    },
     filters: {
       dates: 'Date range',
       range: '%{from} to %{to}',
@@ -27,6 +21,7 @@ export default {
       from: 'From',
       to: 'To',
       show: 'Show these dates',
+      notStored: 'That choice needs a connection. These are the last figures.',
       shifts: 'Shift',
       shift: 'Shift %{shift}',
       allShifts: 'All shifts',
@@ -43,11 +38,12 @@ export default {
       noPresses: 'No presses yet',
       noIssues: 'None reported yet',
       noStock: 'No stock levels yet',
-      down: {
-        zero: 'None down',
-        one: '1 down',
-        other: '%{count} down',
+      stopped: {
+        zero: 'None stopped',
+        one: '1 stopped',
+        other: '%{count} stopped',
       },
+      down: { one: '1 down', other: '%{count} down' },
       critical: {
         zero: 'None critical',
         one: '1 critical',
@@ -62,9 +58,9 @@ export default {
     charts: {
       cures: {
         shift: 'Cures per shift',
-        day: 'Cures per shift, by day',
-        week: 'Cures per shift, by week',
-        fourWeeks: 'Cures per shift, by 4 weeks',
+        day: 'Cures per day',
+        week: 'Cures per week',
+        fourWeeks: 'Cures per 4 weeks',
       },
       summary:
         '%{title}: %{overall} overall. Highest %{highest}. Lowest %{lowest}.',
@@ -78,6 +74,10 @@ export default {
       title: 'Stopped presses',
       tally: '%{stopped} of %{presses} not running',
       none: 'Every press is running',
+    },
+    issues: {
+      none: 'No issue is open',
+      noneHelp: 'A report stays here until it is resolved or rejected.',
     },
     connect: {
       title: 'To fill this dashboard',
@@ -201,7 +201,7 @@ export default {
     about: 'Output, stops, bladders and open issues, ready for the next crew',
     hours: '%{from} to %{to}',
     hoursSoFar: '%{from} to %{to}, in progress',
-    current: 'Back to this shift',
+    current: 'Back to the current shift',
     stops: 'Presses stopped',
     ongoing: '%{status}, ongoing',
     handedOver: '%{status}, handed over',

@@ -4,13 +4,13 @@ export default {
     search: 'Code or name',
     lowOnly: 'Low only',
     low: 'Low',
+    lowIn: '%{places}, minimum %{minimum}',
+    lowSomewhere: 'A location holds less than %{minimum}',
     lowStock: 'Low stock',
     recent: 'Recent',
     all: 'All products',
     onPhone: '%{number} on this phone',
     waiting: 'Waiting for the plant server…',
-    failed:
-      'The plant server had a problem. These figures are the phone’s own, and may be stale.',
     partial:
       'This phone holds only some of the products. The rest need a connection.',
     choose: 'Choose a product',
@@ -20,7 +20,7 @@ export default {
     product: 'Product',
     retired: 'Retired',
     onHand: 'On hand, all locations',
-    minimum: 'Minimum per location',
+    minLevel: 'Minimum per location',
     byLocation: 'By location',
     below: '%{amount} below minimum',
     noStock: 'No location keeps this product.',
@@ -40,7 +40,8 @@ export default {
       },
       noneLow: {
         title: 'Nothing is low',
-        message: 'Every location holds at least its minimum.',
+        message:
+          'A product shows here once a location falls below its minimum.',
       },
       noLowMatch: {
         title: 'No low product matches',

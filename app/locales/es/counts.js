@@ -14,6 +14,7 @@ export default {
     empty: {
       running: 'No hay recuentos en curso',
       ended: 'Aún no hay recuentos terminados',
+      history: 'Aquí se guardan los recuentos cerrados y descartados.',
       start: 'Inicie un recuento y cualquiera en planta podrá unirse.',
       wait: 'Cuando un supervisor inicie un recuento, podrá unirse aquí.',
     },
@@ -28,6 +29,7 @@ export default {
     },
     lines: { one: '1 línea', other: '%{count} líneas' },
     differ: { one: '1 difiere', other: '%{count} difieren' },
+    toGo: '%{number} sin contar',
     countedHeading: 'Contado',
     noLines: 'Escanee el primer artículo',
     noLinesHelp:
@@ -35,9 +37,11 @@ export default {
     findByName: 'Buscar un producto por nombre',
     expected: 'Esperado %{qty}',
     counted: 'Contado %{qty}',
-    newItem: 'Artículo nuevo',
-    match: 'Coincide',
+    newItem: 'artículo nuevo',
+    match: 'coincide',
     quantity: 'Cantidad',
+    soFar: 'Contado hasta ahora: %{entries}',
+    seeBooks: 'Ver qué hay que contar',
     review: 'Revisar y enviar',
     seeSummary: 'Ver el resumen',
     keepCounting: 'Seguir contando',
@@ -45,9 +49,14 @@ export default {
       'Llegó tarde y no se registró: %{productName}. El recuento había terminado.',
     notices: {
       submitted: 'Enviado por %{submittedByName}',
-      submittedHelp: 'Sus líneas se aceptan hasta que un supervisor lo cierre.',
+      submittedHelp: 'Puede seguir contando hasta que un supervisor lo cierre.',
       recount: 'Devuelto para recontar',
       recountHelp: 'Escanee de nuevo las líneas que difieren y envíelo.',
+      discarded: 'No se registró nada',
+      discardedHelp: 'Estas líneas solo se guardan como constancia.',
+      late: 'Llegaron líneas tras el cierre',
+      lateHelp:
+        'No cambiaron las existencias. Para registrarlas, cuente esos productos en un recuento nuevo.',
     },
     clash: {
       title: '¿Sumar o reemplazar?',

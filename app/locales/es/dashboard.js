@@ -1,22 +1,16 @@
 export default {
-  panes: {
-    dashboard: 'Panel',
+  panes: { dashboard: 'Panel' },
+  common: { earlier: 'Anterior', later: 'Siguiente' },
+  sync: { outdated: 'Sin actualizar. Últimos datos: %{time}' },
+  time: {
+    weekdayPattern: 'ddd',
+    weekdayAndDayPattern: 'ddd D',
+    monthPattern: 'MMM YYYY',
   },
   dashboard: {
     updated: 'Actualizado %{time}',
-    stale: 'Últimos datos: %{time}',
     reportsLink: 'Relevo de turno e informes',
-    earlier: 'Anterior',
-    later: 'Siguiente',
     percent: '%{value}%',
-    hours: '%{hours} h',
-    datePatterns: {
-      weekday: 'ddd',
-      weekdayAndDay: 'ddd D',
-      day: 'D MMM',
-      month: 'MMM YYYY',
-      full: 'D MMM YYYY',
-    },
     filters: {
       dates: 'Periodo',
       range: '%{from} a %{to}',
@@ -27,6 +21,8 @@ export default {
       from: 'Desde',
       to: 'Hasta',
       show: 'Ver estas fechas',
+      notStored:
+        'Esa selección necesita conexión. Estas son las últimas cifras.',
       shifts: 'Turno',
       shift: 'Turno %{shift}',
       allShifts: 'Todos los turnos',
@@ -43,11 +39,12 @@ export default {
       noPresses: 'Aún no hay prensas',
       noIssues: 'Aún no hay ninguna',
       noStock: 'Aún sin existencias',
-      down: {
-        zero: 'Ninguna averiada',
-        one: '1 averiada',
-        other: '%{count} averiadas',
+      stopped: {
+        zero: 'Ninguna parada',
+        one: '1 parada',
+        other: '%{count} paradas',
       },
+      down: { one: '1 averiada', other: '%{count} averiadas' },
       critical: {
         zero: 'Ninguna crítica',
         one: '1 crítica',
@@ -62,9 +59,9 @@ export default {
     charts: {
       cures: {
         shift: 'Ciclos por turno',
-        day: 'Ciclos por turno y día',
-        week: 'Ciclos por turno y semana',
-        fourWeeks: 'Ciclos por turno, cada 4 semanas',
+        day: 'Ciclos por día',
+        week: 'Ciclos por semana',
+        fourWeeks: 'Ciclos cada 4 semanas',
       },
       summary:
         '%{title}: %{overall} en conjunto. Máximo: %{highest}. Mínimo: %{lowest}.',
@@ -78,6 +75,10 @@ export default {
       title: 'Prensas paradas',
       tally: '%{stopped} de %{presses} sin funcionar',
       none: 'Todas las prensas están en marcha',
+    },
+    issues: {
+      none: 'No hay incidencias abiertas',
+      noneHelp: 'Una incidencia sigue aquí hasta que se resuelve o se rechaza.',
     },
     connect: {
       title: 'Para completar este panel',

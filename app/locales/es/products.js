@@ -4,13 +4,13 @@ export default {
     search: 'Código o nombre',
     lowOnly: 'Bajos',
     low: 'Bajo',
+    lowIn: '%{places}, mínimo %{minimum}',
+    lowSomewhere: 'Una ubicación tiene menos de %{minimum}',
     lowStock: 'Existencias bajas',
     recent: 'Recientes',
     all: 'Todos los productos',
     onPhone: '%{number} en el teléfono',
     waiting: 'Esperando al servidor de la planta…',
-    failed:
-      'El servidor de la planta tuvo un problema. Estas cifras son las del teléfono y pueden estar desactualizadas.',
     partial:
       'Este teléfono solo guarda parte de los productos. El resto necesita conexión.',
     choose: 'Elija un producto',
@@ -20,9 +20,9 @@ export default {
     product: 'Producto',
     retired: 'Retirado',
     onHand: 'Existencias totales',
-    minimum: 'Mínimo por ubicación',
+    minLevel: 'Mínimo por ubicación',
     byLocation: 'Por ubicación',
-    below: '%{amount} bajo el mínimo',
+    below: 'Faltan %{amount}',
     noStock: 'Ninguna ubicación guarda este producto.',
     lastMovements: 'Últimos movimientos',
     movements: 'Movimientos',
@@ -32,7 +32,8 @@ export default {
     empty: {
       none: {
         title: 'Aún no hay productos',
-        message: 'El departamento de informática los añade desde la oficina.',
+        message:
+          'El departamento de informática los añade en la web de administración.',
       },
       noMatch: {
         title: 'Producto no encontrado',
@@ -41,7 +42,8 @@ export default {
       },
       noneLow: {
         title: 'No falta nada',
-        message: 'Todas las ubicaciones tienen al menos el mínimo.',
+        message:
+          'Un producto aparece aquí cuando una ubicación baja de su mínimo.',
       },
       noLowMatch: {
         title: 'Ningún producto bajo coincide',

@@ -14,6 +14,7 @@ export default {
     empty: {
       running: 'Không có đợt kiểm kê nào',
       ended: 'Chưa có đợt nào kết thúc',
+      history: 'Các đợt đã chốt và đã hủy được lưu ở đây.',
       start: 'Hãy mở một đợt kiểm kê để mọi người trong xưởng cùng đếm.',
       wait: 'Khi giám sát mở đợt kiểm kê, bạn có thể tham gia tại đây.',
     },
@@ -28,6 +29,7 @@ export default {
     },
     lines: '%{count} dòng',
     differ: '%{count} lệch',
+    toGo: 'còn %{number}',
     countedHeading: 'Đã đếm',
     noLines: 'Quét mặt hàng đầu tiên',
     noLinesHelp:
@@ -35,9 +37,11 @@ export default {
     findByName: 'Tìm sản phẩm theo tên',
     expected: 'Sổ sách %{qty}',
     counted: 'Đếm được %{qty}',
-    newItem: 'Hàng mới',
-    match: 'Khớp',
+    newItem: 'hàng mới',
+    match: 'khớp',
     quantity: 'Số lượng',
+    soFar: 'Đã đếm: %{entries}',
+    seeBooks: 'Xem hàng cần đếm',
     review: 'Xem lại và nộp',
     seeSummary: 'Xem tổng hợp',
     keepCounting: 'Đếm tiếp',
@@ -45,9 +49,14 @@ export default {
       'Đến muộn, không ghi sổ: %{productName}. Đợt kiểm kê đã kết thúc.',
     notices: {
       submitted: '%{submittedByName} đã nộp',
-      submittedHelp: 'Các dòng của bạn vẫn được nhận đến khi giám sát chốt.',
+      submittedHelp: 'Bạn vẫn đếm tiếp được đến khi giám sát chốt.',
       recount: 'Bị trả về để đếm lại',
       recountHelp: 'Quét lại các dòng bị lệch rồi nộp.',
+      discarded: 'Không có gì được ghi sổ',
+      discardedHelp: 'Các dòng này chỉ được lưu để tra cứu.',
+      late: 'Có dòng đến sau khi chốt',
+      lateHelp:
+        'Tồn kho không đổi. Muốn ghi sổ, hãy đếm các sản phẩm đó trong một đợt mới.',
     },
     clash: {
       title: 'Cộng thêm hay thay thế?',

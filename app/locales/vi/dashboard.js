@@ -1,35 +1,30 @@
 export default {
-  panes: {
-    dashboard: 'Tổng quan',
+  panes: { dashboard: 'Tổng quan' },
+  common: { earlier: 'Trước đó', later: 'Sau đó' },
+  sync: { outdated: 'Chưa cập nhật, dữ liệu từ %{time}' },
+  time: {
+    weekdayPattern: 'ddd',
+    weekdayAndDayPattern: 'D/M',
+    monthPattern: 'M/YYYY',
   },
   dashboard: {
     updated: 'Cập nhật %{time}',
-    stale: 'Dữ liệu từ %{time}',
     reportsLink: 'Bàn giao ca và báo cáo',
-    earlier: 'Trước đó',
-    later: 'Sau đó',
     percent: '%{value}%',
-    hours: '%{hours} giờ',
-    datePatterns: {
-      weekday: 'ddd',
-      weekdayAndDay: 'D/M',
-      day: 'D/M',
-      month: 'M/YYYY',
-      full: 'D/M/YYYY',
-    },
     filters: {
       dates: 'Khoảng thời gian',
       range: '%{from} đến %{to}',
       today: 'Hôm nay',
-      thisRange: 'Khoảng này',
+      thisRange: 'Trong kỳ',
       lastWeeks: '%{weeks} tuần',
       lastDays: '%{days} ngày',
       from: 'Từ ngày',
       to: 'Đến ngày',
       show: 'Xem các ngày này',
+      notStored: 'Lựa chọn đó cần kết nối. Đây là số liệu gần nhất.',
       shifts: 'Ca',
       shift: 'Ca %{shift}',
-      allShifts: 'Tất cả các ca',
+      allShifts: 'Mọi ca',
     },
     kpis: {
       outputToday: 'Sản lượng hôm nay',
@@ -38,16 +33,17 @@ export default {
       lowStockItems: 'Hàng tồn kho thấp',
     },
     notes: {
-      inRange: '%{cures} trong khoảng này',
+      inRange: '%{cures} trong kỳ',
       noCures: 'Chưa ghi lượt nào',
       noPresses: 'Chưa có máy nào',
       noIssues: 'Chưa có báo cáo nào',
       noStock: 'Chưa có số tồn kho',
-      down: {
-        zero: 'Không máy nào hỏng',
-        one: '1 máy dừng do hỏng',
-        other: '%{count} máy dừng do hỏng',
+      stopped: {
+        zero: 'Không máy nào dừng',
+        one: '1 máy đang dừng',
+        other: '%{count} máy đang dừng',
       },
+      down: { one: '1 máy dừng do hỏng', other: '%{count} máy dừng do hỏng' },
       critical: {
         zero: 'Không có khẩn cấp',
         one: '1 khẩn cấp',
@@ -62,9 +58,9 @@ export default {
     charts: {
       cures: {
         shift: 'Lượt lưu hóa theo ca',
-        day: 'Lượt theo ca, từng ngày',
-        week: 'Lượt theo ca, từng tuần',
-        fourWeeks: 'Lượt theo ca, mỗi 4 tuần',
+        day: 'Lượt theo ngày',
+        week: 'Lượt theo tuần',
+        fourWeeks: 'Lượt mỗi 4 tuần',
       },
       summary:
         '%{title}: tính chung %{overall}. Cao nhất %{highest}. Thấp nhất %{lowest}.',
@@ -78,6 +74,10 @@ export default {
       title: 'Máy đang dừng',
       tally: '%{stopped} trên %{presses} máy không chạy',
       none: 'Tất cả các máy đang chạy',
+    },
+    issues: {
+      none: 'Không có sự cố nào đang mở',
+      noneHelp: 'Sự cố nằm ở đây đến khi được giải quyết hoặc bị từ chối.',
     },
     connect: {
       title: 'Để có số liệu ở đây',

@@ -4,13 +4,13 @@ export default {
     search: 'Mã hoặc tên',
     lowOnly: 'Sắp hết',
     low: 'Sắp hết',
+    lowIn: '%{places}, tối thiểu %{minimum}',
+    lowSomewhere: 'Có vị trí còn dưới %{minimum}',
     lowStock: 'Tồn kho thấp',
     recent: 'Gần đây',
     all: 'Tất cả sản phẩm',
-    onPhone: '%{number} trên máy này',
+    onPhone: '%{number} trên điện thoại',
     waiting: 'Đang chờ máy chủ nhà máy…',
-    failed:
-      'Máy chủ nhà máy gặp lỗi. Đây là số liệu lưu trên điện thoại, có thể đã cũ.',
     partial:
       'Điện thoại này chỉ lưu một phần sản phẩm. Phần còn lại cần kết nối.',
     choose: 'Chọn sản phẩm',
@@ -20,7 +20,7 @@ export default {
     product: 'Sản phẩm',
     retired: 'Ngừng sử dụng',
     onHand: 'Tổng tồn kho',
-    minimum: 'Tối thiểu mỗi vị trí',
+    minLevel: 'Tối thiểu mỗi vị trí',
     byLocation: 'Theo vị trí',
     below: 'Thiếu %{amount}',
     noStock: 'Chưa có vị trí nào chứa sản phẩm này.',
@@ -40,7 +40,7 @@ export default {
       },
       noneLow: {
         title: 'Không có hàng sắp hết',
-        message: 'Mọi vị trí đều đủ mức tối thiểu.',
+        message: 'Sản phẩm hiện ở đây khi có vị trí xuống dưới mức tối thiểu.',
       },
       noLowMatch: {
         title: 'Không có hàng sắp hết nào khớp',
@@ -49,7 +49,7 @@ export default {
       mayMiss: {
         title: 'Không có trên điện thoại này',
         message:
-          'Máy chỉ lưu một phần sản phẩm, nên tìm kiếm này có thể cần kết nối.',
+          'Điện thoại chỉ lưu một phần sản phẩm, nên tìm kiếm này có thể cần kết nối.',
       },
     },
   },

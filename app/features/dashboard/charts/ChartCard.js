@@ -1,18 +1,17 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import Svg from 'react-native-svg'
 import Card from '../../../components/Card'
 import Section from '../../../components/Section'
 import { t } from '../../../contexts/language'
-import { dateLabel, scopeLabel } from '../filters/labels'
+import { scopeLabel } from '../filters/labels'
 import Axes from './Axes'
 import Readout from './Readout'
 import geometry from './geometry'
 
-function datePattern({ step, groups }) {
-  if (step === 'fourWeeks') return 'month'
-  return groups.length <= 7 ? 'weekdayAndDay' : 'day'
-}
+// The plots share what the rest of the dashboard leaves of the screen. A small phone scrolls.
+const BESIDE_CHARTS = 590
+const PHONE_HEIGHT = 840
 
 // The frame of a chart: its axes, the summary for a screen reader, and the
 // figures of the bar that was touched. `draw(plot, chosen)` gives the marks.
@@ -25,9 +24,11 @@ export default function ChartCard({
   valueOf,
   valueText,
   leastTop,
-  height,
+  heightShare,
   draw,
 }) {
+  const screenHeight = Math.max(useWindowDimensions().height, PHONE_HEIGHT)
+  const height = Math.round((screenHeight - BESIDE_CHARTS) * heightShare)
   const [width, setWidth] = useState(0)
   const [chosenKey, setChosenKey] = useState(null)
   const chosen = bars.find(({ key }) => key === chosenKey)
@@ -37,9 +38,7 @@ export default function ChartCard({
     height,
     highest: Math.max(valueOf(ranked.at(-1)), leastTop),
     tickText: valueText,
-    dateLabels: data.groups.map(({ from }) =>
-      dateLabel(from, datePattern(data))
-    ),
+    dateLabels: data.groups.map(({ label }) => label),
     slotCount: data.slotCount,
   })
 

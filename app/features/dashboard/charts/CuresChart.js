@@ -10,8 +10,11 @@ import ChartCard from './ChartCard'
 const shiftColors = [colors.action, colors.heading, colors.info, colors.planned]
 const colorOf = (shift) => shiftColors[shift - 1]
 
-const Legend = ({ shifts }) => (
+const Legend = ({ shifts, step }) => (
   <View aria-hidden style={layout.row}>
+    {step !== 'shift' && (
+      <Text variant="caption">{t('dashboard.filters.shifts')}</Text>
+    )}
     {shifts.map((shift) => (
       <View key={shift} style={[layout.row, styles.entry]}>
         <View style={[styles.swatch, { backgroundColor: colorOf(shift) }]} />
@@ -41,14 +44,14 @@ export default function CuresChart({ data, total }) {
   return (
     <ChartCard
       title={t(`dashboard.charts.cures.${data.step}`)}
-      aside={<Legend shifts={data.shifts} />}
+      aside={<Legend shifts={data.shifts} step={data.step} />}
       overall={formatNumber(total)}
       data={data}
       bars={data.bars}
       valueOf={(bar) => bar.cures}
       valueText={formatNumber}
       leastTop={4}
-      height={140}
+      heightShare={0.58}
       draw={(plot, chosen) =>
         data.bars.map((bar) => (
           <Bar

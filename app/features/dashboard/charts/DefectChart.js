@@ -63,7 +63,7 @@ export default function DefectChart({ data, overall }) {
       valueOf={(bar) => bar.defectPercent}
       valueText={percentText}
       leastTop={1}
-      height={104}
+      heightShare={0.42}
       draw={(plot, chosen) => (
         <Trace
           bars={bars}

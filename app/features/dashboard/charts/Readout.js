@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
+import Stepper from '../../../components/Stepper'
 import Text from '../../../components/Text'
 import Touchable from '../../../components/Touchable'
 import { t } from '../../../contexts/language'
 import { colors, layout, radii } from '../../../styles/theme'
 import { formatNumber } from '../../../utils/format'
-import Stepper from '../Stepper'
 import { percentText } from '../figureText'
-import { scopeLabel } from '../filters/labels'
+import { rangeLabel, scopeLabel } from '../filters/labels'
 
 // A gloved finger may miss a thin bar, so the arrows step to its neighbours.
 export default function Readout({ bars, bar, onChoose }) {
@@ -25,7 +25,7 @@ export default function Readout({ bars, bar, onChoose }) {
           navigation.navigate('Output', { from, to, ...(shift && { shift }) })
         }>
         <Text variant="caption" style={layout.centerText}>
-          {scopeLabel(bar)}
+          {shift ? scopeLabel(bar) : rangeLabel(bar)}
         </Text>
         <Text variant="strong" style={layout.centerText}>
           {t('dashboard.charts.figures', {

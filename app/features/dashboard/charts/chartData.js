@@ -2,7 +2,7 @@ import dayjs from 'dayjs'
 import { groupsOf } from '#rules/reports/figures.js'
 import { outputOf } from '#rules/reports/output.js'
 import { daysInRange } from '#rules/reports/period.js'
-import { shiftNumbers } from '../filters/labels'
+import { dateLabel, shiftLabel, shiftNumbers } from '../filters/labels'
 
 // More bars than this are too thin for a phone, so longer ranges stack their shifts.
 const MAX_SHIFT_BARS = 45
@@ -29,14 +29,35 @@ function groupsOfDays({ from, to }, length) {
   return groups
 }
 
-// `groups` are the places on the date axis. `bars` leaves out those with no data.
+function datePattern(step, days) {
+  if (step === 'fourWeeks') return 'month'
+  return days <= 7 ? 'weekdayAndDay' : 'day'
+}
+
+// The places on the axis. Each of a place's `slots` is one bar's shift, or null for all.
+function axisOf(scope, step, shifts) {
+  const { from, to } = scope
+  if (from === to)
+    return shifts.map((shift) => ({
+      from,
+      to,
+      slots: [shift],
+      label: shiftLabel(shift),
+    }))
+  return groupsOfDays(scope, daysIn[step]).map((days) => ({
+    ...days,
+    slots: step === 'shift' ? shifts : [scope.shift],
+    label: dateLabel(days.from, datePattern(step, daysInRange(scope))),
+  }))
+}
+
+// `bars` leaves out the slots with no data.
 export default function chartData({ scope, series }) {
   const shifts = scope.shift ? [scope.shift] : shiftNumbers(scope)
   const step = stepFor(daysInRange(scope), shifts)
-  const groups = groupsOfDays(scope, daysIn[step])
-  const slots = step === 'shift' ? shifts : [scope.shift]
+  const groups = axisOf(scope, step, shifts)
 
-  const bars = groups.flatMap(({ from, to }, group) => {
+  const bars = groups.flatMap(({ from, to, slots }, group) => {
     const inGroup = series.shifts.filter(
       ({ date }) => date >= from && date <= to
     )
@@ -50,5 +71,5 @@ export default function chartData({ scope, series }) {
       return { key, from, to, shift, group, slot, parts, ...outputOf(rows) }
     })
   })
-  return { step, shifts, groups, slotCount: slots.length, bars }
+  return { step, shifts, groups, slotCount: groups[0].slots.length, bars }
 }

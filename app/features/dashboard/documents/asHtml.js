@@ -22,6 +22,7 @@ const style = `
   th, td { padding: 3pt 5pt; border-bottom: 0.5pt solid ${colors.muted}; text-align: left; vertical-align: top }
   th { vertical-align: bottom; border-bottom-color: ${colors.ink} }
   .figure { text-align: right; font-variant-numeric: tabular-nums }
+  .figure + :not(.figure) { padding-left: 14pt }
   td.figure, .short { white-space: nowrap }
   .long { overflow-wrap: anywhere }
 `
@@ -38,7 +39,11 @@ function tableOf(document, { columns, rows, none }) {
     rows.some((row) => typeof row[column] === 'number')
   )
   const heading = (column) =>
-    text('th', columnLabel(column), figures.includes(column) ? 'figure' : '')
+    text(
+      'th',
+      columnLabel(column, { short: true }),
+      figures.includes(column) ? 'figure' : ''
+    )
   const cell = (row) => (column) => {
     const words = cellText(document, column, row)
     const length = words.length > SHORT_TEXT ? 'long' : 'short'

@@ -2,8 +2,9 @@
 //   { name, title, subtitle?, shift?, scope, takenAt, totals, figures, tables }
 // `figures` names columns of `totals`. A table is { title, columns, rows, none?, meter? }.
 // The ending of a column's name says what it holds: Seconds, Percent or At.
+import { SECOND } from '#rules/time.js'
 import { t } from '../../../contexts/language'
-import { formatDay, formatNumber } from '../../../utils/format'
+import { formatDay, formatDuration, formatNumber } from '../../../utils/format'
 import { NO_FIGURE, hoursText, percentText, rounded } from '../figureText'
 
 const clocks = {}
@@ -35,7 +36,8 @@ export function columnLabel(column, { short } = {}) {
 export function cellText({ scope, shift }, column, row) {
   const value = row[column]
   if (value == null) return NO_FIGURE
-  if (column.endsWith('Seconds')) return hoursText(value)
+  if (column.endsWith('Seconds'))
+    return shift ? formatDuration(value * SECOND) : hoursText(value)
   if (column.endsWith('Percent')) return percentText(value)
   if (column.endsWith('At')) {
     const { date, clock } = plantTime(value, scope.timeZone)

@@ -2,7 +2,7 @@ import { t } from '../../../contexts/language'
 import { dateLabel, shiftLabel } from '../filters/labels'
 import { plantTime } from './cells'
 
-const fullDate = (date) => dateLabel(date, 'full')
+const fullDate = (date) => dateLabel(date, 'dayAndYear')
 
 // A shared file outlives the screen, so it says in full what it covers and when it was taken.
 export default function headingLines({ scope, subtitle, takenAt }) {

@@ -9,7 +9,7 @@ import { chooseFilter, useFilter } from './chosenFilter'
 import { presetLabel, rangeLabel, shiftLabel } from './labels'
 
 // Today's production date and the shifts come with the answer to `query`.
-export default function FilterBar({ query }) {
+export default function FilterBar({ query, datesOnly }) {
   const filter = useFilter()
   const [open, setOpen] = useState(null)
   const scope = query.data?.scope
@@ -34,12 +34,14 @@ export default function FilterBar({ query }) {
         onPress={() => setOpen('range')}
         style={layout.shrink}
       />
-      <Chip
-        icon="time-outline"
-        label={shiftLabel(filter.shift)}
-        onPress={() => setOpen('shift')}
-        style={styles.shift}
-      />
+      {!datesOnly && (
+        <Chip
+          icon="time-outline"
+          label={shiftLabel(filter.shift)}
+          onPress={() => setOpen('shift')}
+          style={styles.shift}
+        />
+      )}
       {open === 'range' && <RangeDialog {...dialog} />}
       {open === 'shift' && <ShiftDialog {...dialog} />}
     </View>

@@ -8,15 +8,21 @@ const usual = { days: DEFAULT_RANGE_DAYS }
 // `{ days }` or `{ from, to }`, with or without a `shift`. The dashboard and the reports share it.
 export const useFilter = create(() => usual)
 
-const replace = (filter) => useFilter.setState(filter, true)
+export const chooseFilter = (filter) => useFilter.setState(filter, true)
 
-export function chooseFilter(filter) {
-  replace(filter)
+// The last snapshot is stored under its filter, so showing it offline needs both.
+export const noteSnapshotFilter = (filter) =>
   cacheStorage.setItem(KEY, JSON.stringify(filter))
+
+// Gives whether that changed the filter.
+export async function returnToSnapshotFilter() {
+  const text = await cacheStorage.getItem(KEY)
+  if (!text || text === JSON.stringify(useFilter.getState())) return false
+  chooseFilter(JSON.parse(text))
+  return true
 }
 
-// The last snapshot is stored under its filter, so an offline start needs both.
 export function rememberFilter() {
-  cacheStorage.getItem(KEY).then((text) => text && replace(JSON.parse(text)))
-  return () => replace(usual)
+  returnToSnapshotFilter()
+  return () => chooseFilter(usual)
 }

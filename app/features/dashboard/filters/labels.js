@@ -1,21 +1,28 @@
 import dayjs from 'dayjs'
 import { currentLanguage, t } from '../../../contexts/language'
+import { plantNow } from '../../../services/clock'
 import { formatDay } from '../../../utils/format'
 
 export const dateLabel = (date, pattern) =>
   dayjs(date)
     .locale(currentLanguage())
-    .format(t(`dashboard.datePatterns.${pattern}`))
+    .format(t(`time.${pattern}Pattern`))
 
 // A narrow chip wraps between two dates, not inside one.
-const wholeDay = (date) => formatDay(date).replace(/ /g, '\u00a0')
+const wholeDay = (date, withYear) =>
+  dateLabel(date, withYear ? 'dayAndYear' : 'day').replace(/ /g, '\u00a0')
 
+// "2 to 6 Jan" or "31 Dec to 6 Jan". Years show once a range began too long ago to guess them.
 export function rangeLabel({ from, to }) {
   if (from === to) return `${dateLabel(to, 'weekday')} ${formatDay(to)}`
-  const first = dayjs(from).isSame(to, 'month')
-    ? dayjs(from).date()
-    : wholeDay(from)
-  return t('dashboard.filters.range', { from: first, to: wholeDay(to) })
+  const start = dayjs(from)
+  const isOld = dayjs(plantNow()).diff(start, 'month') >= 6
+  return t('dashboard.filters.range', {
+    from: start.isSame(to, 'month')
+      ? start.date()
+      : wholeDay(from, isOld && !start.isSame(to, 'year')),
+    to: wholeDay(to, isOld),
+  })
 }
 
 export function presetLabel(days) {

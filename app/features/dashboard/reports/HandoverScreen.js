@@ -1,11 +1,12 @@
+import { keepPreviousData } from '@tanstack/react-query'
 import { useState } from 'react'
 import Button from '../../../components/Button'
+import Stepper from '../../../components/Stepper'
 import Text from '../../../components/Text'
 import { REFRESH_EVERY } from '../../../config/settings'
 import { t } from '../../../contexts/language'
 import useAnswer from '../../../hooks/useAnswer'
 import { layout } from '../../../styles/theme'
-import Stepper from '../Stepper'
 import { handoverDocument, shiftHours } from '../documents/handover'
 import { scopeLabel } from '../filters/labels'
 import DocumentScreen from './DocumentScreen'
@@ -15,36 +16,41 @@ export default function HandoverScreen() {
   const [chosen, choose] = useState(null)
   const query = useAnswer('/handover', chosen, {
     refetchInterval: REFRESH_EVERY,
+    // The arrows stay under the finger while the next shift loads.
+    placeholderData: keepPreviousData,
   })
   const handover = query.data
   const stepTo = (shift) => shift && (() => choose(shift))
-  const wayBack = chosen && (
-    <Button
-      kind="link"
-      label={t('handover.current')}
-      onPress={() => choose(null)}
-    />
-  )
+  const isElsewhere = handover ? handover.next : chosen
   return (
     <DocumentScreen
       title={t('handover.title')}
       query={query}
       document={handover && handoverDocument(handover)}
       controls={
-        handover ? (
-          <Stepper
-            onEarlier={stepTo(handover.previous)}
-            onLater={stepTo(handover.next)}>
-            <Text variant="strong" style={layout.centerText}>
-              {scopeLabel(handover.scope)}
-            </Text>
-            <Text variant="caption" style={layout.centerText}>
-              {shiftHours(handover)}
-            </Text>
-          </Stepper>
-        ) : (
-          wayBack
-        )
+        <>
+          {handover && (
+            <Stepper
+              onEarlier={stepTo(handover.previous)}
+              onLater={stepTo(handover.next)}>
+              <Text variant="strong" style={layout.centerText}>
+                {scopeLabel(handover.scope)}
+              </Text>
+              <Text variant="caption" style={layout.centerText}>
+                {query.isPlaceholderData
+                  ? `${t('common.loading')}…`
+                  : shiftHours(handover)}
+              </Text>
+            </Stepper>
+          )}
+          {isElsewhere && (
+            <Button
+              kind="link"
+              label={t('handover.current')}
+              onPress={() => choose(null)}
+            />
+          )}
+        </>
       }
     />
   )

@@ -1,6 +1,7 @@
 import { unresolvedStatuses } from '#rules/issues.js'
 import List from '../../../components/List'
 import Screen from '../../../components/Screen'
+import { REFRESH_EVERY } from '../../../config/settings'
 import { t } from '../../../contexts/language'
 import usePages from '../../../hooks/usePages'
 import IssueCard from '../../issues/IssueCard'
@@ -11,9 +12,15 @@ export default function OpenIssuesScreen() {
   return (
     <Screen title={t('dashboard.kpis.openIssues')}>
       <List
-        query={usePages('/issues', mostUrgentFirst)}
+        query={usePages('/issues', mostUrgentFirst, {
+          refetchInterval: REFRESH_EVERY,
+        })}
         renderItem={({ item }) => <IssueCard issue={item} />}
-        empty={{ icon: 'checkmark-done', title: t('handover.noIssues') }}
+        empty={{
+          icon: 'checkmark-done',
+          title: t('dashboard.issues.none'),
+          message: t('dashboard.issues.noneHelp'),
+        }}
       />
     </Screen>
   )

@@ -1,0 +1,61 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { layout, sizes } from '../styles/theme'
+import Card from './Card'
+import Icon from './Icon'
+import Text from './Text'
+
+// Rows come out even: two to a row on a phone, three or four on a tablet.
+function widthOf(count, isTablet) {
+  if (isTablet) return count % 3 === 0 ? styles.third : styles.quarter
+  return count === 3 && styles.snug
+}
+
+// Each is `{ label, value, valueColor?, note?, icon?, color?, onPress? }`.
+export default function FigureCards({ figures }) {
+  const isTablet = useWindowDimensions().width >= sizes.column
+  const longest = Math.max(...figures.map(({ value }) => value.length))
+  const isTight = !isTablet && longest > (figures.length === 3 ? 5 : 8)
+  return (
+    <View style={styles.grid}>
+      {figures.map(
+        ({ label, value, valueColor, note, icon, color, onPress }) => (
+          <Card
+            key={label}
+            accessible
+            style={[styles.card, widthOf(figures.length, isTablet)]}
+            onPress={onPress}>
+            <View
+              style={[layout.spread, styles.head, !note && styles.stretched]}>
+              <Text variant="caption" style={layout.shrink}>
+                {label}
+              </Text>
+              {icon && <Icon name={icon} size={18} color={color} />}
+            </View>
+            <Text
+              variant="figure"
+              color={valueColor}
+              style={isTight && styles.tight}>
+              {value}
+            </Text>
+            {note && (
+              <Text variant="caption" color={color}>
+                {note}
+              </Text>
+            )}
+          </Card>
+        )
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  card: { flexGrow: 1, flexBasis: '40%', gap: 0 },
+  head: { alignItems: 'flex-start', gap: 2 },
+  stretched: { flexGrow: 1 },
+  third: { flexBasis: '30%' },
+  quarter: { flexBasis: '20%' },
+  snug: { flexBasis: 'auto', minWidth: '28%' },
+  tight: { fontSize: 20 },
+})

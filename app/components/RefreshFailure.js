@@ -1,0 +1,17 @@
+import { t } from '../contexts/language'
+import { errorText } from '../utils/errorText'
+import { formatMoment } from '../utils/format'
+import Notice from './Notice'
+
+// Old figures must not pass for new ones when the server answers with a fault.
+// `since` is when they were read, if not by `query`.
+export default function RefreshFailure({ query, since = query.dataUpdatedAt }) {
+  if (!since || !query.error?.status) return null
+  return (
+    <Notice
+      kind="warning"
+      title={t('sync.outdated', { time: formatMoment(since) })}
+      message={errorText(query.error)}
+    />
+  )
+}

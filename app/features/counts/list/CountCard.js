@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+import Card from '../../../components/Card'
+import Row from '../../../components/Row'
+import Status from '../../../components/Status'
+import Text from '../../../components/Text'
+import { t } from '../../../contexts/language'
+import { useOutbox } from '../../../services/outbox'
+import { layout } from '../../../styles/theme'
+import { countStatusLook, lastStepText } from '../looks'
+
+export default function CountCard({ session }) {
+  const navigation = useNavigation()
+  const unsent = useOutbox(
+    ({ items }) => items.filter(({ group }) => group === session.id).length
+  )
+  const status = countStatusLook(session)
+  const caption = [
+    session.locationCode,
+    t('counts.lines', { count: session.lineCount }),
+    unsent > 0 && t('sync.waiting', { count: unsent }),
+  ]
+  return (
+    <Card
+      stripe={status.color}
+      onPress={() =>
+        navigation.navigate('Count', { id: session.id, from: 'list' })
+      }>
+      <Row
+        title={session.locationName}
+        caption={caption.filter(Boolean).join(' · ')}
+      />
+      <View style={[layout.spread, styles.foot]}>
+        <Status {...status} />
+        <Text variant="caption">{lastStepText(session)}</Text>
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ foot: { flexWrap: 'wrap', rowGap: 2 } })

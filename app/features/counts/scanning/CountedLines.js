@@ -1,0 +1,84 @@
+import { useEffect, useMemo, useRef } from 'react'
+import { ActivityIndicator } from 'react-native'
+import { differs } from '#rules/counts.js'
+import List from '../../../components/List'
+import RefreshFailure from '../../../components/RefreshFailure'
+import Section from '../../../components/Section'
+import { t } from '../../../contexts/language'
+import { colors } from '../../../styles/theme'
+import { formatNumber } from '../../../utils/format'
+import CountNotice from '../CountNotice'
+import LineCard from '../LineCard'
+import { isRecount } from '../looks'
+import { uncountedOf } from '../sheet/countSheet'
+
+const byProduct = (line) => line.productId
+
+// What needs doing comes first: refused lines and, in a recount, those that differ.
+function inWorkOrder({ session, lines }) {
+  const rank = (line) => {
+    if (line.unsent?.problem) return 0
+    return isRecount(session) && differs(line) ? 1 : 2
+  }
+  return [0, 1, 2].flatMap((turn) =>
+    lines.filter((line) => rank(line) === turn)
+  )
+}
+
+function tallyOf(count) {
+  const left = uncountedOf(count).length
+  return [
+    t('counts.lines', { count: count.lines.length }),
+    t('counts.differ', { count: count.lines.filter(differs).length }),
+    left > 0 && t('counts.toGo', { number: formatNumber(left) }),
+  ]
+    .filter(Boolean)
+    .join(' · ')
+}
+
+export default function CountedLines({ query, count, isBusy, onPress }) {
+  const { lines, unsent } = count
+  const list = useRef()
+  const rows = useMemo(() => inWorkOrder(count), [count])
+  const tally = useMemo(() => tallyOf(count), [count])
+
+  // The user's own entry comes into view. A colleague's does not move the list.
+  const newestOwn = unsent.at(-1)?.id
+  useEffect(() => {
+    if (newestOwn) list.current.scrollToOffset({ offset: 0, animated: false })
+  }, [newestOwn])
+
+  const spinner = (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.actionText}
+    />
+  )
+
+  return (
+    <List
+      ref={list}
+      query={query}
+      items={rows}
+      keyExtractor={byProduct}
+      renderItem={({ item }) => (
+        <LineCard line={item} onPress={() => onPress(item)} />
+      )}
+      header={
+        <>
+          <RefreshFailure query={query} />
+          <CountNotice count={count} stages={['submitted', 'recount']} />
+          <Section
+            title={t('counts.countedHeading')}
+            aside={isBusy ? spinner : lines.length > 0 && tally}
+          />
+        </>
+      }
+      empty={{
+        icon: 'barcode-outline',
+        title: t('counts.noLines'),
+        message: t('counts.noLinesHelp'),
+      }}
+    />
+  )
+}
