@@ -2,6 +2,7 @@ import { useState } from 'react'
 import FilterChips from '../../../components/FilterChips'
 import FloatingButton from '../../../components/FloatingButton'
 import List from '../../../components/List'
+import RefreshFailure from '../../../components/RefreshFailure'
 import { t } from '../../../contexts/language'
 import { useMay } from '../../../contexts/session'
 import useCountEvents from '../useCountEvents'
@@ -23,15 +24,18 @@ export default function CountListPane() {
         query={query}
         renderItem={({ item }) => <CountCard session={item} />}
         header={
-          <FilterChips
-            label={t('panes.counts')}
-            value={filter}
-            onChange={setFilter}
-            options={Object.keys(sessionFilters).map((value) => ({
-              value,
-              label: t(`counts.filters.${value}`),
-            }))}
-          />
+          <>
+            <FilterChips
+              label={t('panes.counts')}
+              value={filter}
+              onChange={setFilter}
+              options={Object.keys(sessionFilters).map((value) => ({
+                value,
+                label: t(`counts.filters.${value}`),
+              }))}
+            />
+            <RefreshFailure query={query} />
+          </>
         }
         empty={{
           icon: 'clipboard-outline',
