@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import * as SecureStore from 'expo-secure-store'
+import { BackHandler, Platform } from 'react-native'
 import { tap, type, withDemoPlant } from '#jest/phone'
 
 const plant = withDemoPlant()
@@ -54,3 +55,24 @@ test('a 403 wipes the token and the cache, but not an unsent report', async () =
   expect(await SecureStore.getItemAsync('session.token')).toBeNull()
   expect(await storedKeys('outbox.')).toHaveLength(1)
 })
+
+if (Platform.OS === 'android') {
+  test('the back button goes to the first pane before it leaves the app', async () => {
+    const listeners = new Set()
+    const spy = jest
+      .spyOn(BackHandler, 'addEventListener')
+      .mockImplementation((_name, listener) => {
+        listeners.add(listener)
+        return { remove: () => listeners.delete(listener) }
+      })
+    const isBackHandled = () =>
+      act(async () => [...listeners].reverse().some((listener) => listener()))
+
+    await plant.openAppAs('technician')
+    await tap(/Me$/, 'tab')
+    expect(await isBackHandled()).toBe(true)
+    await screen.findByRole('tab', { name: /Work/, selected: true })
+    expect(await isBackHandled()).toBe(false)
+    spy.mockRestore()
+  })
+}

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit'
+import { sumBy } from 'es-toolkit/math'
 import { fromThousandths, toThousandths } from './quantities.js'
 import { isLow } from './stock.js'
 

@@ -1,4 +1,4 @@
-import { clamp, sumBy } from 'es-toolkit'
+import { clamp, sumBy } from 'es-toolkit/math'
 import { negated, totalOf } from './cures.js'
 
 // A range of time holds its `from` but not its `to`.

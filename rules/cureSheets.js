@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit'
+import { uniq } from 'es-toolkit/array'
 import { holds, periodsOf, recordedIn } from './curePeriods.js'
 import { totalOf } from './cures.js'
 

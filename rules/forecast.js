@@ -1,4 +1,4 @@
-import { median, sumBy } from 'es-toolkit'
+import { median, sumBy } from 'es-toolkit/math'
 import { curesLeft, wearOf } from './bladders.js'
 import { HOUR } from './time.js'
 

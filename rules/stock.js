@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit'
+import { sumBy } from 'es-toolkit/math'
 
 // A movement has a `change`. The other kinds are checkpoints, which have a `qty`.
 export const ledgerKinds = ['movement', 'count', 'import', 'adjustment']

@@ -22,6 +22,7 @@ await generateSW({
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api|office|dev)\b/],
   swDest: join(dist, 'service-worker.js'),
+  importScripts: ['/api-bypass.js'],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   clientsClaim: true,

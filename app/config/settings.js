@@ -7,8 +7,9 @@ export const linkPrefix = `${Constants.expoConfig.scheme}://`
 
 // The web build is served by the plant server itself.
 export const defaultServerUrl =
-  Constants.expoConfig.extra?.serverUrl ??
-  (Platform.OS === 'web' ? location.origin : null)
+  Platform.OS === 'web' && !__DEV__
+    ? location.origin
+    : (Constants.expoConfig.extra?.serverUrl ?? null)
 
 export const REQUEST_TIMEOUT = 15 * SECOND
 export const PHOTO_TIMEOUT = 120 * SECOND

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
+import { useIsInView } from '../contexts/inView'
 
 // Reads `path` from the server, and again whenever its screen returns to view.
 export default function useAnswer(path, params, options) {
   const queryKey = params ? [path, params] : [path]
-  return useQuery({ queryKey, subscribed: useIsFocused(), ...options })
+  return useQuery({ queryKey, subscribed: useIsInView(), ...options })
 }

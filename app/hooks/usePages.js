@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native'
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useConnection } from '../contexts/connection'
+import { useIsInView } from '../contexts/inView'
 import { api } from '../services/api'
 import { queryClient } from '../services/queryClient'
 import { firstPagesOf } from '../services/storedAnswers'
@@ -50,7 +50,7 @@ export default function usePages(path, params, options) {
   return useInfiniteQuery({
     ...query,
     select: joinPages,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
     ...options,
   })
 }

@@ -1,7 +1,8 @@
-import { Activity, memo, useState } from 'react'
+import { Activity, useMemo, useState } from 'react'
 import { View } from 'react-native'
 import Screen from '../components/Screen'
 import Segments from '../components/Segments'
+import { InView, useIsInView } from '../contexts/inView'
 import { t } from '../contexts/language'
 import { useUser } from '../contexts/session'
 import { layout } from '../styles/theme'
@@ -9,12 +10,18 @@ import TabBar from './TabBar'
 import { tabsOf } from './tabs'
 import useBackToFirstPane from './useBackToFirstPane'
 
-// A change of tab does not draw the panes again.
-const Pane = memo(function Pane({ component: Content }) {
-  return <Content />
-})
+// Keeps its state while hidden, and is then not drawn again as other screens come and go.
+function Pane({ component: Content, isCurrent }) {
+  const isHomeInView = useIsInView()
+  const content = useMemo(() => <Content />, [Content])
+  return (
+    <Activity mode={isCurrent ? 'visible' : 'hidden'}>
+      <InView value={isCurrent && isHomeInView}>{content}</InView>
+    </Activity>
+  )
+}
 
-// Shows the pane that `route.params.pane` names. Panes left behind keep their state.
+// Shows the pane that `route.params.pane` names.
 export default function HomeScreen({ navigation, route }) {
   const tabs = tabsOf(useUser())
   const panes = tabs.flatMap((tab) => tab.panes)
@@ -49,11 +56,11 @@ export default function HomeScreen({ navigation, route }) {
         {panes
           .filter((pane) => visited.includes(pane))
           .map((pane) => (
-            <Activity
+            <Pane
               key={pane.name}
-              mode={pane === current ? 'visible' : 'hidden'}>
-              <Pane component={pane.component} />
-            </Activity>
+              component={pane.component}
+              isCurrent={pane === current}
+            />
           ))}
       </Screen>
       <TabBar tabs={tabs} current={current.tab} onChange={showTab} />

@@ -1,12 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { Fragment } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { linkPrefix } from '../config/settings'
-import { useLanguage } from '../contexts/language'
 import { useSession } from '../contexts/session'
 import useSignedInWork from '../hooks/useSignedInWork'
 import { navigationTheme } from '../styles/theme'
+import ScreenFrame, { screenOptions } from './ScreenFrame'
 import navigationRef from './navigationRef'
 import { allRoutes, routesFor } from './routes'
 
@@ -22,12 +21,10 @@ const linking = {
   },
 }
 const documentTitle = { enabled: false }
-// Screen draws the header, as the sync strip and the segments hang from it.
-const screenOptions = { headerShown: false }
+const screenLayout = ({ children }) => <ScreenFrame>{children}</ScreenFrame>
 
 export default function RootNavigator() {
   const routes = useSession(useShallow(({ user }) => routesFor(user)))
-  const { language } = useLanguage()
   useSignedInWork()
   return (
     <NavigationContainer
@@ -39,9 +36,7 @@ export default function RootNavigator() {
         // A link from a mail opens once its reader has signed in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={screenOptions}
-        screenLayout={({ children }) => (
-          <Fragment key={language}>{children}</Fragment>
-        )}>
+        screenLayout={screenLayout}>
         {routes.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -1,0 +1,6 @@
+import { createContext, useContext } from 'react'
+
+// False in a screen that another covers, and in a pane whose tab is not chosen.
+export const InView = createContext(true)
+
+export const useIsInView = () => useContext(InView)

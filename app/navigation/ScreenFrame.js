@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useDeferredValue } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
+import { InView } from '../contexts/inView'
+import { useLanguage } from '../contexts/language'
+import { layout } from '../styles/theme'
+
+export const screenOptions = {
+  // Screen draws the header, as the sync strip and the segments hang from it.
+  headerShown: false,
+  // Otherwise a browser gives the covered screen no size, and its list draws every row to fill it.
+  presentation: Platform.select({ web: 'transparentModal', default: 'card' }),
+}
+
+export default function ScreenFrame({ children }) {
+  const { language } = useLanguage()
+  const isFocused = useIsFocused()
+  // The screen that opens is drawn before the one that it covers hears of it.
+  const isInView = useDeferredValue(isFocused)
+  return (
+    <View key={language} style={[layout.fill, !isFocused && styles.covered]}>
+      <InView value={isInView}>{children}</InView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+})
