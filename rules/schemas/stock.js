@@ -99,7 +99,13 @@ export const ledgerEntrySchema = movementSchema.extend({
 
 export const productDetailSchema = productSchema.extend({
   stock: z.array(
-    z.object({ ...place, qty: z.number(), low: z.boolean(), updatedAt: time })
+    z.object({
+      productId: id,
+      ...place,
+      qty: z.number(),
+      low: z.boolean(),
+      updatedAt: time,
+    })
   ),
   lastMovement: movementSchema.nullable(),
 })

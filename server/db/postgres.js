@@ -16,6 +16,8 @@ export function postgresEngine(connectionString, deliver) {
   const config = {
     connectionString,
     application_name: 'treadshift',
+    // The defaults suit spinning disks and long queries: they scan where an index serves, and compile first.
+    options: '-c jit=off -c random_page_cost=1.1',
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit'
+import { omitBy, once } from 'es-toolkit'
 import buildSerializer from 'fast-json-stringify'
 import * as z from 'zod'
 import { refusal } from '#rules/errors.js'
@@ -15,7 +15,10 @@ export function serializerFor(schema) {
 
 export function checkSchemas(app) {
   app.setSerializerCompiler(({ schema }) => serializerFor(schema))
-  app.setValidatorCompiler(({ schema, httpPart }) => (input) => {
+  app.setValidatorCompiler(({ schema, method, httpPart }) => (sent) => {
+    // A filter that is left blank is no filter.
+    const isFilter = method === 'GET' && httpPart === 'querystring'
+    const input = isFilter ? omitBy(sent, (value) => value === '') : sent
     const { value, fields } = validate(schema, input ?? {})
     if (!fields) return { value }
     const isAddress = httpPart === 'params'
