@@ -4,11 +4,11 @@ import { holdingWords, matching } from '../db/filters.js'
 import { readPage } from '../db/paging.js'
 
 export const userSorts = {
-  displayName: 'users.searchText',
-  employeeNo: 'users.employeeKey',
-  email: 'credentials.emailKey',
-  role: 'users.role',
-  active: 'users.active',
+  displayName: ['users.searchText'],
+  employeeNo: ['users.employeeKey'],
+  email: ['credentials.emailKey'],
+  role: ['users.role', 'users.active'],
+  active: ['users.active', 'users.searchText'],
 }
 
 export const selectUsers = (db) =>
@@ -54,7 +54,7 @@ export function listUsers(
         'users.supervisorId': supervisorId,
       })
     )
-  const by = [userSorts[sort], 'users.id']
+  const by = [...userSorts[sort], 'users.id']
   return readPage(query, { ...page, by, toItem: toUser })
 }
 

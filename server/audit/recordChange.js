@@ -1,47 +1,47 @@
 import { isEqual } from 'es-toolkit'
 import { searchTextOf } from '#rules/text.js'
-import { preparedInsert } from '../db/prepared.js'
+import { insertRows } from '../db/insertRows.js'
 
-const insertEntry = preparedInsert('auditLog', [
-  'kind',
-  'recordId',
-  'label',
-  'action',
-  'changes',
-  'searchText',
-  'userId',
-  'at',
-])
+const insertEntries = (trx, actor, entries) =>
+  insertRows(
+    trx,
+    'auditLog',
+    entries.map(({ kind, recordId, label, action, changes = [] }) => ({
+      kind,
+      recordId,
+      label,
+      action,
+      changes: JSON.stringify(changes),
+      searchText: searchTextOf(label, actor.displayName),
+      userId: actor.id,
+      at: Date.now(),
+    }))
+  )
 
-// `changes` is a list of `{ field, from, to }`.
-export const recordAction = (trx, actor, { changes = [], ...entry }) =>
-  insertEntry(trx, {
-    ...entry,
-    changes: JSON.stringify(changes),
-    searchText: searchTextOf(entry.label, actor.displayName),
-    userId: actor.id,
-    at: Date.now(),
-  })
+// The entry's `changes` are a list of `{ field, from, to }`.
+export const recordAction = (trx, actor, entry) =>
+  insertEntries(trx, actor, [entry])
 
-// Logs those of `fields` that differ. With no `before`, the record is new.
-export async function recordChange(
-  trx,
-  actor,
-  { before, after, fields, ...entry }
-) {
-  const changes = fields
+const entryOf = ({ before, after, fields, ...entry }) => ({
+  ...entry,
+  recordId: after.id,
+  action: before ? 'changed' : 'created',
+  changes: fields
     .map((field) => ({
       field,
       from: before?.[field] ?? null,
       to: after[field] ?? null,
     }))
-    .filter(({ from, to }) => !isEqual(from, to))
-  if (changes.length === 0) return
-  const action = before ? 'changed' : 'created'
-  await recordAction(trx, actor, {
-    ...entry,
-    recordId: after.id,
-    action,
-    changes,
-  })
-}
+    .filter(({ from, to }) => !isEqual(from, to)),
+})
+
+// Logs those of each change's `fields` that differ. With no `before`, the record is new.
+export const recordChanges = (trx, actor, changes) =>
+  insertEntries(
+    trx,
+    actor,
+    changes.map(entryOf).filter((entry) => entry.changes.length > 0)
+  )
+
+export const recordChange = (trx, actor, change) =>
+  recordChanges(trx, actor, [change])

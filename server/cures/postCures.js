@@ -1,24 +1,31 @@
-import { groupBy, uniq } from 'es-toolkit'
+import { groupBy, sumBy, uniq } from 'es-toolkit'
 import { wearToAlert } from '#rules/bladders.js'
 import { totalOf } from '#rules/cures.js'
 import { raiseAlert } from '../alerts/raiseAlert.js'
-import { prepared } from '../db/prepared.js'
+import { overRows } from '../db/given.js'
 import { announcePresses } from '../presses/grid.js'
 import { addToOutput } from './addToOutput.js'
 import { appendToLedger } from './appendToLedger.js'
 
-const groupsOf = (rows, keyOf) => Object.values(groupBy(rows, keyOf))
-
-const adderTo = (table, column, key) =>
-  prepared((db, slot) =>
-    db
-      .updateTable(table)
-      .set(column, (eb) => eb(column, '+', slot('count')))
-      .where(key, '=', slot(key))
-      .returningAll()
+// Adds each `{ key, count }` to its row's `column`, and gives those rows.
+const adderTo = (table, column, key, keyType) => (trx, credits) =>
+  overRows(
+    trx,
+    { key: keyType, count: 'bigint' },
+    Object.values(groupBy(credits, (credit) => credit.key)).map((group) => ({
+      ...group[0],
+      count: sumBy(group, ({ count }) => count),
+    })),
+    (given) =>
+      trx
+        .updateTable(table)
+        .from(given)
+        .set(column, (eb) => eb(column, '+', eb.ref('given.count')))
+        .whereRef(`${table}.${key}`, '=', 'given.key')
+        .returningAll()
   )
-const addToStint = adderTo('bladderStints', 'cures', 'seq')
-const addToBladder = adderTo('bladders', 'cureCount', 'id')
+const addToStints = adderTo('bladderStints', 'cures', 'seq', 'bigint')
+const addToBladders = adderTo('bladders', 'cureCount', 'id', 'text')
 
 async function alertOfWear(trx, bladder, wear) {
   const { id, code: bladderCode, cureCount, cureLimit } = bladder
@@ -38,13 +45,13 @@ async function alertOfWear(trx, bladder, wear) {
   })
 }
 
-async function creditBladder(trx, id, count) {
-  const [bladder] = await addToBladder(trx, { id, count })
+async function reviewBladder(trx, bladder, { count }) {
+  const { id } = bladder
   // An admin's correction had already taken off the cures that now leave.
   if (bladder.cureCount < 0) {
     const refund = { bladderId: id, count: -bladder.cureCount, at: Date.now() }
     await appendToLedger(trx, [{ kind: 'correction', ...refund }])
-    await addToBladder(trx, { id, count: refund.count })
+    await addToBladders(trx, [{ key: id, count: refund.count }])
   }
   const wear = bladder.state === 'installed' && wearToAlert(bladder, count)
   if (wear) await alertOfWear(trx, bladder, wear)
@@ -52,12 +59,17 @@ async function creditBladder(trx, id, count) {
 
 async function creditBladders(trx, postings) {
   const credits = postings.filter(({ stint }) => stint)
-  for (const group of groupsOf(credits, ({ stint }) => stint.seq)) {
-    await addToStint(trx, { seq: group[0].stint.seq, ...totalOf(group) })
-  }
-  for (const group of groupsOf(credits, ({ bladderId }) => bladderId)) {
-    await creditBladder(trx, group[0].bladderId, totalOf(group).count)
-  }
+  await addToStints(
+    trx,
+    credits.map(({ stint, count }) => ({ key: stint.seq, count }))
+  )
+  const bladders = await addToBladders(
+    trx,
+    credits.map(({ bladderId, count }) => ({ key: bladderId, count }))
+  )
+  const creditsOf = groupBy(credits, ({ bladderId }) => bladderId)
+  for (const bladder of bladders)
+    await reviewBladder(trx, bladder, totalOf(creditsOf[bladder.id]))
 }
 
 // The one way in for a press's cures: it keeps the ledger, the bladders' counts

@@ -1,26 +1,24 @@
-import { chunk, groupBy, memoize, uniq } from 'es-toolkit'
+import { groupBy, memoize, uniq } from 'es-toolkit'
 import { periodsOf } from '#rules/curePeriods.js'
 import { cureProblem, negated, totalOf } from '#rules/cures.js'
 import { identityKey } from '#rules/text.js'
 import { stintsByPress } from '../bladders/stints.js'
+import { overTexts } from '../db/given.js'
 import { flagIfUnexpected } from './flagIfUnexpected.js'
 import { itemRefusal } from './itemRefusal.js'
 import { spansByPress } from './sheetSpans.js'
+import { ledgerRowsAt, momentOf } from './ledgerRowsAt.js'
 import { postCures } from './postCures.js'
-
-const VALUES_PER_QUERY = 1000
 
 async function pressFinder(trx, items) {
   const keys = uniq(items.map(({ pressCode }) => pressCode)).map(identityKey)
-  const presses = new Map()
-  for (const part of chunk(keys, VALUES_PER_QUERY)) {
-    const rows = await trx
+  const rows = await overTexts(trx, keys, (wanted) =>
+    trx
       .selectFrom('presses')
       .select(['id', 'codeKey', 'status', 'statusSince'])
-      .where('codeKey', 'in', part)
-      .execute()
-    for (const press of rows) presses.set(press.codeKey, press)
-  }
+      .where('codeKey', 'in', wanted)
+  )
+  const presses = new Map(rows.map((press) => [press.codeKey, press]))
   return memoize((code) => presses.get(identityKey(code)))
 }
 
@@ -49,26 +47,13 @@ async function checkedEntries(trx, items) {
 }
 
 // An entry with no clientId repeats any entry of its press and time.
-async function withoutRepeats(trx, pressId, entries) {
+async function withoutRepeats(trx, entries) {
   const seen = new Set()
-  const see = ({ at, clientId }) => seen.add(at).add(`${at} ${clientId ?? ''}`)
-  for (const part of chunk(entries, VALUES_PER_QUERY)) {
-    const stored = await trx
-      .selectFrom('cureLedger')
-      .select(['at', 'clientId'])
-      .where('pressId', '=', pressId)
-      .where(
-        'at',
-        'in',
-        part.map(({ at }) => at)
-      )
-      .where('kind', '=', 'entry')
-      .execute()
-    stored.forEach(see)
-  }
+  const identityOf = (entry) => `${momentOf(entry)} ${entry.clientId ?? ''}`
+  const see = (entry) => seen.add(momentOf(entry)).add(identityOf(entry))
+  for (const stored of await ledgerRowsAt(trx, entries, ['entry'])) see(stored)
   return entries.filter((entry) => {
-    const { at, clientId } = entry
-    const isRepeat = seen.has(clientId ? `${at} ${clientId}` : at)
+    const isRepeat = seen.has((entry.clientId ? identityOf : momentOf)(entry))
     see(entry)
     return !isRepeat
   })
@@ -102,23 +87,25 @@ function postingsOf(entries, periods, spans) {
 
 // Records `{ clientId?, pressCode, at, count, defects? }` items, or refuses them all.
 export async function recordCures(trx, items) {
-  const entries = (await checkedEntries(trx, items)).sort((a, b) => a.at - b.at)
-  if (entries.length === 0) return { created: 0, repeated: 0 }
+  const sent = (await checkedEntries(trx, items)).sort((a, b) => a.at - b.at)
+  const entries = await withoutRepeats(trx, sent)
+  const counts = {
+    created: entries.length,
+    repeated: sent.length - entries.length,
+  }
+  if (entries.length === 0) return counts
   const byPress = groupBy(entries, ({ pressId }) => pressId)
   const range = { from: entries[0].at, to: entries.at(-1).at + 1 }
   const stints = await stintsByPress(trx, Object.keys(byPress), range)
   const spans = await spansByPress(trx, Object.keys(byPress), range)
 
   const postings = []
-  let created = 0
-  for (const [pressId, sent] of Object.entries(byPress)) {
-    const fresh = await withoutRepeats(trx, pressId, sent)
+  for (const [pressId, fresh] of Object.entries(byPress)) {
     const periods = periodsOf(stints[pressId] ?? [], range)
     postings.push(postingsOf(fresh, periods, spans[pressId] ?? []))
-    created += fresh.length
     const latest = fresh.findLast(({ count }) => count > 0)
     if (latest) await flagIfUnexpected(trx, latest.press, latest.at)
   }
   await postCures(trx, postings.flat())
-  return { created, repeated: items.length - created }
+  return counts
 }

@@ -1,5 +1,6 @@
-import { groupBy, pick } from 'es-toolkit'
+import { groupBy } from 'es-toolkit'
 import { DAY } from '#rules/time.js'
+import { overRows } from '../db/given.js'
 import { insertRows } from '../db/insertRows.js'
 
 // A day's only shift, stretched by a change of time zone.
@@ -23,12 +24,13 @@ export async function spansByPress(db, pressIds, { from, to }) {
 }
 
 export async function replaceSpans(trx, oldSpans, newSpans) {
-  for (const span of oldSpans) {
-    await trx
+  await overRows(trx, { pressId: 'text', to: 'bigint' }, oldSpans, (given) =>
+    trx
       .deleteFrom('sheetSpans')
-      .where((eb) => eb.and(pick(span, keys)))
-      .execute()
-  }
+      .where((eb) =>
+        eb(eb.refTuple(...keys), 'in', trx.selectFrom(given).selectAll())
+      )
+  )
   await insertRows(trx, 'sheetSpans', newSpans, {
     columns: [...keys, ...values],
   })

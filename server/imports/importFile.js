@@ -24,7 +24,9 @@ const auditImport = (trx, { admin, kind, filename = '' }, counts) =>
   recordAction(trx, admin, {
     kind: 'import',
     action: 'imported',
-    label: excerptOf(`${filename} (${kind})`.replace(/\p{Cc}/gu, '').trim()),
+    label: excerptOf(
+      `${filename} (${kind})`.replace(/[\p{Cc}\p{Cs}]/gu, '').trim()
+    ),
     changes: Object.entries(counts).map(([field, to]) => ({
       field,
       from: null,

@@ -64,6 +64,14 @@ export async function readIssue(db, user, id) {
   return { ...toIssue(row), timeline }
 }
 
+// As a subquery, so that SQLite skips the years of closed issues in any order and under any filter.
+const amongUnresolved = (db) => (query) =>
+  query.where(
+    'issues.seq',
+    'in',
+    db.selectFrom('issues').select('seq').where('urgency', '>', 0)
+  )
+
 export function listIssues(
   db,
   user,
@@ -75,8 +83,7 @@ export function listIssues(
   )
   const query = selectIssues(db)
     .$call(matching({ ...filters, 'issues.status': status, reporterId }))
-    // Lets the urgency index skip the years of closed issues.
-    .$if(Boolean(onlyUnresolved), (all) => all.where('urgency', '>', 0))
+    .$if(Boolean(onlyUnresolved), amongUnresolved(db))
   return readPage(query, {
     limit,
     after,
@@ -88,7 +95,7 @@ export function listIssues(
 
 export const listOpenIssuesOnPress = (db, user, pressId, page) =>
   readPage(
-    selectIssues(db).where('pressId', '=', pressId).where('urgency', '>', 0),
+    selectIssues(db).where('pressId', '=', pressId).$call(amongUnresolved(db)),
     {
       ...page,
       by: issueSorts.urgent,

@@ -60,6 +60,15 @@ const sqlite = {
       .crossJoin('products')
       .whereRef('products.seq', '=', 'productSearch.rowid')
       .where('productSearch', 'match', slot('grams')),
+  proposes: (eb, { grams }) =>
+    eb(
+      'seq',
+      'in',
+      eb
+        .selectFrom('productSearch')
+        .select('rowid')
+        .where('productSearch', 'match', grams)
+    ),
   values(words) {
     const grams = uniq(words.flatMap(gramsToFind)).slice(0, MAX_GRAMS)
     return { grams: grams.map((gram) => `"${gram}"`).join(' ') }
@@ -74,6 +83,8 @@ const postgres = {
       (query, name) => query.where('searchText', 'like', slot(name)),
       db.selectFrom('products')
     ),
+  proposes: (eb, values) =>
+    eb.and(LIKE_SLOTS.map((name) => eb('searchText', 'like', values[name]))),
   values(words) {
     const longestFirst = sortBy(words, [(word) => -word.length])
     const containing = (word = '') => `%${word.replace(/[\\%_]/g, '\\$&')}%`

@@ -34,7 +34,7 @@ export async function runTask(db, url, input) {
 }
 
 // Work on more rows than this would hold up other requests.
-export const FEW_ROWS = 500
+export const FEW_ROWS = 200
 
 // The same for work on so many `rows`. A few are done sooner without a thread.
 export const runBatch = (db, url, input, rows) =>

@@ -29,6 +29,7 @@ export async function up(db) {
     )`,
     `create index users_by_role on users (role, active, id)`,
     `create index users_by_name on users ("searchText", id)`,
+    `create index users_by_access on users (active, "searchText", id)`,
     `create table sessions (
       "tokenHash" ${key} primary key,
       "userId" ${key} not null references users,

@@ -48,6 +48,8 @@ export async function up(db) {
         or coalesce("reasonCode", "statusReason") is not null)
     )`,
     `create index presses_by_code on presses ("sortKey", id)`,
+    `create index presses_by_line on presses (line, "sortKey", id)`,
+    `create index presses_by_status on presses (status, "sortKey", id)`,
     `create table "gridRevision" (revision bigint primary key)`,
     `insert into "gridRevision" values (0)`,
     // A swap may be dated before the last status change. "at" is when it was

@@ -97,7 +97,14 @@ export const exportQueries = {
         'displayName as scannedByName',
       ])
       .where('removed', '=', 0)
-      .$call(within('openedAt', range))
+      .where(
+        'sessionId',
+        'in',
+        db
+          .selectFrom('countSessions')
+          .select('id')
+          .$call(within('openedAt', range))
+      )
       .orderBy('countSessions.seq')
       .orderBy('products.sortKey'),
 }

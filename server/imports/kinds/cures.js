@@ -3,8 +3,8 @@ import { refusal } from '#rules/errors.js'
 import { cureProblem } from '#rules/cures.js'
 import { cureEntryInput } from '#rules/schemas/cures.js'
 import { isoTime } from '#rules/time.js'
+import { ledgerRowsAt, momentOf } from '../../cures/ledgerRowsAt.js'
 import { recordCures } from '../../cures/recordCures.js'
-import { fromGiven, overRows } from '../../db/given.js'
 import { entryNumberOf, outputKinds } from '../exports/cureRows.js'
 import { aftersOf } from '../planning/compareRecords.js'
 import { reportingUnknown } from '../planning/lookUp.js'
@@ -13,22 +13,10 @@ import { saveInParts } from '../planning/saveInParts.js'
 import { pressesByCode } from './presses.js'
 
 const schema = cureEntryInput.partial({ clientId: true })
-const momentOf = ({ pressId, at }) => `${pressId} ${at}`
 
 // Gives a function from an entry to the recorded rows that it repeats.
 async function recordedLookUp(db, entries) {
-  const moments = new Map(entries.map((entry) => [momentOf(entry), entry]))
-  const rows = await overRows(
-    db,
-    { pressId: 'text', at: 'bigint' },
-    [...moments.values()],
-    (given) =>
-      fromGiven(db, given, 'cureLedger')
-        .whereRef('cureLedger.pressId', '=', 'given.pressId')
-        .whereRef('cureLedger.at', '=', 'given.at')
-        .where('kind', 'in', outputKinds)
-        .selectAll('cureLedger')
-  )
+  const rows = await ledgerRowsAt(db, entries, outputKinds)
   const byMoment = groupBy(rows, momentOf)
   return (entry) =>
     (byMoment[momentOf(entry)] ?? []).filter(
