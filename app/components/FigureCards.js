@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { layout, sizes } from '../styles/theme'
 import Card from './Card'
@@ -15,6 +16,17 @@ export default function FigureCards({ figures }) {
   const isTablet = useWindowDimensions().width >= sizes.column
   const longest = Math.max(...figures.map(({ value }) => value.length))
   const isTight = !isTablet && longest > (figures.length === 3 ? 5 : 8)
+  // A label that wraps must not push its figure below its neighbour's.
+  const [labelHeights, setLabelHeights] = useState({})
+  const level = { minHeight: Math.max(0, ...Object.values(labelHeights)) }
+  const measure =
+    (label) =>
+    ({
+      nativeEvent: {
+        layout: { height },
+      },
+    }) =>
+      setLabelHeights((before) => ({ ...before, [label]: height }))
   return (
     <View style={styles.grid}>
       {figures.map(
@@ -25,8 +37,15 @@ export default function FigureCards({ figures }) {
             style={[styles.card, widthOf(figures.length, isTablet)]}
             onPress={onPress}>
             <View
-              style={[layout.spread, styles.head, !note && styles.stretched]}>
-              <Text variant="caption" style={layout.shrink}>
+              style={[
+                layout.spread,
+                styles.head,
+                note ? level : styles.stretched,
+              ]}>
+              <Text
+                variant="caption"
+                style={layout.shrink}
+                onLayout={note && measure(label)}>
                 {label}
               </Text>
               {icon && <Icon name={icon} size={18} color={color} />}

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Badge from '../../components/Badge'
 import Card from '../../components/Card'
@@ -11,12 +12,7 @@ import { isClash } from './entries/settleClash'
 import { varianceLook } from './looks'
 
 // Expected against counted. A line may lack either, and then brings its own `look`.
-export default function LineCard({
-  line,
-  look = varianceLook(line),
-  onPress,
-  children,
-}) {
+function LineCard({ line, look = varianceLook(line), onPress, children }) {
   const { expectedQty, countedQty, unsent } = line
   const figure = (name, qty) =>
     qty === undefined ? '' : t(`counts.${name}`, { qty: formatNumber(qty) })
@@ -24,7 +20,7 @@ export default function LineCard({
   const counted = figure('counted', countedQty)
 
   return (
-    <Card stripe={look.color} onPress={onPress}>
+    <Card stripe={look.color} onPress={onPress && (() => onPress(line))}>
       <View style={layout.spread}>
         <Text variant="strong" numberOfLines={2} style={layout.shrink}>
           {line.productName}
@@ -55,6 +51,8 @@ export default function LineCard({
     </Card>
   )
 }
+
+export default memo(LineCard)
 
 const styles = StyleSheet.create({
   wraps: { flexWrap: 'wrap', rowGap: 2 },

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { REFRESH_EVERY } from '../../config/settings'
+import { useIsInView } from '../../contexts/inView'
 import { useUser } from '../../contexts/session'
 import { useOutbox } from '../../services/outbox'
 import { linesInView } from './sheet/countSheet'
@@ -19,7 +19,7 @@ export default function useCount(id) {
     persister: null,
     structuralSharing: false,
     refetchInterval: REFRESH_EVERY,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
   })
   useCountEvents(query, id)
 

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native'
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { isRunning } from '#rules/counts.js'
 import { useMay } from '../../contexts/session'
 
@@ -17,7 +17,10 @@ export default function useCountPlace(count) {
   const view = canCount || draft ? wanted : 'summary'
 
   const show = (next) => setPlace({ chosen: next })
-  const setDraft = (next) => setPlace({ chosen: view, draft: next })
+  const setDraft = useCallback(
+    (next) => setPlace({ chosen: view, draft: next }),
+    [view]
+  )
 
   // "Back" takes one step: from the keypad, then from the review.
   usePreventRemove(Boolean(draft) || (isOpen && view === 'summary'), () =>

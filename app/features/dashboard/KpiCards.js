@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
 import FigureCards from '../../components/FigureCards'
 import { t } from '../../contexts/language'
 import { colors } from '../../styles/theme'
@@ -57,7 +58,7 @@ const cards = [
   ['lowStockItems', 'cube', 'LowStock', stockCard],
 ]
 
-export default function KpiCards({ dashboard }) {
+function KpiCards({ dashboard }) {
   const navigation = useNavigation()
   return (
     <FigureCards
@@ -70,3 +71,5 @@ export default function KpiCards({ dashboard }) {
     />
   )
 }
+
+export default memo(KpiCards)

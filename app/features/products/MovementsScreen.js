@@ -17,6 +17,8 @@ export default function MovementsScreen({ route }) {
       {product ? (
         <List
           query={movements}
+          // No row takes the focus, so a keyboard scrolls the list itself.
+          tabIndex={0}
           keyExtractor={({ seq }) => String(seq)}
           header={
             <>

@@ -78,6 +78,7 @@ export default {
       uncounted: 'Not counted',
       matching: 'Matching',
     },
+    tapToCount: 'Tap one to count it',
     keepLevel: 'Their levels stay',
     nothingHere: 'No lines here',
     movedSince: 'Stock moved after the scan: new level %{amount}',

@@ -79,6 +79,7 @@ export default {
       uncounted: 'Sin contar',
       matching: 'Coinciden',
     },
+    tapToCount: 'Toque uno para contarlo',
     keepLevel: 'No cambian',
     nothingHere: 'Aquí no hay líneas',
     movedSince: 'Hubo movimientos tras el escaneo: quedan %{amount}',

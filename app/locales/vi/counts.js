@@ -79,6 +79,7 @@ export default {
       uncounted: 'Chưa đếm',
       matching: 'Khớp',
     },
+    tapToCount: 'Chạm để đếm',
     keepLevel: 'Giữ nguyên tồn kho',
     nothingHere: 'Không có dòng nào',
     movedSince: 'Có nhập xuất sau khi quét: tồn kho mới %{amount}',

@@ -30,7 +30,7 @@ export default {
       outputToday: 'Sản lượng hôm nay',
       pressesRunning: 'Máy đang chạy',
       openIssues: 'Sự cố đang mở',
-      lowStockItems: 'Hàng tồn kho thấp',
+      lowStockItems: 'Tồn kho thấp',
     },
     notes: {
       inRange: '%{cures} trong kỳ',
@@ -43,7 +43,7 @@ export default {
         one: '1 máy đang dừng',
         other: '%{count} máy đang dừng',
       },
-      down: { one: '1 máy dừng do hỏng', other: '%{count} máy dừng do hỏng' },
+      down: { one: '1 dừng do hỏng', other: '%{count} dừng do hỏng' },
       critical: {
         zero: 'Không có khẩn cấp',
         one: '1 khẩn cấp',

@@ -31,7 +31,7 @@ export default [
   {
     name: 'unknown-code',
     path: '/?pane=search',
-    states: ofARecord,
+    states: ['failing', 'offline'],
     reach: tap('products.scan'),
     act: scan('4006381333931'),
   },

@@ -63,6 +63,8 @@ export default function QuantityPad({ count, draft, onClose }) {
             submitBehavior="submit"
             blurOnSubmit={false}
             aria-label={t('counts.quantity')}
+            placeholder={t('counts.quantity')}
+            placeholderTextColor={colors.outline}
             aria-invalid={Boolean(error)}
             maxFontSizeMultiplier={1.2}
             selectionColor={colors.actionText}
@@ -76,10 +78,12 @@ export default function QuantityPad({ count, draft, onClose }) {
           </Text>
         </View>
         <FieldError message={error} />
-        <Keypad
-          onKey={pressKey}
-          decimalMark={decimalMarks[currentLanguage()]}
-        />
+        <View style={styles.keys}>
+          <Keypad
+            onKey={pressKey}
+            decimalMark={decimalMarks[currentLanguage()]}
+          />
+        </View>
       </ScrollView>
       <View style={[layout.page, styles.actions]}>
         <Button
@@ -102,11 +106,16 @@ export default function QuantityPad({ count, draft, onClose }) {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
+    justifyContent: 'flex-end',
     gap: space.sm,
     paddingTop: space.md,
     paddingBottom: 0,
   },
+  // Spare room goes to the keys, then to the figure, which stays beside them.
+  keys: { flexGrow: 100, maxHeight: 504 },
   display: {
+    flexGrow: 1,
+    maxHeight: 120,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,9 +1,10 @@
 import { useEffect, useMemo, useRef } from 'react'
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 import { differs } from '#rules/counts.js'
 import List from '../../../components/List'
 import RefreshFailure from '../../../components/RefreshFailure'
 import Section from '../../../components/Section'
+import Text from '../../../components/Text'
 import { t } from '../../../contexts/language'
 import { colors } from '../../../styles/theme'
 import { formatNumber } from '../../../utils/format'
@@ -61,16 +62,22 @@ export default function CountedLines({ query, count, isBusy, onPress }) {
       query={query}
       items={rows}
       keyExtractor={byProduct}
-      renderItem={({ item }) => (
-        <LineCard line={item} onPress={() => onPress(item)} />
-      )}
+      renderItem={({ item }) => <LineCard line={item} onPress={onPress} />}
       header={
         <>
           <RefreshFailure query={query} />
           <CountNotice count={count} stages={['submitted', 'recount']} />
           <Section
             title={t('counts.countedHeading')}
-            aside={isBusy ? spinner : lines.length > 0 && tally}
+            aside={
+              isBusy
+                ? spinner
+                : lines.length > 0 && (
+                    <Text variant="caption" style={styles.tally}>
+                      {tally}
+                    </Text>
+                  )
+            }
           />
         </>
       }
@@ -82,3 +89,5 @@ export default function CountedLines({ query, count, isBusy, onPress }) {
     />
   )
 }
+
+const styles = StyleSheet.create({ tally: { flex: 1, textAlign: 'right' } })

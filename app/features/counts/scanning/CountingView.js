@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { excerptOf } from '#rules/text.js'
 import Button from '../../../components/Button'
@@ -29,6 +29,7 @@ export default function CountingView({ query, count, place }) {
   const { question } = useQuestion()
   const isFocused = useIsFocused()
   const [isPicking, setIsPicking] = useState(false)
+  const open = useCallback((line) => openLine(line, setDraft), [setDraft])
 
   return (
     <CountFrame
@@ -62,7 +63,7 @@ export default function CountingView({ query, count, place }) {
         query={query}
         count={count}
         isBusy={lookUp.isBusy}
-        onPress={(line) => openLine(line, setDraft)}
+        onPress={open}
       />
       {isPicking && (
         <ProductPicker

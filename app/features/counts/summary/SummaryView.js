@@ -34,6 +34,7 @@ const readLatest = (id) => syncSheet(id, JUST_READ).catch(() => {})
 export default function SummaryView({ query, count, place }) {
   const { canCount, show, setDraft } = place
   const { session } = count
+  const isCounting = canCount && session.status === 'open'
   const mayManage = useMay('counts.manage')
   const steps = useCountSteps(count)
   const [only, setOnly] = useState(null)
@@ -59,7 +60,10 @@ export default function SummaryView({ query, count, place }) {
     ) : (
       <Section
         title={t(`counts.parts.${item.part}`)}
-        aside={item.part === 'uncounted' && t('counts.keepLevel')}
+        aside={
+          item.part === 'uncounted' &&
+          t(isCounting ? 'counts.tapToCount' : 'counts.keepLevel')
+        }
       />
     )
 

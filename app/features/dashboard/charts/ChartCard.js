@@ -7,6 +7,7 @@ import { t } from '../../../contexts/language'
 import { scopeLabel } from '../filters/labels'
 import Axes from './Axes'
 import Readout from './Readout'
+import ValueTag from './ValueTag'
 import geometry from './geometry'
 
 // The plots share what the rest of the dashboard leaves of the screen. A small phone scrolls.
@@ -70,6 +71,13 @@ export default function ChartCard({
             <Svg width={width} height={height}>
               <Axes plot={plot} width={width} />
               {draw(plot, chosen)}
+              {chosen && (
+                <ValueTag
+                  text={valueText(valueOf(chosen))}
+                  x={plot.xOf(chosen)}
+                  plotWidth={width}
+                />
+              )}
             </Svg>
           )}
         </View>

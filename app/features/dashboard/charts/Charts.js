@@ -1,11 +1,11 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import EmptyState from '../../../components/EmptyState'
 import { t } from '../../../contexts/language'
 import CuresChart from './CuresChart'
 import DefectChart from './DefectChart'
 import chartData from './chartData'
 
-export default function Charts({ dashboard }) {
+function Charts({ dashboard }) {
   const data = useMemo(() => chartData(dashboard), [dashboard])
   if (data.bars.length === 0) {
     return (
@@ -23,3 +23,5 @@ export default function Charts({ dashboard }) {
     </>
   )
 }
+
+export default memo(Charts)

@@ -13,7 +13,7 @@ function ticksUpTo(highest) {
   return Array.from({ length }, (_, index) => index * step)
 }
 
-const widthOf = (labels) =>
+export const widthOf = (labels) =>
   Math.max(...labels.map((label) => label.length)) * LETTER_WIDTH
 
 // As many of the dates as fit, always with the last.

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
+import { useIsInView } from '../../../contexts/inView'
 
 // The sync strip dates a screen by its queries. This one stands for the catalogue,
 // while the screen shows what was synced at `syncedAt`.
@@ -11,6 +11,6 @@ export default function useStaleMark(syncedAt) {
     staleTime: 'static',
     persister: undefined,
     enabled: Boolean(syncedAt),
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
   })
 }
