@@ -20,7 +20,7 @@ function needsBySize(items, spares) {
 }
 
 // The bladders that reach their limit by the end of the next shift, soonest first.
-export async function readBladdersDue(db, now = Date.now()) {
+export default async function readBladdersDue(db, now = Date.now()) {
   const calendar = await readCalendar(db)
   const thisShift = calendar.shiftAt(now)
   const shifts = [thisShift, calendar.shiftAt(thisShift.to)]

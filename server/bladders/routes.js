@@ -25,13 +25,15 @@ import {
   undoScrapInput,
 } from '#rules/schemas/presses.js'
 import { created } from '../http/replies.js'
+import { overAllPresses } from '../presses/overAllPresses.js'
 import { correctCount, undoScrap } from './corrections.js'
-import { readBladdersDue } from './due.js'
 import { listBladderIssues, readBladderHistory } from './history.js'
 import { bladderSorts, findBladder, listBladders } from './records.js'
 import { registerBatch } from './registerBatch.js'
 import { insertBladder, updateBladder } from './saveBladder.js'
-import { listSpares } from './spares.js'
+
+const dueTask = new URL('./due.js', import.meta.url)
+const sparesTask = new URL('./spares.js', import.meta.url)
 
 const bladderQuery = tableQuery(Object.keys(bladderSorts)).extend({
   state: choices(bladderStates).optional(),
@@ -59,7 +61,7 @@ export default async function bladderRoutes(app, { db }) {
       summary: 'The bladders that reach their limit this shift or next',
       response: { 200: bladdersDueSchema },
     },
-    handler: () => readBladdersDue(db),
+    handler: () => overAllPresses(db, dueTask),
   })
 
   app.get('/bladders/spares', {
@@ -68,7 +70,10 @@ export default async function bladderRoutes(app, { db }) {
       summary: 'How many days the spares of each size will last',
       response: { 200: pageOf(sparesSchema) },
     },
-    handler: async () => ({ items: await listSpares(db), next: null }),
+    handler: async () => ({
+      items: await overAllPresses(db, sparesTask),
+      next: null,
+    }),
   })
 
   app.get('/bladders/:id', {

@@ -23,7 +23,7 @@ export const countSpares = (db) => countBySize(db, onlyInstallable)
 
 // For each size, how many days its spares will last. Bladders go as fast as the
 // presses wear them out, or as fast as they were lately scrapped if that is faster.
-export async function listSpares(db, now = Date.now()) {
+export default async function listSpares(db, now = Date.now()) {
   const spares = await countSpares(db)
   const scrapped = await countBySize(db, (all) =>
     all.where('scrappedAt', '>', now - SCRAP_DAYS * DAY)

@@ -6,11 +6,10 @@ import {
   sheetParams,
   sheetSchema,
 } from '#rules/schemas/cures.js'
-import { findShift } from '../plant/shifts.js'
+import { overAllPresses } from '../presses/overAllPresses.js'
 import { runBatch } from '../tasks/runTask.js'
-import { readSheet } from './readSheet.js'
-import { saveSheet } from './saveSheet.js'
 
+const sheetTask = new URL('./answerSheet.js', import.meta.url)
 const feedTask = new URL('./feedCures.js', import.meta.url)
 
 // Room for a full batch with long clientIds.
@@ -36,7 +35,7 @@ export default async function cureRoutes(app, { db }) {
       params: sheetParams,
       response: { 200: sheetSchema },
     },
-    handler: async ({ params }) => readSheet(db, await findShift(db, params)),
+    handler: ({ params }) => overAllPresses(db, sheetTask, { params }),
   })
 
   app.route({
@@ -51,11 +50,7 @@ export default async function cureRoutes(app, { db }) {
       body: sheetInput,
       response: { 200: savedSheetSchema },
     },
-    async handler({ user, params, body }) {
-      const outdated = await db.write(async (trx) =>
-        saveSheet(trx, user, await findShift(trx, params), body)
-      )
-      return { ...(await readSheet(db, await findShift(db, params))), outdated }
-    },
+    handler: ({ user, params, body }) =>
+      overAllPresses(db, sheetTask, { params, user, body }),
   })
 }

@@ -72,7 +72,7 @@ const amongUnresolved = (db) => (query) =>
     db.selectFrom('issues').select('seq').where('urgency', '>', 0)
   )
 
-export function listIssues(
+export async function listIssues(
   db,
   user,
   { limit, after, sort, status, ...filters }
@@ -81,16 +81,23 @@ export function listIssues(
   const onlyUnresolved = status?.every((status) =>
     unresolvedStatuses.includes(status)
   )
-  const query = selectIssues(db)
+  const query = db
+    .selectFrom('issues')
+    .select('seq')
     .$call(matching({ ...filters, 'issues.status': status, reporterId }))
     .$if(Boolean(onlyUnresolved), amongUnresolved(db))
-  return readPage(query, {
+  // The page is chosen first, so that a sort over years of issues joins nothing.
+  const { items: seqs, next } = await readPage(query, {
     limit,
     after,
     by: issueSorts[sort],
     order: 'desc',
-    toItem: toIssue,
+    toItem: ({ seq }) => seq,
   })
+  if (seqs.length === 0) return { items: [], next }
+  const rows = await selectIssues(db).where('issues.seq', 'in', seqs).execute()
+  const bySeq = new Map(rows.map((row) => [row.seq, row]))
+  return { items: seqs.map((seq) => toIssue(bySeq.get(seq))), next }
 }
 
 export const listOpenIssuesOnPress = (db, user, pressId, page) =>

@@ -1,4 +1,5 @@
 import { identity } from 'es-toolkit'
+import { sql } from 'kysely'
 import { tierOf } from '#rules/productSearch.js'
 import { readPage } from '../db/paging.js'
 import { runTask } from '../tasks/runTask.js'
@@ -21,10 +22,21 @@ const mayMatch = (db, search) => (eb) =>
     ),
   ])
 
+function selectMatches(db, scope, search) {
+  const matches = selectScope(db, scope).where(mayMatch(db, search))
+  const hasTrigrams = search.words.some((word) => word.length >= 3)
+  if (db.engine === 'sqlite' || !hasTrigrams) return matches
+  // The offset makes PostgreSQL find the matches first. Else it walks all products
+  // in order, expecting matches to be spread evenly, though alike names sort together.
+  return db
+    .selectFrom(matches.select('sortKey').offset(sql.lit(0)).as('matches'))
+    .selectAll()
+}
+
 export default async function readSorted(db, { search, scope, sort, page }) {
-  const query = selectScope(db, scope).$if(Boolean(search), (all) =>
-    all.where(mayMatch(db, search))
-  )
+  const query = search
+    ? selectMatches(db, scope, search)
+    : selectScope(db, scope)
   const by = [productSorts[sort], 'seq']
   const { items, next } = await readPage(query, {
     ...page,

@@ -17,7 +17,8 @@ const openPool = once(async () => {
   })
 })
 
-const runHere = async (db, url, input) => (await import(url)).default(db, input)
+export const runHere = async (db, url, input) =>
+  (await import(url)).default(db, input)
 
 // Runs the default export of the module at `url` as `task(db, input)` on
 // another thread, so that long work holds up no request.

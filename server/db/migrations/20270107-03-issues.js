@@ -24,7 +24,7 @@ export async function up(db) {
       check (status in ('open', 'acknowledged') or "resolutionNote" is not null)
     )`,
     `create index issues_by_reporter on issues ("reporterId", seq)`,
-    `create index issues_by_press on issues ("pressId", "capturedAt")`,
+    `create index issues_by_press on issues ("pressId", "capturedAt", urgency)`,
     `create index issues_by_bladder on issues ("bladderId")`,
     `create index issues_by_urgency on issues (urgency, seq)`,
     `create table "issueTimeline" (
