@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { layout } from '../styles/theme'
+import { evenShare, layout } from '../styles/theme'
 import Chip from './Chip'
 import FieldError from './FieldError'
 
@@ -17,10 +17,7 @@ export default function Choices({
   optional,
   children,
 }) {
-  const width = [
-    fill && styles.fill,
-    columns && { minWidth: `${90 / columns}%` },
-  ]
+  const width = [fill && styles.fill, columns && evenShare(`${90 / columns}%`)]
   return (
     <View style={layout.stack}>
       <View role="radiogroup" aria-label={label} style={layout.wrap}>

@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
   state: {
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: 40,
+    paddingVertical: space.xl,
     paddingHorizontal: space.lg,
   },
   disc: {

@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native'
 import { forgetLaterPages } from '../hooks/usePages'
 import { layout, space } from '../styles/theme'
 import EmptyState from './EmptyState'
+import ListCell from './ListCell'
 import LoadState from './LoadState'
+
+// As on phones. The web's default draws twice as much that is out of sight.
+const DRAW_AHEAD = 250
 
 const Gap = () => <View style={styles.gap} />
 const byId = (item) => item.id
@@ -34,6 +38,8 @@ export default function List({
       <FlashList
         data={items ?? []}
         keyExtractor={byId}
+        CellRendererComponent={ListCell}
+        drawDistance={DRAW_AHEAD}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={
           header ? <View style={styles.header}>{header}</View> : null

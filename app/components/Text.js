@@ -2,12 +2,14 @@ import { Text as NativeText } from 'react-native'
 import { currentLanguage } from '../contexts/language'
 import { fonts, type } from '../styles/theme'
 
-// Fauna One has no Vietnamese letters.
+// Fauna One has no Vietnamese letters. The product's name needs none.
 const vietnameseTitle = { fontFamily: fonts.regular }
 
 export default function Text({ variant = 'body', color, style, ...props }) {
   const lacksLetters =
-    currentLanguage() === 'vi' && type[variant].fontFamily === fonts.title
+    currentLanguage() === 'vi' &&
+    variant !== 'brand' &&
+    type[variant].fontFamily === fonts.title
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}

@@ -4,7 +4,7 @@ import Icon from '../components/Icon'
 import Text from '../components/Text'
 import Touchable from '../components/Touchable'
 import { t } from '../contexts/language'
-import { colors } from '../styles/theme'
+import { colors, evenShare } from '../styles/theme'
 
 export default function TabBar({ tabs, current, onChange }) {
   const { bottom } = useSafeAreaInsets()
@@ -53,9 +53,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.bar,
   },
   tab: {
-    flexGrow: 1,
-    // Five tabs are equally wide, until one needs more for its name.
-    minWidth: '18%',
+    ...evenShare('18%'),
     maxWidth: 160,
     minHeight: 64,
     alignItems: 'center',

@@ -3,8 +3,10 @@ import Button from '../components/Button'
 import List from '../components/List'
 import Screen from '../components/Screen'
 import Section from '../components/Section'
+import { useConnection } from '../contexts/connection'
 import { t } from '../contexts/language'
 import { outbox, useOutbox } from '../services/outbox'
+import { toast } from '../services/toast'
 import OutboxCard from './OutboxCard'
 
 const headed = (heading, items) =>
@@ -26,6 +28,8 @@ export default function OutboxScreen() {
     setIsSending(true)
     await outbox().sendNow()
     setIsSending(false)
+    if (waiting.length > 0 && !useConnection.getState().isOnline)
+      toast(t('outbox.stillOffline'), 'info')
   }
 
   return (

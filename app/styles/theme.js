@@ -1,5 +1,5 @@
 import { DarkTheme } from '@react-navigation/native'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { colors } from '#rules/theme.js'
 
 export * from '#rules/theme.js'
@@ -57,6 +57,13 @@ export const layout = StyleSheet.create({
   page: { ...column, padding: space.lg, gap: space.lg },
   pressed: { opacity: 0.7 },
 })
+
+// For things in a row that are equally wide, until one needs more for its words.
+export const evenShare = (share) =>
+  Platform.select({
+    web: { flexGrow: 1, flexBasis: share, minWidth: 'fit-content' },
+    default: { flexGrow: 1, minWidth: share },
+  })
 
 // Paper draws only the dialogs' backdrop.
 export const paperTheme = { dark: true, colors: { backdrop: colors.scrim } }

@@ -1,12 +1,13 @@
 import { useState } from 'react'
+import Button from '../../components/Button'
 import Card from '../../components/Card'
-import LoadState from '../../components/LoadState'
 import Row from '../../components/Row'
 import Section from '../../components/Section'
 import SwitchRow from '../../components/SwitchRow'
 import { t } from '../../contexts/language'
 import { useMay } from '../../contexts/session'
 import { openSystemSettings } from '../../services/push/notifications'
+import { errorText } from '../../utils/errorText'
 import { formatMoment } from '../../utils/format'
 import MyLinesSheet from './MyLinesSheet'
 import OffShiftSheet from './OffShiftSheet'
@@ -37,7 +38,24 @@ function SilenceRows() {
   const { query, lines, offShiftUntil, endOffShift } = useAlertSettings()
   const [sheet, setSheet] = useState(null)
   const close = () => setSheet(null)
-  if (!query.data) return <LoadState query={query} />
+  if (!query.data) {
+    return (
+      <Row
+        icon="moon-outline"
+        title={`${t('alertSettings.myLines')} · ${t('alertSettings.offShift')}`}
+        caption={query.error ? errorText(query.error) : t('common.loading')}
+        trailing={
+          query.error && (
+            <Button
+              kind="link"
+              label={t('common.retry')}
+              onPress={() => query.refetch()}
+            />
+          )
+        }
+      />
+    )
+  }
   return (
     <>
       <Row

@@ -1,4 +1,5 @@
 import List from '../../components/List'
+import RefreshFailure from '../../components/RefreshFailure'
 import Section from '../../components/Section'
 import { t } from '../../contexts/language'
 import AlertCard from './AlertCard'
@@ -41,6 +42,7 @@ export default function AlertsPane() {
       header={
         <>
           <AlertFilters value={filter} onChange={setFilter} />
+          <RefreshFailure query={query} />
           <SilenceNotice />
         </>
       }

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import FilterChips from '../../components/FilterChips'
 import List from '../../components/List'
 import Screen from '../../components/Screen'
-import { t } from '../../contexts/language'
+import { noPressesYet } from '../presses/looks'
 import SheetFooter from './SheetFooter'
 import SheetNotices from './SheetNotices'
 import SheetRow from './SheetRow'
@@ -54,11 +54,7 @@ export default function ShiftSheet({ title, ...choice }) {
           <SheetRow row={item} onPress={() => open(item)} />
         )}
         header={header}
-        empty={{
-          icon: 'clipboard-outline',
-          title: t('presses.emptyTitle'),
-          message: t('presses.emptyMessage'),
-        }}
+        empty={noPressesYet()}
       />
       {openIndex >= 0 && (
         <TotalPad

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { unresolvedStatuses } from '#rules/issues.js'
 import Badge from '../../components/Badge'
@@ -10,7 +11,7 @@ import { colors, layout } from '../../styles/theme'
 import { formatMoment } from '../../utils/format'
 import { issueStatusLook, issueTitle, severityLook, unsentLook } from './looks'
 
-export default function IssueCard({ issue }) {
+function IssueCard({ issue }) {
   const navigation = useNavigation()
   const isOwn = useUser().id === issue.reporterId
   const { id, outboxItem } = issue
@@ -48,5 +49,7 @@ export default function IssueCard({ issue }) {
     </Card>
   )
 }
+
+export default memo(IssueCard)
 
 const styles = StyleSheet.create({ foot: { flexWrap: 'wrap', rowGap: 2 } })

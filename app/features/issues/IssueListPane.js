@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import FloatingButton from '../../components/FloatingButton'
 import List from '../../components/List'
+import RefreshFailure from '../../components/RefreshFailure'
 import { t } from '../../contexts/language'
 import IssueCard from './IssueCard'
 import IssueFilters from './IssueFilters'
@@ -17,7 +18,12 @@ export default function IssueListPane() {
         items={issues}
         keyExtractor={(issue) => issue.id ?? issue.clientId}
         renderItem={({ item }) => <IssueCard issue={item} />}
-        header={<IssueFilters filters={filters} filter={filter} />}
+        header={
+          <>
+            <IssueFilters filters={filters} filter={filter} />
+            <RefreshFailure query={query} />
+          </>
+        }
         empty={
           isFiltered
             ? {

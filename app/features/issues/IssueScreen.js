@@ -1,5 +1,6 @@
 import { actionsOn } from '#rules/issues.js'
 import LoadState from '../../components/LoadState'
+import RefreshFailure from '../../components/RefreshFailure'
 import Screen from '../../components/Screen'
 import { REFRESH_EVERY } from '../../config/settings'
 import { t } from '../../contexts/language'
@@ -20,6 +21,7 @@ export default function IssueScreen({ route }) {
       scroll
       title={t(issue ? `issues.ofCategory.${issue.category}` : 'issues.issue')}
       footer={hasActions && <IssueActions issue={issue} />}>
+      <RefreshFailure query={query} />
       {issue ? <IssueDetails issue={issue} /> : <LoadState query={query} />}
     </Screen>
   )

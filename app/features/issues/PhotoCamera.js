@@ -9,10 +9,10 @@ import { t } from '../../contexts/language'
 import useCameraAccess from '../../hooks/useCameraAccess'
 import { layout } from '../../styles/theme'
 
-const FRAME_WAIT = 100
+const FRAME_WAIT = 500
 
 // A browser calls its camera ready before the first frame has come.
-async function takePicture(camera, triesLeft = 100) {
+async function takePicture(camera, triesLeft = 30) {
   try {
     return await camera.current.takePictureAsync({ imageType: 'jpg' })
   } catch (error) {

@@ -32,6 +32,10 @@ export default function ReportIssueScreen({ route }) {
     value,
     ...severityLook(value),
   }))
+  const choice = (name) => ({
+    ...form.field(name),
+    error: form.errorOf(name) && t('common.chooseOne'),
+  })
 
   return (
     <Screen
@@ -58,7 +62,7 @@ export default function ReportIssueScreen({ route }) {
           columns={3}
           label={t('issues.category')}
           options={categoryOptions}
-          {...form.field('category')}
+          {...choice('category')}
         />
       </Section>
       <Section title={t('issues.severity')}>
@@ -66,7 +70,7 @@ export default function ReportIssueScreen({ route }) {
           columns={4}
           label={t('issues.severity')}
           options={severityOptions}
-          {...form.field('severity')}
+          {...choice('severity')}
         />
       </Section>
       <SymptomFields form={form} />

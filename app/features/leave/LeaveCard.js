@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
 import { View } from 'react-native'
 import Card from '../../components/Card'
 import Status from '../../components/Status'
@@ -7,7 +8,7 @@ import { colors, layout } from '../../styles/theme'
 import { formatMoment } from '../../utils/format'
 import { datesText, daysText, messageLook } from './looks'
 
-export default function LeaveCard({ message, isReceived }) {
+function LeaveCard({ message, isReceived }) {
   const navigation = useNavigation()
   const look = messageLook(message, isReceived)
   const { id } = message
@@ -36,3 +37,5 @@ export default function LeaveCard({ message, isReceived }) {
     </Card>
   )
 }
+
+export default memo(LeaveCard)

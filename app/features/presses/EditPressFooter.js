@@ -12,6 +12,8 @@ export default function EditPressFooter({
   reportInstead,
 }) {
   const { failure } = form
+  const { status, bladderOut, incoming } = form.values
+  const awaitsBladder = status === 'running' && bladderOut && !incoming
   const isOffline = failure?.code === 'connection_needed'
   const help = {
     connection_needed: t('pressEdit.offlineHelp'),
@@ -38,7 +40,7 @@ export default function EditPressFooter({
         </Notice>
       )}
       <Text variant="caption" aria-live="polite">
-        {summary}
+        {awaitsBladder ? t('pressEdit.chooseNext') : summary}
       </Text>
       <SaveButton form={{ ...form, failure: null }} />
     </>

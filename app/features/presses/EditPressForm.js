@@ -20,6 +20,11 @@ export default function EditPressForm({ opened }) {
     ...pressStatusLook(value),
   }))
 
+  function chooseStatus(next) {
+    form.set({ status: next })
+    form.clearErrors()
+  }
+
   return (
     <Screen
       scroll
@@ -31,6 +36,7 @@ export default function EditPressForm({ opened }) {
           label={t('pressEdit.status')}
           options={statusOptions}
           {...form.field('status')}
+          onChange={chooseStatus}
         />
       </Section>
       {needsReason(status) && (

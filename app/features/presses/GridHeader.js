@@ -1,30 +1,23 @@
 import { View } from 'react-native'
-import FilterChips from '../../components/FilterChips'
+import RefreshFailure from '../../components/RefreshFailure'
 import SearchField from '../../components/SearchField'
 import { t } from '../../contexts/language'
 import { layout } from '../../styles/theme'
+import LineChips from './LineChips'
 import PressCounters from './PressCounters'
 import ShiftMenu from './ShiftMenu'
 
 export default function GridHeader({ grid, onOpen }) {
   const { filters, filter, lines, onLine, shown } = grid
-  const lineOptions = [
-    { value: null, label: t('presses.allLines') },
-    ...lines.map((line) => ({ value: line, label: line })),
-  ]
   return (
     <>
+      <RefreshFailure query={grid.query} />
       <PressCounters
         presses={onLine}
         value={filters.counter}
         onChange={(counter) => filter({ counter })}
       />
-      <FilterChips
-        label={t('presses.lines')}
-        options={lineOptions}
-        value={filters.line}
-        onChange={(line) => filter({ line })}
-      />
+      <LineChips lines={lines} value={filters.line} filter={filter} />
       <View style={layout.row}>
         <View style={layout.fill}>
           <SearchField

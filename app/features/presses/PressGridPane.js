@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCallback } from 'react'
-import { StyleSheet, View } from 'react-native'
 import FloatingButton from '../../components/FloatingButton'
 import List from '../../components/List'
 import Section from '../../components/Section'
 import { t } from '../../contexts/language'
-import { layout } from '../../styles/theme'
 import GridHeader from './GridHeader'
-import PressTile from './PressTile'
+import PressRow from './PressRow'
+import { noPressesYet } from './looks'
 import usePressGrid from './usePressGrid'
 
 export default function PressGridPane() {
@@ -21,17 +20,7 @@ export default function PressGridPane() {
 
   function drawRow({ item: { line, presses } }) {
     if (!presses) return <Section title={t('presses.line', { line })} />
-    return (
-      <View style={styles.row}>
-        {Array.from({ length: grid.columns }, (_, column) => (
-          <View key={column} style={layout.fill}>
-            {presses[column] && (
-              <PressTile press={presses[column]} onOpen={open} />
-            )}
-          </View>
-        ))}
-      </View>
-    )
+    return <PressRow presses={presses} columns={grid.columns} onOpen={open} />
   }
 
   return (
@@ -53,11 +42,7 @@ export default function PressGridPane() {
                   onPress: grid.clearFilters,
                 },
               }
-            : {
-                icon: 'grid-outline',
-                title: t('presses.emptyTitle'),
-                message: t('presses.emptyMessage'),
-              }
+            : noPressesYet()
         }
       />
       <FloatingButton
@@ -67,5 +52,3 @@ export default function PressGridPane() {
     </>
   )
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 10 } })

@@ -9,7 +9,7 @@ import Sheet from '../../components/Sheet'
 import Status from '../../components/Status'
 import { t } from '../../contexts/language'
 import { pressMatches } from './gridFilters'
-import { pressStatusLook } from './looks'
+import { noPressesYet, pressStatusLook } from './looks'
 import usePresses from './usePresses'
 
 // Calls `onPick` with a press's id, or with null for `noneLabel`.
@@ -62,7 +62,11 @@ export default function PressPicker({ noneLabel, onPick, onClose }) {
             onSubmitEditing={() => matches?.length === 1 && pick(matches[0].id)}
           />
         }
-        empty={{ icon: 'search', title: t('presses.noMatch') }}
+        empty={
+          search
+            ? { icon: 'search', title: t('presses.noMatch') }
+            : noPressesYet()
+        }
       />
     </Sheet>
   )

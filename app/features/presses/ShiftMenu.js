@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { may } from '#rules/permissions.js'
 import Chip from '../../components/Chip'
@@ -23,7 +23,7 @@ const pages = [
   },
 ]
 
-export default function ShiftMenu() {
+function ShiftMenu() {
   const navigation = useNavigation()
   const user = useUser()
   const [isOpen, setIsOpen] = useState(false)
@@ -62,5 +62,7 @@ export default function ShiftMenu() {
     </>
   )
 }
+
+export default memo(ShiftMenu)
 
 const styles = StyleSheet.create({ button: { alignSelf: 'stretch' } })

@@ -27,3 +27,9 @@ export const bladderLine = (bladder) =>
         limit: formatNumber(bladder.cureLimit),
       })
     : t('presses.noBladder')
+
+export const noPressesYet = () => ({
+  icon: 'grid-outline',
+  title: t('presses.emptyTitle'),
+  message: t('presses.emptyMessage'),
+})

@@ -37,11 +37,19 @@ export default function useEditPress(opened) {
     navigation.popTo('Home', { pane: 'presses' })
   }
 
+  function check(edit, { incoming }) {
+    const problem = pressEditProblem(press, edit, incoming)
+    // Half way through a swap, it is the new bladder that is missing.
+    const isHalfASwap =
+      edit.bladderOut && problem?.code === 'running_needs_bladder'
+    return isHalfASwap ? { ...problem, field: 'bladderInId' } : problem
+  }
+
   const form = useForm({
     defaults: valuesOf(press),
     schema: pressEditInput,
     toInput: (values) => toEdit(press, values),
-    check: (edit, { incoming }) => pressEditProblem(press, edit, incoming),
+    check,
     save,
   })
   useLeaveGuard(form)

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { counters, gridRows, linesOf, pressMatches } from './gridFilters'
 import usePresses from './usePresses'
@@ -31,12 +31,17 @@ export default function usePressGrid() {
     }
   }, [query.data, filters, columns])
 
+  const filter = useCallback(
+    (changes) => setFilters((before) => ({ ...before, ...changes })),
+    []
+  )
+
   return {
     ...view,
     query,
     columns,
     filters,
-    filter: (changes) => setFilters({ ...filters, ...changes }),
+    filter,
     clearFilters: () => setFilters(noFilters),
   }
 }

@@ -2,7 +2,6 @@ import { useEffect, useMemo, useRef } from 'react'
 import { ActivityIndicator, Keyboard, View } from 'react-native'
 import { parseSearch } from '#rules/productSearch.js'
 import List from '../../components/List'
-import ListCell from '../../components/ListCell'
 import RefreshFailure from '../../components/RefreshFailure'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
@@ -59,7 +58,6 @@ export default function ProductList({ typed = '', low, intro, onPress }) {
           </>
         )
       }
-      CellRendererComponent={ListCell}
       extraData={search}
       onScrollBeginDrag={Keyboard.dismiss}
       renderItem={({ item }) => (

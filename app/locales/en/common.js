@@ -19,6 +19,7 @@ export default {
       'This is not stored on the phone yet. It loads as soon as the plant server answers.',
     deviceError:
       'This phone could not do that. Check that it has free space, and try again.',
+    chooseOne: 'Choose one.',
     checkFields: 'Not saved yet. See the marked field.',
     showTyping: 'Show what is typed',
     hideTyping: 'Hide what is typed',
@@ -58,6 +59,8 @@ export default {
     waiting: 'Waiting to send',
     refused: 'Needs attention',
     sendNow: 'Send now',
+    stillOffline:
+      'The plant server does not answer. This is sent as soon as it does.',
     fix: 'Fix',
     savedAt: 'Saved %{time}',
     photos: { one: '1 photo', other: '%{count} photos' },

@@ -44,8 +44,6 @@ export default {
     shift: 'Shift %{shift} · %{day}',
     underWay: 'under way',
     ended: 'ended',
-    earlierShift: 'Earlier shift',
-    laterShift: 'Later shift',
     open: 'Open %{shift}',
     justBegun: 'This shift has only just begun',
     unsavedElsewhere: 'Another shift has unsaved totals',

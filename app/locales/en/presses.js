@@ -71,6 +71,7 @@ export default {
     scrap: 'Scrap',
     scrapReason: 'Reason for scrapping',
     install: 'Install',
+    chooseNext: 'Now choose the bladder to install, further down.',
     scanTag: 'Scan tag',
     scannedAPress: "That is a press's label. Scan the tag on the bladder.",
     unused: 'new',

@@ -19,6 +19,7 @@ export default {
       'Aún no está guardado en el teléfono. Se cargará en cuanto responda el servidor de la planta.',
     deviceError:
       'Este teléfono no pudo hacerlo. Compruebe que tiene espacio libre y vuelva a probar.',
+    chooseOne: 'Elija una opción.',
     checkFields: 'Sin guardar. Revise el campo marcado.',
     showTyping: 'Mostrar lo escrito',
     hideTyping: 'Ocultar lo escrito',
@@ -61,6 +62,8 @@ export default {
     waiting: 'Por enviar',
     refused: 'Requiere atención',
     sendNow: 'Enviar ahora',
+    stillOffline:
+      'El servidor de planta no responde. Se enviará en cuanto responda.',
     fix: 'Corregir',
     savedAt: 'Guardado %{time}',
     photos: { one: '1 foto', other: '%{count} fotos' },

@@ -45,8 +45,6 @@ export default {
     shift: 'Turno %{shift} · %{day}',
     underWay: 'en curso',
     ended: 'terminado',
-    earlierShift: 'Turno anterior',
-    laterShift: 'Turno posterior',
     open: 'Abrir %{shift}',
     justBegun: 'Este turno acaba de empezar',
     unsavedElsewhere: 'Otro turno tiene totales sin guardar',

@@ -72,6 +72,7 @@ export default {
     scrap: 'Desechar',
     scrapReason: 'Motivo para desecharla',
     install: 'Instalar',
+    chooseNext: 'Ahora elija, más abajo, la vejiga que instala.',
     scanTag: 'Escanear',
     scannedAPress: 'Esa etiqueta es de una prensa. Escanee la de la vejiga.',
     unused: 'nueva',

@@ -19,6 +19,7 @@ export default {
       'Nội dung này chưa có trên điện thoại. Nó sẽ được tải ngay khi máy chủ nhà máy trả lời.',
     deviceError:
       'Điện thoại không thực hiện được. Hãy kiểm tra dung lượng trống rồi thử lại.',
+    chooseOne: 'Hãy chọn một mục.',
     checkFields: 'Chưa lưu. Hãy xem mục được đánh dấu.',
     showTyping: 'Hiện nội dung đã nhập',
     hideTyping: 'Ẩn nội dung đã nhập',
@@ -58,6 +59,7 @@ export default {
     waiting: 'Chờ gửi',
     refused: 'Cần xử lý',
     sendNow: 'Gửi ngay',
+    stillOffline: 'Máy chủ chưa phản hồi. Sẽ gửi ngay khi có kết nối.',
     fix: 'Sửa',
     savedAt: 'Đã lưu %{time}',
     photos: '%{count} ảnh',

@@ -39,10 +39,8 @@ export default {
   keypad: { decimalMark: 'Dấu thập phân', erase: 'Xóa' },
   cureSheet: {
     shift: 'Ca %{shift} · %{day}',
-    underWay: 'đang diễn ra',
+    underWay: 'đang làm',
     ended: 'đã kết thúc',
-    earlierShift: 'Ca trước',
-    laterShift: 'Ca sau',
     open: 'Mở %{shift}',
     justBegun: 'Ca này vừa mới bắt đầu',
     unsavedElsewhere: 'Một ca khác còn số liệu chưa lưu',

@@ -63,6 +63,7 @@ export default {
     scrap: 'Loại bỏ',
     scrapReason: 'Lý do loại bỏ',
     install: 'Lắp màng',
+    chooseNext: 'Giờ hãy chọn màng cần lắp ở bên dưới.',
     scanTag: 'Quét thẻ',
     scannedAPress: 'Đó là nhãn của máy. Hãy quét thẻ trên màng.',
     unused: 'mới',

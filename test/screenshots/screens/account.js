@@ -31,7 +31,7 @@ async function queueReport(phone, { t }) {
 
 const refuseReports = ({ page }) =>
   page.route(/\/api\/issues$/, (route) =>
-    route.fulfill({ status: 404, json: { error: { code: 'not_found' } } })
+    route.fulfill({ status: 422, json: { error: { code: 'unknown_press' } } })
   )
 
 export default [

@@ -16,9 +16,11 @@ const firstOf = (path, query) => async (plant) => {
 
 async function fillInReport(phone, { t }) {
   await phone.choose(t('symptoms.pinhole_leak.label'))
-  await phone.tap(t('photos.camera'))
-  await phone.tap(t('photos.take'))
-  await phone.find('button', t('photos.remove', { number: 1 })).waitFor()
+  for (const number of [1, 2]) {
+    await phone.tap(t('photos.camera'))
+    await phone.tap(t('photos.take'))
+    await phone.find('button', t('photos.remove', { number })).waitFor()
+  }
 }
 
 const presses = [
