@@ -18,7 +18,7 @@ function AdminPages() {
   const me = useQuery({ queryKey: ['/me'], enabled: Boolean(token) })
   if (!token) return <SignInScreen />
   if (!me.data) return <LoadState query={me} />
-  if (me.data.mustChangePassword) return <FirstPasswordScreen />
+  if (me.data.mustChangePassword) return <FirstPasswordScreen user={me.data} />
   return <Shell user={me.data} />
 }
 

@@ -8,6 +8,7 @@ import useApiForm from '../hooks/useApiForm.js'
 import { api } from '../services/api.js'
 import { t } from '../services/words.js'
 import AccessCard from './AccessCard.jsx'
+import AccountHint from './AccountHint.jsx'
 
 // Finishes an invitation or a reset, for a user of any role.
 export default function ChoosePasswordScreen({ occasion }) {
@@ -43,6 +44,7 @@ export default function ChoosePasswordScreen({ occasion }) {
       intro={t(`access.${occasion}.intro`)}
       form={form}
       submitLabel={t('access.savePassword')}>
+      <AccountHint />
       <NewPasswordInput autoFocus size="md" {...form.field('password')} />
     </AccessCard>
   )

@@ -7,8 +7,9 @@ import { signOut } from '../services/session.js'
 import { setToken } from '../services/token.js'
 import { t } from '../services/words.js'
 import AccessCard from './AccessCard.jsx'
+import AccountHint from './AccountHint.jsx'
 
-export default function FirstPasswordScreen() {
+export default function FirstPasswordScreen({ user }) {
   const form = useApiForm({
     defaults: { currentPassword: '', newPassword: '' },
     schema: passwordChangeInput,
@@ -26,6 +27,7 @@ export default function FirstPasswordScreen() {
           {t('access.signOut')}
         </Anchor>
       }>
+      <AccountHint email={user.email} />
       <PasswordInput
         label={t('users.startingPassword')}
         autoComplete="current-password"

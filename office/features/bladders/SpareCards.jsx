@@ -1,26 +1,39 @@
+import { Text } from '@mantine/core'
+import { IconAlertTriangle } from '@tabler/icons-react'
 import { LOW_SPARE_DAYS } from '#rules/forecast.js'
 import { colors } from '#rules/theme.js'
 import FigureCards from '../../components/FigureCards.jsx'
-import Tag from '../../components/Tag.jsx'
 import { t } from '../../services/words.js'
 import useSpares from './useSpares.js'
 
-const cardOf = ({ size, spares, usedPerDay, daysLeft, low }) => ({
-  title: size,
-  figure: t('bladders.spares', { count: spares }),
-  note:
-    daysLeft === null
-      ? t('bladders.useUnknown')
-      : t('bladders.lasts', { count: daysLeft, usedPerDay }),
-  color: low ? colors.amber : colors.action,
-  mark: low && (
-    <Tag color={colors.amber}>
-      {spares > 0
-        ? t('bladders.low', { days: LOW_SPARE_DAYS })
-        : t('bladders.noneLeft')}
-    </Tag>
-  ),
-})
+function outlookOf({ spares, daysLeft, low }) {
+  if (!low) return daysLeft !== null && t('bladders.lasts', { count: daysLeft })
+  return spares > 0
+    ? t('bladders.low', { days: LOW_SPARE_DAYS, daysLeft })
+    : t('bladders.noneLeft')
+}
+
+function cardOf(supply) {
+  const { size, spares, usedPerDay, daysLeft, low } = supply
+  return {
+    title: size,
+    figure: t('bladders.spares', { count: spares }),
+    note: (
+      <>
+        <Text span inherit display="block" c={low ? colors.amber : undefined}>
+          {outlookOf(supply)}
+        </Text>
+        {t(daysLeft === null ? 'bladders.useUnknown' : 'bladders.use', {
+          usedPerDay,
+        })}
+      </>
+    ),
+    color: low ? colors.amber : colors.action,
+    mark: low && (
+      <IconAlertTriangle aria-hidden size={18} color={colors.amber} />
+    ),
+  }
+}
 
 export default function SpareCards({ heading }) {
   const sizes = useSpares()

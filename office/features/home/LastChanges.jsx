@@ -13,7 +13,7 @@ export default function LastChanges() {
     <SectionCard
       title={t('home.lastChanges')}
       aside={<TextLink to="/audit">{t('home.allChanges')}</TextLink>}>
-      <Table horizontalSpacing={0} tabularNums>
+      <Table horizontalSpacing={0}>
         <Table.Tbody>
           {data.items.map(({ kind, label, action, userName, at }, place) => (
             <Table.Tr key={place}>

@@ -64,7 +64,10 @@ export default function ChangeList({ kind, preview }) {
             </Tag>
           </Table.Td>
           {fields.map(([field, { type }]) => (
-            <Table.Td key={field} ta={alignmentOf(type)}>
+            <Table.Td
+              key={field}
+              ta={alignmentOf(type)}
+              style={type === 'code' ? { whiteSpace: 'nowrap' } : undefined}>
               <Value field={field} type={type} before={before} after={after} />
             </Table.Td>
           ))}

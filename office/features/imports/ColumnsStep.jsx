@@ -1,4 +1,4 @@
-import { Button, Group, Stack, Table } from '@mantine/core'
+import { Button, Stack, Table } from '@mantine/core'
 import { importColumns } from '#rules/imports.js'
 import Notice from '../../components/Notice.jsx'
 import { t } from '../../services/words.js'
@@ -6,6 +6,7 @@ import ColumnRow from './ColumnRow.jsx'
 import HeadRow from './HeadRow.jsx'
 import ProblemList from './ProblemList.jsx'
 import ReadingOptions from './ReadingOptions.jsx'
+import StepButtons from './StepButtons.jsx'
 
 const headings = [
   { title: t('imports.columns.field'), w: '24%' },
@@ -32,14 +33,14 @@ export default function ColumnsStep({ job }) {
       ) : (
         <ProblemList {...job.preview} />
       )}
-      <Group justify="space-between">
+      <StepButtons>
         <Button variant="default" onClick={job.startAgain}>
           {t('imports.file.another')}
         </Button>
-        <Button onClick={() => job.setStep('preview')}>
+        <Button ml="auto" onClick={() => job.setStep('preview')}>
           {t('imports.columns.next')}
         </Button>
-      </Group>
+      </StepButtons>
     </Stack>
   )
 }

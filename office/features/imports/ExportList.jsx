@@ -39,7 +39,7 @@ export default function ExportList() {
           <Divider my="md" />
           <Group justify="space-between">
             <KindLabel kind={kind} />
-            <Group gap="sm">
+            <Group gap="sm" ml="auto">
               {kind === 'cures' && dateInputs}
               {fileFormats.map((format) => (
                 <DownloadButton

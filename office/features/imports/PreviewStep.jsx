@@ -1,16 +1,17 @@
-import { Button, Center, Group, Stack } from '@mantine/core'
+import { Button, Center, Stack } from '@mantine/core'
 import { colors } from '#rules/theme.js'
 import LoadState from '../../components/LoadState.jsx'
 import Notice from '../../components/Notice.jsx'
 import { t } from '../../services/words.js'
 import ChangeList from './ChangeList.jsx'
-import { counted } from './counted.js'
 import Counters from './Counters.jsx'
 import InviteOption from './InviteOption.jsx'
 import ProblemList from './ProblemList.jsx'
 import ProgressBar from './ProgressBar.jsx'
 import ReadingOptions from './ReadingOptions.jsx'
+import StepButtons from './StepButtons.jsx'
 import StockOptions from './StockOptions.jsx'
+import { counted } from './counted.js'
 
 function Findings({ job: { kind, preview, progress, reading, setOptions } }) {
   if (reading.isPending) {
@@ -50,14 +51,7 @@ export default function PreviewStep({ job }) {
       {job.kind === 'stock' && <StockOptions job={job} />}
       {job.kind === 'users' && <InviteOption job={job} />}
       <Findings job={job} />
-      <Group
-        gap="sm"
-        pos="sticky"
-        bottom={0}
-        bg={colors.card}
-        py="md"
-        my={-16}
-        style={{ zIndex: 4 }}>
+      <StepButtons>
         {layout && (
           <Button variant="default" onClick={() => job.setStep('columns')}>
             {t('imports.columns.open')}
@@ -75,7 +69,7 @@ export default function PreviewStep({ job }) {
             {counted('imports.preview.submit', rowCount)}
           </Button>
         )}
-      </Group>
+      </StepButtons>
     </Stack>
   )
 }

@@ -5,6 +5,7 @@ import { useState } from 'react'
 import { createPortal } from 'react-dom'
 import EmptyState from '../../components/EmptyState.jsx'
 import LoadState from '../../components/LoadState.jsx'
+import Notice from '../../components/Notice.jsx'
 import Page from '../../components/Page.jsx'
 import Pager from '../../components/Pager.jsx'
 import SectionCard from '../../components/SectionCard.jsx'
@@ -116,7 +117,8 @@ export default function LabelsPage() {
           </SectionCard>
         </Stack>
         <Stack>
-          <Pager table={table} />
+          <Notice kind="info">{table.goOn && t('labels.more')}</Notice>
+          <Pager table={table} justify="flex-start" />
           {sheets ? (
             <div className="label-preview">{sheets}</div>
           ) : (

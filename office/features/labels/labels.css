@@ -37,10 +37,15 @@
   font-size: 16pt;
 }
 .label-qr strong[data-long='true'] {
-  font-size: 10pt;
+  font-size: 9pt;
+}
+.label-qr strong[data-long='true'] + span {
+  -webkit-line-clamp: 2;
 }
 .label-qr span {
-  max-height: 3lh;
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
 }
 
 .label-bars {
@@ -51,14 +56,15 @@
 }
 .label-bars img {
   width: 100%;
-  height: 48%;
+  height: 42%;
 }
 .label-bars figcaption {
-  align-items: baseline;
-  gap: 2mm;
+  flex-direction: column;
+  text-align: center;
   white-space: nowrap;
 }
 .label-bars span {
+  font-size: 7.5pt;
   text-overflow: ellipsis;
 }
 

@@ -8,6 +8,8 @@ import { api } from '../../services/api.js'
 import { t } from '../../services/words.js'
 import LocationSelect from './LocationSelect.jsx'
 
+const bringIntoView = (node) => void node?.scrollIntoView({ block: 'nearest' })
+
 // With no location in `level`, it asks for one.
 export default function AdjustmentForm({ product, level, onClose }) {
   const { locationId = null, locationName, qty = '' } = level
@@ -24,6 +26,7 @@ export default function AdjustmentForm({ product, level, onClose }) {
   return (
     <Paper
       component="form"
+      ref={bringIntoView}
       noValidate
       onSubmit={form.submit}
       p="md"

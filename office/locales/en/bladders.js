@@ -16,12 +16,10 @@ export default {
     curesSoFar: 'Cures so far',
     sparesBySize: 'Spares by size',
     spares: { one: '1 spare', other: '%{count} spares' },
-    lasts: {
-      one: '1 day at %{usedPerDay} a day',
-      other: '%{count} days at %{usedPerDay} a day',
-    },
+    lasts: { one: 'Lasts 1 day', other: 'Lasts %{count} days' },
+    use: '%{usedPerDay} used a day',
     useUnknown: 'No recent use on record',
-    low: 'Under %{days} days',
+    low: 'Under %{days} days: %{daysLeft}',
     noneLeft: 'None left',
     batch: {
       add: 'Register a batch',

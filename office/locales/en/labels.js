@@ -26,6 +26,7 @@ export default {
     },
     line: 'Line %{line}',
     bladder: '%{size} · %{cureLimit} cures',
+    more: 'There are more. Print these, then go to the next page.',
     empty: 'Nothing of this kind is registered yet.',
   },
 }

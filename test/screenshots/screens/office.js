@@ -1,9 +1,23 @@
 import { lines } from '#test/imports.js'
 
 const filled = ['filled']
-const at = (name, path, more) => ({ name, path: `/office/${path}`, ...more })
-const signedOut = (name, path) =>
-  at(name, path, { login: null, states: filled })
+const signedOut = (name, path) => ({
+  name,
+  path: `/office/${path}`,
+  login: null,
+  states: filled,
+})
+
+const at = (name, path, more) => ({
+  name,
+  path: `/office/${path}`,
+  // The frame's code and the page's are fetched one after the other.
+  async reach(office) {
+    await office.find('button', 'Sign out').waitFor()
+    await office.page.getByRole('heading', { level: 1 }).waitFor()
+  },
+  ...more,
+})
 
 // With no connection, a table shows it at the next search.
 const table = (name) =>
