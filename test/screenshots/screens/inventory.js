@@ -21,6 +21,12 @@ const scan =
     await phone.tap(t('scanner.lookUp'))
   }
 
+// Offline, the service worker has the scanner's decoder. These pages have no worker.
+const storeDecoder = ({ page }) =>
+  page.route('**/*.wasm', (route) =>
+    route.fulfill({ path: 'app/dist/zxing_reader.wasm' })
+  )
+
 export default [
   { name: 'products', path: '/?pane=search' },
   {
@@ -32,7 +38,10 @@ export default [
     name: 'unknown-code',
     path: '/?pane=search',
     states: ['failing', 'offline'],
-    reach: tap('products.scan'),
+    async reach(phone, { t }) {
+      await storeDecoder(phone)
+      await phone.tap(t('products.scan'))
+    },
     act: scan('4006381333931'),
   },
   { name: 'product', path: productPath, states: ofARecord },
@@ -47,7 +56,12 @@ export default [
     path: '/?pane=counts',
     reach: tap('counts.start.action'),
   },
-  { name: 'count', path: countIn('MAIN'), states: ofARecord },
+  {
+    name: 'count',
+    path: countIn('MAIN'),
+    states: ofARecord,
+    reach: storeDecoder,
+  },
   {
     name: 'submitted-count',
     path: countIn('FG'),
