@@ -1,6 +1,6 @@
 import {
   act,
-  cleanup,
+  cleanupAsync,
   render,
   screen,
   waitFor,
@@ -64,7 +64,7 @@ test('locks at 5:00 in the background but not at 4:59, and on a cold start', asy
     expect.objectContaining({ disableDeviceFallback: false })
   )
 
-  cleanup()
+  await cleanupAsync()
   render(<App />)
   await screen.findByText(LOCKED)
   expect(screen.queryByText('Me')).toBeNull()

@@ -2,7 +2,7 @@ import { fork } from 'child_process'
 import { once } from 'events'
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   render,
   screen,
@@ -20,8 +20,8 @@ export function withDemoPlant() {
     const [serverUrl] = await once(server, 'message')
     useSession.setState({ serverUrl })
   })
-  afterEach(() => {
-    cleanup()
+  afterEach(async () => {
+    await cleanupAsync()
     endSession()
   })
   afterAll(() => server.kill())

@@ -3,7 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker'
 import {
   act,
-  cleanup,
+  cleanupAsync,
   render,
   screen,
   waitFor,
@@ -94,7 +94,7 @@ test('a closed app catches up once in the background, and a tap is followed afte
   })
 
   async function tapWhileClosed(text) {
-    cleanup()
+    await cleanupAsync()
     await sendLeave(text)
     await runTask()
     expect(shown()).toHaveLength(1)
@@ -120,7 +120,7 @@ test('a closed app catches up once in the background, and a tap is followed afte
 
 test('a burst is one summary, as loud as its most urgent alert, which opens the list', async () => {
   await listenAsSupervisor()
-  cleanup()
+  await cleanupAsync()
   for (const severity of ['critical', 'low', 'low', 'low', 'low'])
     await reportFault(severity)
   await defineTask.mock.calls[0][1]()
@@ -148,7 +148,7 @@ test('a burst is one summary, as loud as its most urgent alert, which opens the 
 
 test('the polling channel hands over each new alert once, and any that is injected', async () => {
   await listenAsSupervisor()
-  cleanup()
+  await cleanupAsync()
   const handler = jest.fn()
   const stop = pollingChannel.onMessage(handler)
   await sendLeave('At the dentist.')
