@@ -1,7 +1,7 @@
 import { wearOf } from '../bladders.js'
 import { breakDown, meanOf, mostFirst, percentOf, totalOf } from './figures.js'
 
-export const SHORTEST_LIVES_LISTED = 20
+const SHORTEST_LIVES_LISTED = 20
 
 // A bladder that was scrapped once it was due was changed as planned.
 const failedEarly = (bladder) => wearOf(bladder) === 'ok'

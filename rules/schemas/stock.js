@@ -73,7 +73,7 @@ const place = {
   locationName: z.string(),
 }
 
-export const movementSchema = z.object({
+const movementSchema = z.object({
   seq: z.int().describe('Its place in the ledger. Rises with arrival.'),
   kind: z.enum(ledgerKinds),
   ...place,

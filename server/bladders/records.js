@@ -14,14 +14,14 @@ export const bladderSorts = {
   cureCount: ['cureCount', ...byCode],
 }
 
-export const selectBladders = (db) =>
+const selectBladders = (db) =>
   db
     .selectFrom('bladders')
     .leftJoin('presses', 'presses.installedBladderId', 'bladders.id')
     .selectAll('bladders')
     .select(['presses.id as pressId', 'presses.code as pressCode'])
 
-export const toBladder = (row) => ({
+const toBladder = (row) => ({
   ...row,
   wear: wearOf(row),
   scrappedAt: isoTime(row.scrappedAt),

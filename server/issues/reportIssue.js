@@ -63,7 +63,7 @@ async function placeOf(trx, input, capturedAt) {
   }
 }
 
-export const issueAlertParams = (issue) => ({
+const issueAlertParams = (issue) => ({
   category: issue.category,
   severity: issue.severity,
   pressCode: issue.pressCode,

@@ -6,7 +6,7 @@ import { postEntries } from './postEntries.js'
 import { findProduct } from './records.js'
 import { summariseProducts } from './summarise.js'
 
-async function audit(trx, admin, product, location, { before, after }) {
+async function audit(trx, admin, product, location, { before, after, reason }) {
   await recordAction(trx, admin, {
     kind: 'product',
     recordId: product.id,
@@ -18,6 +18,7 @@ async function audit(trx, admin, product, location, { before, after }) {
         from: fromThousandths(before),
         to: fromThousandths(after),
       },
+      ...(reason ? [{ field: 'reason', from: null, to: reason }] : []),
     ],
   })
   return findProduct(trx, product.id)
@@ -37,7 +38,10 @@ export async function adjustStock(trx, admin, productId, input) {
       at: Date.now(),
     },
   ])
-  return audit(trx, admin, product, location, level)
+  return audit(trx, admin, product, location, {
+    reason: input.reason,
+    ...level,
+  })
 }
 
 // "No longer kept here": an emptied location stops counting as low.

@@ -17,7 +17,7 @@ const scopes = {
   low: sql`"lowSince" is not null`,
 }
 
-export const fromProducts = (db) => db.selectFrom('products')
+const fromProducts = (db) => db.selectFrom('products')
 
 // A source reads candidates in the order of an index, from the cursor `key` and
 // `seq` onwards. So a page costs the same however many products match.
