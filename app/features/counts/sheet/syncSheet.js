@@ -7,6 +7,7 @@ import { appendPages, readPages, replacePages } from './sheetStorage'
 
 // Book levels move with no change to the count, so all of it is read now and then.
 const WHOLE_EVERY = 10 * MINUTE
+const LONG_READ = 2 * MINUTE
 const ROWS_PER_PAGE = 500
 
 export const sheetKey = (id) => [`/count-sessions/${id}`, 'sheet']
@@ -51,8 +52,27 @@ async function keepWhole({ lines, uncounted, lateEntries, ...session }) {
   await replacePages(session.id, pages)
 }
 
-export const readWhole = async (id) =>
-  keepWhole(await api.get(`/count-sessions/${id}`))
+const cutShort = new Set()
+
+// On a weak signal, a long sheet outlasts the usual timeout. One that has never
+// arrived is taken to be long once a read of it has failed.
+function isLong(id) {
+  const sheet = knownSheet(id)
+  return sheet
+    ? sheet.lines.size + sheet.books.size > ROWS_PER_PAGE
+    : cutShort.has(id)
+}
+
+export async function readWhole(id) {
+  const patience = isLong(id) ? { timeout: LONG_READ } : undefined
+  const whole = await api
+    .get(`/count-sessions/${id}`, undefined, patience)
+    .catch((error) => {
+      cutShort.add(id)
+      throw error
+    })
+  await keepWhole(whole)
+}
 
 async function readChanges(id, since) {
   const path = `/count-sessions/${id}/changes`
