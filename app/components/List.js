@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import useNextPage from '../hooks/useNextPage'
 import { forgetLaterPages } from '../hooks/usePages'
 import { layout, space } from '../styles/theme'
 import EmptyState from './EmptyState'
@@ -26,6 +27,7 @@ export default function List({
   ...list
 }) {
   const [isPulled, setIsPulled] = useState(false)
+  const askForNextPage = useNextPage(query)
 
   async function pull() {
     setIsPulled(true)
@@ -50,11 +52,7 @@ export default function List({
         ListFooterComponent={
           query.hasNextPage ? <LoadState query={query} /> : null
         }
-        onEndReached={() =>
-          query.hasNextPage &&
-          !query.isFetchingNextPage &&
-          query.fetchNextPage()
-        }
+        onEndReached={askForNextPage}
         onStartReached={() => forgetLaterPages()}
         onEndReachedThreshold={1}
         refreshing={isPulled}

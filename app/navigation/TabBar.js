@@ -4,7 +4,7 @@ import Icon from '../components/Icon'
 import Text from '../components/Text'
 import Touchable from '../components/Touchable'
 import { t } from '../contexts/language'
-import { colors, evenShare } from '../styles/theme'
+import { colors, evenShare, space } from '../styles/theme'
 
 export default function TabBar({ tabs, current, onChange }) {
   const { bottom } = useSafeAreaInsets()
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     justifyContent: 'center',
+    paddingHorizontal: space.xs,
     backgroundColor: colors.bar,
   },
   tab: {

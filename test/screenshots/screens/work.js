@@ -1,3 +1,5 @@
+import { drawnPhoto, photoForm } from '#test/photos.js'
+
 const filled = ['filled']
 const ofARecord = ['filled', 'failing', 'offline']
 
@@ -12,6 +14,17 @@ const editPath = (plant) => `${pressPath(plant)}/edit`
 const firstOf = (path, query) => async (plant) => {
   const client = await plant.clientOf('supervisor')
   return `${path}/${(await client.ok.get(`${path}?${query}`)).items[0].id}`
+}
+
+// The demo's issues have no photos, so this one is given two.
+async function issueWithPhotos(plant) {
+  const path = await firstOf('/issues', 'status=open&severity=high')(plant)
+  const { ok: reporter } = await plant.clientOf('technician')
+  while ((await reporter.get(path)).photoUrls.length < 2) {
+    const form = photoForm(await drawnPhoto(800, 600).toBuffer())
+    await reporter.post(`${path}/photos`, await reporter.post('/photos', form))
+  }
+  return path
 }
 
 async function fillInReport(phone, { t }) {
@@ -86,8 +99,14 @@ const issues = [
   { name: 'issues', path: '/?pane=issues' },
   {
     name: 'issue',
-    path: firstOf('/issues', 'status=open&severity=high'),
+    path: issueWithPhotos,
     states: ofARecord,
+  },
+  {
+    name: 'photo',
+    path: issueWithPhotos,
+    states: filled,
+    reach: (phone, { t }) => phone.tap(t('photos.open', { number: 1 })),
   },
   {
     name: 'resolve-issue',
