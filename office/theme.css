@@ -41,3 +41,8 @@ body {
   width: 100%;
   overflow-wrap: anywhere;
 }
+
+/* Fauna One has no Vietnamese letters. */
+:lang(vi) {
+  --mantine-font-family-headings: var(--mantine-font-family);
+}

@@ -4,6 +4,7 @@ import { get, set } from 'es-toolkit/compat'
 import { useState } from 'react'
 import { validate } from '#rules/validation.js'
 import { readNumber } from '../services/readNumber.js'
+import { pageLanguage, t } from '../services/words.js'
 
 // A Mantine form that is checked by the server's own `schema`. A refusal shows
 // beside its field, or as `failure` when it belongs to none.
@@ -19,11 +20,13 @@ export default function useApiForm({
   const form = useForm({ initialValues: defaults })
   const [failure, setFailure] = useState(null)
 
-  function show({ fields = {}, message }) {
+  function show({ fields = {}, code, params, message }) {
     const isOnForm = (path) => path.split('.')[0] in defaults
     const first = Object.keys(fields).find(isOnForm)
     form.setErrors(fields)
     if (first) form.getInputNode(first)?.focus()
+    else if (code && pageLanguage() !== 'en')
+      setFailure(t(`errors.${code}`, params))
     else setFailure(message ?? Object.values(fields)[0])
   }
 
@@ -41,7 +44,7 @@ export default function useApiForm({
   const submit = form.onSubmit(async (typed) => {
     setFailure(null)
     const { input, unreadable } = read(typed)
-    const fields = { ...validate(schema, input).fields, ...unreadable }
+    const fields = { ...validate(schema, input, t).fields, ...unreadable }
     if (Object.keys(fields).length > 0) return show({ fields })
 
     const before = read(form.getInitialValues()).input

@@ -2,6 +2,7 @@ import { Button, Card, Center, Stack, Text, Title } from '@mantine/core'
 import { useDocumentTitle } from '@mantine/hooks'
 import Logo from '../components/Logo.jsx'
 import Notice from '../components/Notice.jsx'
+import { pageLanguage } from '../services/words.js'
 
 // The frame of every page that comes before sign-in. With no `submitLabel` it only informs.
 export default function AccessCard({
@@ -14,7 +15,7 @@ export default function AccessCard({
 }) {
   useDocumentTitle(`${title} · Treadshift`)
   return (
-    <Center component="main" mih="100dvh" p="md">
+    <Center component="main" lang={pageLanguage()} mih="100dvh" p="md">
       <Stack w="100%" maw={440} align="center">
         <Logo size={64} />
         <Title order={1} size={32}>

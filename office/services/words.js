@@ -1,7 +1,20 @@
 import sharedWords from '#rules/locales/en/index.js'
-import { createTranslator } from '#rules/translator.js'
+import { createTranslator, languages } from '#rules/translator.js'
 import officeWords from '../locales/en/index.js'
+import es from '../locales/es.js'
+import vi from '../locales/vi.js'
 
-const i18n = createTranslator({ en: [...sharedWords, ...officeWords] })
+const i18n = createTranslator({ en: [...sharedWords, ...officeWords], es, vi })
 
-export const t = (key, params) => i18n.t(key, params)
+const STAFF_PAGE = /^\/office\/(welcome|reset|forgot)\b/
+
+const browserLanguage = navigator.languages
+  .map((tag) => tag.split('-')[0])
+  .find((code) => languages.includes(code))
+
+// The pages that mail leads all staff to speak their language. The rest is in English.
+export const pageLanguage = () =>
+  (STAFF_PAGE.test(location.pathname) && browserLanguage) || 'en'
+
+export const t = (key, params) =>
+  i18n.t(key, { ...params, locale: pageLanguage() })

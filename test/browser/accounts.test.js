@@ -18,10 +18,12 @@ test('a forgotten password is reset through the mailed link', async (t) => {
   const { text } = await eventually(() =>
     catcher.inbox.find(({ to }) => to === 'employee@plant.example')
   )
-  const page = asOffice(await demo.openPage(text.match(/\/office\/\S+/)[0]))
-  await page.fill({ 'New password': 'one that I remember' })
-  await page.click('Save password')
-  await page.see('Password saved')
+  const page = asOffice(
+    await demo.openPage(text.match(/\/office\/\S+/)[0], { locale: 'vi' })
+  )
+  await page.fill({ 'Mật khẩu mới': 'one that I remember' })
+  await page.click('Lưu mật khẩu')
+  await page.see('Đã lưu mật khẩu')
   await phone.signIn('employee@plant.example', 'one that I remember')
   await phone.see('P-01')
 })
