@@ -2,6 +2,13 @@
 const overrides = { locateFile: (name) => `/${name}` }
 
 export async function prepareDecoder() {
-  const { prepareZXingModule } = await import('barcode-detector')
-  prepareZXingModule({ overrides })
+  const { prepareZXingModule, purgeZXingModule } =
+    await import('barcode-detector')
+  try {
+    await prepareZXingModule({ overrides, fireImmediately: true })
+  } catch (failure) {
+    // A failed download would otherwise be remembered until the page is reloaded.
+    purgeZXingModule()
+    throw failure
+  }
 }
