@@ -32,6 +32,15 @@ export function wearToAlert(bladder, added) {
   return isPast(before) && isPast(bladder.alertedWear) ? wear : null
 }
 
+// What still counts as told once cures are taken back. A count that stays this
+// near to its threshold would only repeat the alert within the hour.
+const NEAR_CURES = 5
+
+export function stillAlertedWear({ cureCount, cureLimit, alertedWear }) {
+  const near = wearOf({ cureCount: cureCount + NEAR_CURES, cureLimit })
+  return wearLevels.find((level) => level === near || level === alertedWear)
+}
+
 // Gives the error code that keeps a bladder out of a press, or null.
 export function installObstacle(bladder) {
   if (bladder.state === 'scrapped') return 'bladder_scrapped'

@@ -1,5 +1,5 @@
 import { groupBy, sumBy, uniq } from 'es-toolkit'
-import { wearToAlert } from '#rules/bladders.js'
+import { stillAlertedWear, wearToAlert } from '#rules/bladders.js'
 import { totalOf } from '#rules/cures.js'
 import { raiseAlert } from '../alerts/raiseAlert.js'
 import { overRows } from '../db/given.js'
@@ -27,6 +27,13 @@ const adderTo = (table, column, key, keyType) => (trx, credits) =>
 const addToStints = adderTo('bladderStints', 'cures', 'seq', 'bigint')
 const addToBladders = adderTo('bladders', 'cureCount', 'id', 'text')
 
+const noteAlerted = (trx, id, alertedWear) =>
+  trx
+    .updateTable('bladders')
+    .set({ alertedWear })
+    .where('id', '=', id)
+    .execute()
+
 async function alertOfWear(trx, bladder, wear) {
   const { id, code: bladderCode, cureCount, cureLimit } = bladder
   const { pressId, ...press } = await trx
@@ -34,11 +41,7 @@ async function alertOfWear(trx, bladder, wear) {
     .select(['id as pressId', 'code as pressCode', 'line'])
     .where('installedBladderId', '=', id)
     .executeTakeFirstOrThrow()
-  await trx
-    .updateTable('bladders')
-    .set({ alertedWear: wear })
-    .where('id', '=', id)
-    .execute()
+  await noteAlerted(trx, id, wear)
   await raiseAlert(trx, 'bladder_due', {
     refId: pressId,
     params: { wear, bladderCode, ...press, cureCount, cureLimit },
@@ -53,6 +56,9 @@ async function reviewBladder(trx, bladder, { count }) {
     await appendToLedger(trx, [{ kind: 'correction', ...refund }])
     await addToBladders(trx, [{ key: id, count: refund.count }])
   }
+  const told = stillAlertedWear(bladder)
+  if (count < 0 && told !== bladder.alertedWear)
+    await noteAlerted(trx, id, told)
   const wear = bladder.state === 'installed' && wearToAlert(bladder, count)
   if (wear) await alertOfWear(trx, bladder, wear)
 }

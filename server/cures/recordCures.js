@@ -46,14 +46,21 @@ async function checkedEntries(trx, items) {
   })
 }
 
-// An entry with no clientId repeats any entry of its press and time.
+// An entry with no clientId repeats any entry of its press and time. Once stored,
+// it is repeated by a numbered one of the same count, as when a controller catches up.
 async function withoutRepeats(trx, entries) {
   const seen = new Set()
   const identityOf = (entry) => `${momentOf(entry)} ${entry.clientId ?? ''}`
   const see = (entry) => seen.add(momentOf(entry)).add(identityOf(entry))
-  for (const stored of await ledgerRowsAt(trx, entries, ['entry'])) see(stored)
+  const unnumberedCounts = new Map()
+  for (const stored of await ledgerRowsAt(trx, entries, ['entry'])) {
+    see(stored)
+    if (!stored.clientId) unnumberedCounts.set(momentOf(stored), stored.count)
+  }
   return entries.filter((entry) => {
-    const isRepeat = seen.has((entry.clientId ? identityOf : momentOf)(entry))
+    const isRepeat =
+      seen.has((entry.clientId ? identityOf : momentOf)(entry)) ||
+      unnumberedCounts.get(momentOf(entry)) === entry.count
     see(entry)
     return !isRepeat
   })

@@ -247,4 +247,16 @@ onEachEngine('the stock ledger', (engine) => {
     assert.equal((await detail()).low, false)
     assert.deepEqual((await admin.ok.get('/locations')).items, [])
   })
+
+  it('keeps a level in a retired location only while the feed leaves stock there', async (t) => {
+    const { admin, manager, feed, aMovement, location, detail } =
+      await openStore(t, engine)
+    await admin.ok.patch(`/locations/${location.id}`, { retired: true })
+    await feed(aMovement(60))
+    assert.equal((await detail()).onHand, 60)
+    await feed(aMovement(-60))
+    const { low, stock } = await detail()
+    assert.deepEqual({ low, stock }, { low: false, stock: [] })
+    assert.deepEqual((await manager.ok.get('/alerts')).items, [])
+  })
 })

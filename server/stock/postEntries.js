@@ -40,6 +40,12 @@ const isImportedAgain = (book, { kind, at, qty }) =>
   book.entries.findLast((old) => old.kind === kind && old.at === at)?.qty ===
     qty
 
+const dropLevel = (trx, { productId, locationId }) =>
+  trx
+    .deleteFrom('stockLevels')
+    .where((eb) => eb.and({ productId, locationId }))
+    .execute()
+
 const alertLowStock = (trx, product, location, qty, at) =>
   raiseAlert(trx, 'low_stock', {
     refId: product.id,
@@ -69,7 +75,7 @@ export async function postEntries(trx, entries, now = Date.now()) {
   const locations = await readById(
     trx,
     'locations',
-    [],
+    ['retired'],
     books.map((book) => book.locationId)
   )
 
@@ -83,11 +89,14 @@ export async function postEntries(trx, entries, now = Date.now()) {
       levels.push({ before, after: before })
       continue
     }
-    const row = enter(book, entry)
-    book.isKept ||= !row.superseded
-    const after = book.isKept ? book.qty : null
     const product = products.get(entry.productId)
     const location = locations.get(entry.locationId)
+    const row = enter(book, entry)
+    book.isKept ||= !row.superseded
+    // Else the product would stay low for ever where nobody can count it.
+    if (location.retired && book.qty === 0) book.isKept = false
+    const after = book.isKept ? book.qty : null
+    if (before !== null && after === null) await dropLevel(trx, book)
     if (Math.abs(fromThousandths(book.qty)) > MAX_QUANTITY) {
       throw refusal('level_too_large', {
         params: { product: product.code, location: location.code },

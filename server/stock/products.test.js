@@ -146,7 +146,7 @@ onEachEngine('products', (engine) => {
     assert.deepEqual((await read(changes.cursor)).packed.rows, [])
 
     const { restarted, packed } = await read(
-      encodeCursor([Date.now() + DAY, 1])
+      encodeCursor([Date.now() + DAY, 1, 1, 1, 1, 1])
     )
     assert.deepEqual(
       [restarted, packed.rows.length],

@@ -20,19 +20,23 @@ async function recordedLookUp(db, entries) {
   const byMoment = groupBy(rows, momentOf)
   return (entry) =>
     (byMoment[momentOf(entry)] ?? []).filter(
-      (row) => !entry.clientId || entry.clientId === entryNumberOf(row)
+      (row) =>
+        !entry.clientId ||
+        entry.clientId === entryNumberOf(row) ||
+        (!entryNumberOf(row) && row.count === entry.count)
     )
 }
 
-// Of two rows at one moment, each needs its own number to tell it from the other.
-function withoutRepeats(entries, problems) {
+// Of two new rows at one moment, each needs its own number to tell it from the other.
+function withoutRepeats(entries, recordedAs, problems) {
   const isFirst = repeatChecker(problems, 'at')
   const unnumbered = new Set(
     entries.filter(({ clientId }) => !clientId).map(momentOf)
   )
   return entries.filter((entry) => {
     const moment = momentOf(entry)
-    const key = unnumbered.has(moment) ? moment : `${moment} ${entry.clientId}`
+    const isUnclear = unnumbered.has(moment) && recordedAs(entry).length === 0
+    const key = isUnclear ? moment : `${moment} ${entry.clientId}`
     return isFirst(entry.row, key, `${entry.pressCode}, ${isoTime(entry.at)}`)
   })
 }
@@ -52,8 +56,8 @@ export default async function planCures(db, records, job) {
     const press = pressOf(row, values.pressCode)
     return press ? { row, ...values, pressId: press.id } : []
   })
-  const entries = withoutRepeats(placed, problems)
-  const recordedAs = await recordedLookUp(db, entries)
+  const recordedAs = await recordedLookUp(db, placed)
+  const entries = withoutRepeats(placed, recordedAs, problems)
 
   const created = entries.flatMap((entry, index) => {
     progress('comparing', index, entries.length)
