@@ -4,10 +4,13 @@ import sharp from 'sharp'
 
 const [SHEET_WIDTH, GAP, CAPTION] = [2100, 12, 30]
 
-const captionOf = ({ name, size }) =>
-  Buffer.from(
-    `<svg width="${size.width}" height="${CAPTION}"><text y="22" font-family="sans-serif" font-size="18" fill="white">${name}</text></svg>`
-  )
+const captionOf = ({ name }) => ({
+  text: {
+    text: `<span color="white">${name}</span>`,
+    font: 'sans 18',
+    rgba: true,
+  },
+})
 
 function drawSheet(pictures, columns, file) {
   const width = pictures[0].size.width + GAP
@@ -16,8 +19,8 @@ function drawSheet(pictures, columns, file) {
     const left = (index % columns) * width
     const top = Math.floor(index / columns) * height
     return [
-      { input: captionOf(picture), left, top },
-      { input: picture.file, left, top: top + CAPTION },
+      { input: captionOf(picture), left, top: top + GAP / 2 },
+      { input: picture.bytes, left, top: top + CAPTION },
     ]
   })
   const create = {

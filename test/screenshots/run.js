@@ -66,8 +66,8 @@ test('Screenshots', async (t) => {
         const file = `screenshots/${name}/${take}.png`
         await stage.page.setViewportSize(size)
         await stage.settle()
-        await stage.page.screenshot({ path: file })
-        pictures.push({ name, state, take, size, file })
+        const bytes = await stage.page.screenshot({ path: file })
+        pictures.push({ name, state, take, size, bytes })
       }
       faults.push(...stage.takeConsole())
       assert.ok(faults.length === 0, faults.join('\n'))
