@@ -31,5 +31,8 @@ it('Both web apps come with strict headers, and no answer of the API is cached',
     ])
       assert.ok(policy.includes(directive), `${url} lacks ${directive}`)
   }
-  assert.equal((await admin.get('/users')).headers['cache-control'], 'no-store')
+  const { headers } = await admin.get('/users')
+  assert.equal(headers['cache-control'], 'no-store')
+  assert.equal(headers['x-content-type-options'], 'nosniff')
+  assert.match(headers['content-security-policy'], /^default-src 'none'/)
 })
