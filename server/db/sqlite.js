@@ -1,17 +1,37 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import Sqlite from 'better-sqlite3'
+import { zipObject } from 'es-toolkit'
 import { SqliteDialect } from 'kysely'
 import { LRUCache } from 'lru-cache'
 
 const LOCK_POLL_MS = 5
-const CACHE_KB = 2000
+const CACHE_KB = 8000
+
+// The driver makes a row's object several times slower than JavaScript does.
+function withQuickRows(statement) {
+  if (!statement.reader) return statement
+  statement.raw()
+  let names = []
+  function toRow(values) {
+    if (names.length !== values.length)
+      names = statement.columns().map(({ name }) => name)
+    return zipObject(names, values)
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values)
+    },
+  }
+}
 
 function dialectOn(connection) {
   const statements = new LRUCache({
     max: 400,
     maxSize: 400_000,
     sizeCalculation: (_statement, text) => text.length,
-    memoMethod: (text) => connection.prepare(text),
+    memoMethod: (text) => withQuickRows(connection.prepare(text)),
   })
   const prepare = (text) => statements.memo(text)
   return new SqliteDialect({ database: { prepare, close() {} } })
@@ -25,6 +45,8 @@ export function sqliteEngine(file, deliver) {
   writer.pragma(`journal_size_limit = ${64 * 2 ** 20}`)
   // SQLite's own wait would block the event loop, so `begin` waits instead.
   writer.pragma('busy_timeout = 0')
+  // Each write's savepoint would otherwise spill into a temporary file.
+  writer.pragma('temp_store = MEMORY')
   // Reads have their own connection, so they see only what is committed.
   const reader = writer.memory ? writer : new Sqlite(file, { readonly: true })
 
