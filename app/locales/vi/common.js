@@ -31,7 +31,7 @@ export default {
   },
   tabs: {
     Dashboard: 'Tổng quan',
-    Work: 'Công việc',
+    Work: 'Xưởng',
     Inventory: 'Kho',
     Users: 'Người dùng',
     Alerts: 'Cảnh báo',

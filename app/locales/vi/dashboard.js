@@ -87,7 +87,7 @@ export default {
       },
       cures: {
         title: 'Ghi các lượt lưu hóa',
-        how: 'Kết nối bộ điều khiển máy hoặc ERP bằng khóa từ trang quản trị, hoặc điền phiếu lưu hóa trong Công việc.',
+        how: 'Kết nối bộ điều khiển máy hoặc ERP bằng khóa từ trang quản trị, hoặc điền phiếu lưu hóa trong Xưởng.',
       },
       stock: {
         title: 'Nạp số tồn kho',
@@ -130,7 +130,7 @@ export default {
       about: 'Theo lý do và máy, kèm độ sẵn sàng và thời gian sửa',
       empty: 'Không có máy nào chạy hay dừng',
       emptyHelp:
-        'Hãy thử ngày hoặc ca khác. Thời gian lấy từ các lần đổi trạng thái đã lưu trong Công việc.',
+        'Hãy thử ngày hoặc ca khác. Thời gian lấy từ các lần đổi trạng thái đã lưu trong Xưởng.',
     },
     'bladder-life': {
       title: 'Tuổi thọ màng',
