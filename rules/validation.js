@@ -28,10 +28,12 @@ function problemOf(issue) {
 
 // Gives `{ value }`, or `{ fields }` with a message for each wrong field.
 export function validate(schema, input, t = wordsIn('en')) {
-  const result = schema.safeParse(input, { reportInput: true })
+  const result = schema.safeParse(input)
   if (result.success) return { value: result.data }
+  // This option slows every parse down, so only a wrong input pays for it.
+  const { error } = schema.safeParse(input, { reportInput: true })
   const fields = {}
-  for (const issue of result.error.issues.slice(0, MAX_REPORTED_FIELDS)) {
+  for (const issue of error.issues.slice(0, MAX_REPORTED_FIELDS)) {
     const [code, params] = problemOf(issue)
     fields[issue.path.join('.') || 'body'] ??= t(`errors.${code}`, params)
   }

@@ -1,46 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import Sqlite from 'better-sqlite3'
-import { zipObject } from 'es-toolkit'
-import { SqliteDialect } from 'kysely'
-import { LRUCache } from 'lru-cache'
+import { PreparedSqliteDialect } from './sqliteDialect.js'
 
 const LOCK_POLL_MS = 5
 const CACHE_KB = 8000
-
-// The driver makes a row's object several times slower than JavaScript does.
-function withQuickRows(statement) {
-  if (!statement.reader) return statement
-  statement.raw()
-  let names = []
-  function toRow(values) {
-    if (names.length !== values.length)
-      names = statement.columns().map(({ name }) => name)
-    return zipObject(names, values)
-  }
-  return {
-    reader: true,
-    all: (parameters) => statement.all(parameters).map(toRow),
-    *iterate(parameters) {
-      for (const values of statement.iterate(parameters)) yield toRow(values)
-    },
-  }
-}
-
-function dialectOn(connection) {
-  const statements = new LRUCache({
-    max: 400,
-    maxSize: 400_000,
-    sizeCalculation: (_statement, text) => text.length,
-    memoMethod: (text) => withQuickRows(connection.prepare(text)),
-  })
-  const prepare = (text) => statements.memo(text)
-  return new SqliteDialect({ database: { prepare, close() {} } })
-}
 
 export function sqliteEngine(file, deliver) {
   const writer = new Sqlite(file)
   writer.pragma('journal_mode = WAL')
   writer.pragma('synchronous = FULL')
+  // Commits rewrite the same few index pages, so a longer log is copied back for less.
+  writer.pragma('wal_autocheckpoint = 4000')
   // Gives back the disk that the log took during a large import or a backup.
   writer.pragma(`journal_size_limit = ${64 * 2 ** 20}`)
   // SQLite's own wait would block the event loop, so `begin` waits instead.
@@ -70,8 +40,8 @@ export function sqliteEngine(file, deliver) {
 
   return {
     name: 'sqlite',
-    readDialect: dialectOn(reader),
-    writeDialect: dialectOn(writer),
+    readDialect: new PreparedSqliteDialect(reader),
+    writeDialect: new PreparedSqliteDialect(writer),
     begin,
     async commit(_trx, signals) {
       writer.exec('commit')

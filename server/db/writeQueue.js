@@ -55,9 +55,18 @@ export function createWriteQueue(writer, engine) {
     }
   }
 
+  // Waits for as long as each turn of the event loop brings more writes.
+  async function gather() {
+    let before
+    do {
+      before = waiting.length
+      await new Promise(setImmediate)
+    } while (before < waiting.length && waiting.length < MAX_GROUP)
+  }
+
   async function drain() {
     while (waiting.length > 0) {
-      await new Promise(setImmediate)
+      await gather()
       const jobs = waiting.splice(0, MAX_GROUP)
       await writer
         .connection()

@@ -27,8 +27,7 @@ const reader = (build) =>
       build(db, slot)
         .select([...productColumns, ...keyColumns])
         .where(scope)
-        // SQLite prepares a statement anew for each value of a bare limit.
-        .limit(sql`${slot('limit')} + 0`)
+        .limit(slot('limit'))
     )
   )
 
