@@ -27,13 +27,15 @@ useSession.subscribe((session, before) => {
 })
 
 export async function restoreSession() {
-  const [token, user, serverUrl] = await Promise.all([
+  const serverUrl = await AsyncStorage.getItem(SERVER_KEY)
+  if (serverUrl) useSession.setState({ serverUrl })
+  const [token, user] = await Promise.all([
     tokenStore.read(),
     AsyncStorage.getItem(USER_KEY),
-    AsyncStorage.getItem(SERVER_KEY),
   ])
-  if (serverUrl) useSession.setState({ serverUrl })
   if (token && user) useSession.setState({ token, user: JSON.parse(user) })
+  // An iPhone's keychain outlives the app, and Android may drop its key.
+  else if (token || user) wiping = wipeAll()
 }
 
 async function keepSession({ token, user }) {
@@ -59,8 +61,12 @@ export async function signIn(credentials) {
   await keepSession(session)
 }
 
-export const changePassword = async (passwords) =>
-  keepSession(await api.post('/auth/password', passwords))
+export async function changePassword(passwords) {
+  const session = await api.post('/auth/password', passwords)
+  // The old token is already refused, and storing the new one takes a while.
+  useSession.setState({ token: session.token })
+  await keepSession(session)
+}
 
 export function signOut() {
   // With no connection the server is not told, but the phone forgets the token.
