@@ -38,6 +38,7 @@ onEachEngine('the event stream', (engine) => {
     const { technician, supervisor, addUser, addPress, listen } = await setUp(t)
     const press = await addPress()
     const lead = await listen(supervisor)
+    const manager = await listen(await addUser('manager'))
     const bystander = await listen(await addUser('employee'))
 
     const issue = await technician.ok.post(
@@ -48,8 +49,10 @@ onEachEngine('the event stream', (engine) => {
       await lead.hear('alert'),
       (await supervisor.ok.get('/alerts')).items
     )
+    const change = { id: issue.id }
+    assert.deepEqual(await manager.hear('issue'), [change])
     await supervisor.ok.post(`/issues/${issue.id}/acknowledge`)
-    assert.deepEqual((await lead.hear('issue')).at(-1), { id: issue.id })
+    assert.deepEqual(await lead.hear('issue', 2), [change, change])
 
     const { body } = await sendPressEdit(technician, press, {
       status: 'bladder_change',

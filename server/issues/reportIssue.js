@@ -111,5 +111,6 @@ export async function reportIssue(trx, user, input, now = Date.now()) {
     params: issueAlertParams(row),
     at: now,
   })
+  trx.signal('issues', [row.id])
   return { record: toIssue(row), isRepeat: false }
 }
