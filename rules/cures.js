@@ -1,12 +1,9 @@
-import { MINUTE } from './time.js'
-
-export const MAX_CURE_BATCH = 5000
-const CLOCK_TOLERANCE = 5 * MINUTE
+import { MINUTE, isTooFarAhead } from './time.js'
 
 // Gives the broken rule of an entry or a total as `{ code, field }`, or null.
 export function cureProblem({ at, count, defects }, now) {
   if (defects > count) return { code: 'defects_over_cures', field: 'defects' }
-  if (at > now + CLOCK_TOLERANCE) return { code: 'cure_in_future', field: 'at' }
+  if (isTooFarAhead(at, now)) return { code: 'cure_in_future', field: 'at' }
   return null
 }
 

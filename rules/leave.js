@@ -1,13 +1,12 @@
 import dayjs from 'dayjs'
 import 'dayjs/locale/es.js'
 import 'dayjs/locale/vi.js'
-import { DAY } from './time.js'
+import { daysInRange } from './time.js'
 
 export const MAX_LEAVE_TEXT = 500
 
-// Both the first and the last day count.
 export const leaveDays = ({ fromDate, toDate }) =>
-  (Date.parse(toDate) - Date.parse(fromDate)) / DAY + 1
+  daysInRange({ from: fromDate, to: toDate })
 
 // "11 to 13 January 2027". The first date leaves out what the last one repeats.
 export function leaveDates(t, language, { fromDate, toDate }) {

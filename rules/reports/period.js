@@ -1,4 +1,4 @@
-import { DAY, SECOND } from '../time.js'
+import { SECOND, daysInRange } from '../time.js'
 
 export const MAX_RANGE_DAYS = 1096
 export const DEFAULT_RANGE_DAYS = 7
@@ -10,9 +10,6 @@ export function rangeProblem({ from, to }) {
   const params = { limit: MAX_RANGE_DAYS }
   return { code: 'range_too_long', field: 'from', params }
 }
-
-export const daysInRange = ({ from, to }) =>
-  (Date.parse(to) - Date.parse(from)) / DAY + 1
 
 // The time that `shifts`, oldest first, cover between them. Under a shift filter it has holes.
 export function periodOf(shifts) {

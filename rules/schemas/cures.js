@@ -1,25 +1,19 @@
 import * as z from 'zod'
-import { MAX_CURE_BATCH } from '../cures.js'
 import { dueGroups } from '../forecast.js'
 import { pressStatuses } from '../presses.js'
-import { code, date, id, text, time, timeInput } from './fields.js'
+import {
+  batchOf,
+  code,
+  id,
+  productionDate,
+  text,
+  time,
+  timeInput,
+} from './fields.js'
 import { shiftSchema } from './plant.js'
 import { bladderSchema, cureCount } from './presses.js'
 
 const amount = { count: cureCount, defects: cureCount.default(0) }
-
-// The length is checked first, so that too long a list is refused unread.
-const batchOf = (item) =>
-  z.preprocess((items, context) => {
-    if (items?.length > MAX_CURE_BATCH) {
-      context.addIssue({
-        code: 'too_big',
-        origin: 'array',
-        maximum: MAX_CURE_BATCH,
-      })
-    }
-    return items
-  }, z.array(item).max(MAX_CURE_BATCH))
 
 export const cureEntryInput = z.object({
   clientId: text(1, 100),
@@ -31,7 +25,7 @@ export const cureEntryInput = z.object({
 export const cureBatchInput = z.object({ items: batchOf(cureEntryInput) })
 
 export const sheetParams = z.object({
-  date: date.regex(/^2/),
+  date: productionDate,
   shift: z.coerce.number().int(),
 })
 

@@ -3,6 +3,7 @@ import * as z from 'zod'
 // PostgreSQL cannot store NUL, and half a surrogate pair would come back changed.
 const unstorable = /[\0\ud800-\udfff]/u
 const EARLIEST_TIME = Date.UTC(2000, 0, 1)
+const MAX_BATCH = 5000
 
 export const text = (min, max) =>
   z
@@ -16,6 +17,7 @@ export const line = (max) => text(1, max).regex(/^[^\r\n\t]*$/, 'one_line')
 export const code = line(40)
 export const id = z.guid('not_an_id').toLowerCase()
 export const date = z.iso.date('not_a_date')
+export const productionDate = date.regex(/^2/, 'date_out_of_reach')
 
 export const email = z
   .string()
@@ -30,6 +32,19 @@ export const timeInput = z.iso
   .datetime({ offset: true, error: 'not_a_time' })
   .transform((value) => Date.parse(value))
   .refine((ms) => ms >= EARLIEST_TIME, 'too_early')
+
+// The length is checked first, so that too long a list is refused unread.
+export const batchOf = (item) =>
+  z.preprocess((items, context) => {
+    if (items?.length > MAX_BATCH) {
+      context.addIssue({
+        code: 'too_big',
+        origin: 'array',
+        maximum: MAX_BATCH,
+      })
+    }
+    return items
+  }, z.array(item).max(MAX_BATCH))
 
 export const idParams = z.object({ id })
 

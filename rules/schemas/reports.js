@@ -5,12 +5,10 @@ import { bladdersDueSchema } from './cures.js'
 import {
   figure,
   outputFigures,
-  productionDate,
   shiftNumber,
   snapshotSchema,
-  unlessBlank,
 } from './dashboard.js'
-import { id, time } from './fields.js'
+import { id, productionDate, time } from './fields.js'
 import { seenIssueSchema } from './issues.js'
 import { shiftSchema } from './plant.js'
 import { pressLogSchema } from './presses.js'
@@ -82,8 +80,8 @@ export const reportSchemas = {
 
 export const handoverQuery = z
   .object({
-    date: unlessBlank(productionDate),
-    shift: unlessBlank(shiftNumber),
+    date: productionDate.optional(),
+    shift: shiftNumber.optional(),
   })
   .refine(({ date, shift }) => !date || shift, {
     path: ['shift'],

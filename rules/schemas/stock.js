@@ -2,7 +2,16 @@ import * as z from 'zod'
 import { CATALOGUE_LIMIT } from '../catalogue.js'
 import { quantity, signedQuantity } from '../quantities.js'
 import { ledgerKinds } from '../stock.js'
-import { code, id, line, pageQuery, text, time, timeInput } from './fields.js'
+import {
+  batchOf,
+  code,
+  id,
+  line,
+  pageQuery,
+  text,
+  time,
+  timeInput,
+} from './fields.js'
 
 const productFields = z.object({
   code,
@@ -35,17 +44,15 @@ export const adjustmentInput = z.object({
 })
 
 export const movementFeedInput = z.object({
-  items: z
-    .array(
-      z.object({
-        clientId: text(1, 100),
-        productCode: code,
-        locationCode: code,
-        change: signedQuantity,
-        at: timeInput,
-      })
-    )
-    .max(5000),
+  items: batchOf(
+    z.object({
+      clientId: text(1, 100),
+      productCode: code,
+      locationCode: code,
+      change: signedQuantity,
+      at: timeInput,
+    })
+  ),
 })
 
 export const locationSchema = z.object({

@@ -53,7 +53,7 @@ const latestStintOf = (key, order) =>
       .select(['installedAt', 'removedAt'])
       .where(key, '=', slot(key))
       .orderBy(sql.raw(order))
-      .limit(sql.lit(1))
+      .limit(1)
   )
 const latestOfPress = latestStintOf('pressId', '"installedAt" desc, seq desc')
 const latestOfBladder = latestStintOf('bladderId', 'seq desc')

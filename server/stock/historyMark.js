@@ -1,4 +1,3 @@
-import { sql } from 'kysely'
 import { prepared } from '../db/prepared.js'
 
 // Every change to a product adds a row to one of these logs. A mark is the number
@@ -9,7 +8,7 @@ const logs = Object.entries({
 }).map(([table, time]) => {
   const rows = (db) => db.selectFrom(table).select(['seq', `${time} as time`])
   return {
-    newest: prepared((db) => rows(db).orderBy('seq', 'desc').limit(sql.lit(1))),
+    newest: prepared((db) => rows(db).orderBy('seq', 'desc').limit(1)),
     bySeq: prepared((db, slot) => rows(db).where('seq', '=', slot('seq'))),
   }
 })

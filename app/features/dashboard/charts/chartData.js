@@ -1,7 +1,7 @@
 import dayjs from 'dayjs'
 import { groupsOf } from '#rules/reports/figures.js'
 import { outputOf } from '#rules/reports/output.js'
-import { daysInRange } from '#rules/reports/period.js'
+import { daysInRange } from '#rules/time.js'
 import { dateLabel, shiftLabel, shiftNumbers } from '../filters/labels'
 
 // More bars than this are too thin for a phone, so longer ranges stack their shifts.
