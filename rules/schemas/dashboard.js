@@ -34,6 +34,10 @@ export const snapshotSchema = z.object({
     .object({
       plantName: z.string(),
       timeZone: z.string(),
+      utcOffsets: z
+        .array(z.object({ from: time, minutes: z.int() }))
+        .optional()
+        .describe("In a report or handover: the zone's offsets at its times."),
       today: date,
       shiftCount: z.int(),
       from: date,

@@ -105,6 +105,30 @@ onEachEngine('the dashboard', (engine) => {
     ])
   })
 
+  test('is a bare 304 until a figure changes', async (t) => {
+    const plant = await openClockedPlant(t, engine, '2026-06-01T12:00Z')
+    const press = await plant.addPress()
+    const headers = { authorization: `Bearer ${plant.manager.token}` }
+    const read = () => plant.app.inject({ url: '/api/dashboard', headers })
+    headers['if-none-match'] = (await read()).headers.etag
+    plant.at('2026-06-01T12:05Z')
+    assert.equal((await read()).statusCode, 304)
+    await plant.cure(press, 1)
+    assert.equal((await read()).json().takenAt, '2026-06-01T12:05:00.000Z')
+  })
+
+  test("a handover and a report give the zone's offset at each of their times", async (t) => {
+    const plant = await openClockedPlant(t, engine, '2026-03-28T20:10Z')
+    await plant.technician.ok.post('/issues', anIssue())
+    plant.at('2026-03-29T01:05Z')
+    const offsetsIn = async (path) =>
+      (await plant.manager.ok.get(path)).scope.utcOffsets
+    const winter = { from: '2026-03-28T20:00:00.000Z', minutes: 60 }
+    const summer = { from: '2026-03-29T01:00:00.000Z', minutes: 120 }
+    assert.deepEqual(await offsetsIn('/handover'), [winter, summer])
+    assert.deepEqual(await offsetsIn('/reports/issues'), [summer])
+  })
+
   test('tells no data from zero, and counts a low product once', async (t) => {
     const plant = await openClockedPlant(t, engine, '2026-06-01T12:00Z')
     const { admin, manager } = plant

@@ -1,12 +1,15 @@
+import { daysInRange } from '#rules/reports/period.js'
 import { dashboardSchema, filterQuery } from '#rules/schemas/dashboard.js'
 import {
   handoverQuery,
   handoverSchema,
   reportSchemas,
 } from '#rules/schemas/reports.js'
-import { runTask } from '../tasks/runTask.js'
+import { etagOf } from '../http/leanAnswers.js'
+import { overAllPresses } from '../presses/overAllPresses.js'
 import { readDashboard } from './readDashboard.js'
 import { readScope } from './readScope.js'
+import { withUtcOffsets } from './utcOffsets.js'
 
 const reportTask = new URL('./readReport.js', import.meta.url)
 const handoverTask = new URL('./readHandover.js', import.meta.url)
@@ -19,7 +22,12 @@ export default async function dashboardRoutes(app, { db }) {
       querystring: filterQuery,
       response: { 200: dashboardSchema },
     },
-    handler: ({ query }) => readDashboard(db, query, Date.now()),
+    async handler({ query }, reply) {
+      const { takenAt, ...figures } = await readDashboard(db, query, Date.now())
+      // Without the time, so that unchanged figures are a bare 304.
+      reply.header('etag', etagOf(JSON.stringify(figures)))
+      return { takenAt, ...figures }
+    },
   })
 
   for (const [name, schema] of Object.entries(reportSchemas)) {
@@ -33,7 +41,9 @@ export default async function dashboardRoutes(app, { db }) {
       async handler({ query }) {
         const now = Date.now()
         const scope = await readScope(db, query, now)
-        return runTask(db, reportTask, { name, scope, now })
+        const input = { name, scope, now }
+        const days = daysInRange(scope)
+        return withUtcOffsets(await overAllPresses(db, reportTask, input, days))
       },
     })
   }
@@ -47,10 +57,10 @@ export default async function dashboardRoutes(app, { db }) {
       response: { 200: handoverSchema },
     },
     handler: ({ user: { id, role }, query }) =>
-      runTask(db, handoverTask, {
+      overAllPresses(db, handoverTask, {
         ...query,
         user: { id, role },
         now: Date.now(),
-      }),
+      }).then(withUtcOffsets),
   })
 }

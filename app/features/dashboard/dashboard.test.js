@@ -4,6 +4,7 @@ import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
 import { tap, withDemoPlant } from '#jest/phone'
 import chartData from './charts/chartData'
+import { plantTime } from './documents/cells'
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
@@ -59,5 +60,17 @@ test.each([
   expect(data.bars).toMatchObject([
     { from, group: 0, cures: 100, defectPercent: 1 },
     { to, group: data.groups.length - 1, cures: 50, defectPercent: 4 },
+  ])
+})
+
+test("a document's times follow the plant's clock when it changes", () => {
+  const utcOffsets = [
+    { from: '2026-03-28T21:00:00.000Z', minutes: 60 },
+    { from: '2026-03-29T01:00:00.000Z', minutes: 120 },
+  ]
+  const times = ['2026-03-28T23:30:00.000Z', '2026-03-29T01:00:00.000Z']
+  expect(times.map((time) => plantTime(time, { utcOffsets }))).toEqual([
+    { date: '2026-03-29', clock: '00:30' },
+    { date: '2026-03-29', clock: '03:00' },
   ])
 })

@@ -2,28 +2,16 @@
 //   { name, title, subtitle?, shift?, scope, takenAt, totals, figures, tables }
 // `figures` names columns of `totals`. A table is { title, columns, rows, none?, meter? }.
 // The ending of a column's name says what it holds: Seconds, Percent or At.
-import { SECOND } from '#rules/time.js'
+import { MINUTE, SECOND, isoTime } from '#rules/time.js'
 import { t } from '../../../contexts/language'
 import { formatDay, formatDuration, formatNumber } from '../../../utils/format'
 import { NO_FIGURE, hoursText, percentText, rounded } from '../figureText'
 
-const clocks = {}
-
 // By the plant's clock, wherever the reader is.
-export function plantTime(time, timeZone) {
-  clocks[timeZone] ??= new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  })
-  const [day, month, year, hour, minute] = clocks[timeZone]
-    .format(new Date(time))
-    .match(/\d+/g)
-  return { date: `${year}-${month}-${day}`, clock: `${hour}:${minute}` }
+export function plantTime(time, { utcOffsets }) {
+  const { minutes } = utcOffsets.findLast(({ from }) => from <= time)
+  const [date, clock] = isoTime(Date.parse(time) + minutes * MINUTE).split('T')
+  return { date, clock: clock.slice(0, 'hh:mm'.length) }
 }
 
 export function columnLabel(column, { short } = {}) {
@@ -40,7 +28,7 @@ export function cellText({ scope, shift }, column, row) {
     return shift ? formatDuration(value * SECOND) : hoursText(value)
   if (column.endsWith('Percent')) return percentText(value)
   if (column.endsWith('At')) {
-    const { date, clock } = plantTime(value, scope.timeZone)
+    const { date, clock } = plantTime(value, scope)
     const isInShift = value >= shift.from && value < shift.to
     return isInShift ? clock : `${formatDay(date)} ${clock}`
   }
@@ -58,7 +46,7 @@ export function sheetValue({ scope }, column, row) {
   const value = row[column]
   if (value == null) return ''
   if (column.endsWith('At')) {
-    const { date, clock } = plantTime(value, scope.timeZone)
+    const { date, clock } = plantTime(value, scope)
     return `${date} ${clock}`
   }
   if (typeof value !== 'number') return value

@@ -83,7 +83,7 @@ const issueTable = ({ openIssues, totals }) => ({
 
 export function shiftHours({ scope, shift, next }) {
   const [from, to] = [shift.from, shift.to].map(
-    (time) => plantTime(time, scope.timeZone).clock
+    (time) => plantTime(time, scope).clock
   )
   return t(next ? 'handover.hours' : 'handover.hoursSoFar', { from, to })
 }

@@ -9,7 +9,7 @@ export default function headingLines({ scope, subtitle, takenAt }) {
   const { plantName, timeZone } = scope
   const [from, to] = [scope.from, scope.to].map(fullDate)
   const dates = from === to ? to : t('dashboard.filters.range', { from, to })
-  const { date, clock } = plantTime(takenAt, timeZone)
+  const { date, clock } = plantTime(takenAt, scope)
   return [
     [plantName, dates, shiftLabel(scope.shift), subtitle]
       .filter(Boolean)
