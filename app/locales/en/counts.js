@@ -38,7 +38,7 @@ export default {
     expected: 'Expected %{qty}',
     counted: 'Counted %{qty}',
     newItem: 'new item',
-    match: 'match',
+    match: 'Match',
     quantity: 'Quantity',
     soFar: 'Counted so far: %{entries}',
     seeBooks: 'See what to count',

@@ -34,7 +34,7 @@ export default {
   },
   password: {
     first: {
-      title: 'Elija una contraseña',
+      title: 'Su contraseña',
       intro: 'Cambie su contraseña inicial por una que solo usted conozca.',
       current: 'Contraseña inicial',
     },
@@ -62,7 +62,7 @@ export default {
   users: {
     search: 'Nombre, número o correo',
     readOnly:
-      'Los usuarios se registran y se modifican en la administración web.',
+      'Los usuarios se registran y se modifican en la web de administración.',
     noMatch: 'Nadie coincide',
     inactive: 'Desactivado',
   },

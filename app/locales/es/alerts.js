@@ -15,7 +15,7 @@ export default {
     yesterday: 'Ayer',
     now: 'ahora',
     since: 'desde las %{time}',
-    markAll: 'Marcar todo leído',
+    markAll: 'Marcar como leídas',
     markRead: 'Marcar como leída: %{title}',
     oneMarked: 'Una alerta marcada como leída',
     allMarked: 'Todas las alertas marcadas como leídas',
@@ -41,7 +41,7 @@ export default {
     tones: {
       urgent: 'Alertas urgentes',
       normal: 'Otras alertas',
-      quiet: 'Avisos tempranos',
+      quiet: 'Alertas tempranas',
     },
   },
   alertSettings: {

@@ -18,7 +18,7 @@ export default {
     notStored:
       'Aún no está guardado en el teléfono. Se cargará en cuanto responda el servidor de la planta.',
     deviceError:
-      'Este teléfono no pudo hacerlo. Compruebe que tiene espacio libre y vuelva a probar.',
+      'Este teléfono no pudo hacerlo. Compruebe que tiene espacio libre y inténtelo de nuevo.',
     chooseOne: 'Elija una opción.',
     checkFields: 'Sin guardar. Revise el campo marcado.',
     showTyping: 'Mostrar lo escrito',
@@ -35,7 +35,7 @@ export default {
     Inventory: 'Inventario',
     Users: 'Usuarios',
     Alerts: 'Alertas',
-    Me: 'Yo',
+    Me: 'Perfil',
   },
   time: {
     dayPattern: 'D MMM',
@@ -50,7 +50,7 @@ export default {
   sync: {
     offline: 'Sin conexión',
     pending: 'pendiente',
-    stale: 'Sin conexión, datos de las %{time}',
+    stale: 'Sin conexión. Últimos datos: %{time}',
     waiting: '%{count} por enviar',
     refused: {
       one: '1 requiere atención',
@@ -63,7 +63,7 @@ export default {
     refused: 'Requiere atención',
     sendNow: 'Enviar ahora',
     stillOffline:
-      'El servidor de planta no responde. Se enviará en cuanto responda.',
+      'El servidor de la planta no responde. Se enviará en cuanto responda.',
     fix: 'Corregir',
     savedAt: 'Guardado %{time}',
     photos: { one: '1 foto', other: '%{count} fotos' },

@@ -3,7 +3,7 @@ export default {
     title: 'Vejiga',
     named: 'Vejiga %{code}',
     installedIn: 'Instalada en %{press}',
-    scrappedAt: 'Desechada %{time}, al %{percent} % de su límite',
+    scrappedAt: 'Desechada %{time}, al %{percent}% de su límite',
     noScrapReason: 'No se indicó el motivo.',
     history: 'Dónde hizo sus ciclos',
     since: 'Desde %{time}',
@@ -18,7 +18,7 @@ export default {
   },
   bladdersDue: {
     groups: {
-      over: 'En su límite',
+      over: 'Al límite',
       this_shift: 'Este turno',
       next_shift: 'Turno siguiente',
       unknown: 'Casi gastadas, sin previsión',
@@ -64,7 +64,7 @@ export default {
     totals: { one: '1 total', other: '%{count} totales' },
     save: { one: 'Guardar 1 total', other: 'Guardar %{count} totales' },
     saved: 'Totales guardados',
-    savedOffline: 'Totales guardados. Se enviarán cuando vuelva la señal.',
+    savedOffline: 'Totales guardados. Se enviarán cuando vuelva la conexión.',
     highTitle: '¿Tantos ciclos?',
     highMessage:
       '%{totals}. Es más de lo que hace una prensa en un turno. Anote los ciclos del turno, no los de la vejiga.',
@@ -80,6 +80,6 @@ export default {
       other: '%{count} filas ya tenían totales más recientes',
     },
     outdatedHelp:
-      'Los suyos siguen abajo. Guarde de nuevo para sustituir lo registrado, o descártelos.',
+      'Los suyos siguen abajo. Guarde de nuevo para reemplazar lo registrado, o descártelos.',
   },
 }

@@ -38,7 +38,7 @@ export default {
     noMatch: 'Ninguna incidencia coincide',
     emptyTitle: 'No hay incidencias',
     emptyMessage:
-      'Cuando algo falle en la planta, notifíquelo aquí. También funciona sin señal.',
+      'Cuando algo falle en la planta, notifíquelo aquí. También funciona sin conexión.',
   },
   report: {
     whichPress: '¿Qué prensa?',
@@ -51,11 +51,11 @@ export default {
     description: 'Descripción',
     descriptionHint: 'Toque un síntoma o descríbalo aquí',
     markDown: 'Marcar también %{code} como averiada',
-    markDownHelp: 'Necesita conexión. La incidencia se guarda en todo caso.',
+    markDownHelp: 'Necesita conexión. La incidencia se guarda igualmente.',
     markedDown: 'Incidencia guardada, %{code} marcada como averiada',
     notMarkedDown: '%{code} sigue figurando %{status}',
     notMarkedDownHelp:
-      'Su incidencia está guardada, pero no se pudo marcar la prensa como averiada: %{cause}. Vuelva a probar con Editar estado.',
+      'Su incidencia está guardada, pero no se pudo marcar la prensa como averiada: %{cause}. Inténtelo de nuevo con Editar estado.',
     send: 'Enviar incidencia',
     sendLater: 'Guardar y enviar al conectar',
     saved: 'Incidencia guardada',
@@ -70,7 +70,7 @@ export default {
     open: 'Abrir la foto %{number}',
     remove: 'Quitar la foto %{number}',
     notLoaded: 'Sin cargar',
-    notTaken: 'La cámara no hizo la foto. Vuelva a probar.',
+    notTaken: 'La cámara no hizo la foto. Inténtelo de nuevo.',
     unreadable: 'No se pudo leer esa imagen. Elija otra.',
     noCameraHelp:
       'Elija una foto de la galería o permita la cámara en los ajustes del teléfono.',

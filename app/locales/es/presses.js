@@ -12,7 +12,7 @@ export default {
     counters: {
       running: 'En marcha',
       down: 'Averiadas',
-      stopped: 'Paradas',
+      stopped: 'Otras paradas',
       due: 'Desgaste',
     },
     noBladder: 'Sin vejiga',
@@ -37,7 +37,7 @@ export default {
     noMatch: 'Ninguna prensa coincide',
     emptyTitle: 'Aún no hay prensas',
     emptyMessage:
-      'El departamento de informática registra las prensas en la administración web.',
+      'El departamento de informática registra las prensas en la web de administración.',
     events: {
       swap: 'Vejiga cambiada',
       installed: '%{code} instalada',
@@ -67,7 +67,7 @@ export default {
     reason: 'Motivo',
     ownWords: 'Otro motivo, o detalles',
     ownWordsFor: '%{label}, con sus palabras',
-    keep: 'Dejar',
+    keep: 'Mantener',
     toStock: 'Almacén',
     scrap: 'Desechar',
     scrapReason: 'Motivo para desecharla',
@@ -110,8 +110,8 @@ export default {
     saved: '%{code} guardada',
     nowIs: 'Ahora: %{status} · %{bladder}. Su cambio no se guardó.',
     offlineHelp:
-      'Sus datos se conservan. Guarde de nuevo cuando vuelva la señal.',
-    reportInstead: 'Dejar una incidencia en cola',
+      'Sus datos se conservan. Guarde de nuevo cuando vuelva la conexión.',
+    reportInstead: 'Guardar como incidencia',
     notSavedReport: 'Este cambio de la prensa no se pudo guardar sin conexión:',
   },
   tags: {

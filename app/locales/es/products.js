@@ -18,7 +18,7 @@ export default {
     scanTitle: 'Escanear un producto',
     scanned: 'El código era %{code}. Inténtelo de nuevo o busque por nombre.',
     product: 'Producto',
-    retired: 'Retirado',
+    retired: 'De baja',
     onHand: 'Existencias totales',
     minLevel: 'Mínimo por ubicación',
     byLocation: 'Por ubicación',
@@ -28,7 +28,7 @@ export default {
     movements: 'Movimientos',
     noMovements: 'Aún no hay movimientos',
     setTo: 'Fijado en %{amount}',
-    superseded: 'Llegó tarde. El nivel ya lo incluía.',
+    superseded: 'Llegó tarde. Las existencias ya lo incluían.',
     empty: {
       none: {
         title: 'Aún no hay productos',

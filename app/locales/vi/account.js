@@ -30,7 +30,7 @@ export default {
     submit: 'Kết nối',
     saved: 'Đã kết nối với máy chủ nhà máy',
     unreachable:
-      '%{address} không trả lời. Hãy kiểm tra Wi-Fi và địa chỉ máy chủ.',
+      '%{address} không phản hồi. Hãy kiểm tra Wi-Fi và địa chỉ máy chủ.',
   },
   password: {
     first: {
@@ -62,7 +62,7 @@ export default {
     search: 'Tên, mã số hoặc e-mail',
     readOnly: 'Đăng ký và sửa người dùng trong trang quản trị.',
     noMatch: 'Không có ai phù hợp',
-    inactive: 'Đã vô hiệu',
+    inactive: 'Vô hiệu hóa',
   },
   me: {
     settings: 'Cài đặt',

@@ -15,13 +15,13 @@ export default {
     yesterday: 'Hôm qua',
     now: 'vừa xong',
     since: 'từ %{time}',
-    markAll: 'Đã đọc tất cả',
+    markAll: 'Đánh dấu đã đọc',
     markRead: 'Đánh dấu đã đọc: %{title}',
     oneMarked: 'Một cảnh báo được đánh dấu đã đọc',
     allMarked: 'Mọi cảnh báo được đánh dấu đã đọc',
     handled: {
       acknowledged: '%{name} đã tiếp nhận',
-      resolved: '%{name} đã xử lý',
+      resolved: '%{name} đã giải quyết',
       rejected: '%{name} đã từ chối',
       running: '%{name} đã cho chạy lại',
       idle: '%{name} đã chuyển sang chờ',
@@ -38,7 +38,7 @@ export default {
     showAll: 'Xem mọi cảnh báo',
     burst: '%{count} cảnh báo mới',
     tones: {
-      urgent: 'Cảnh báo khẩn',
+      urgent: 'Cảnh báo khẩn cấp',
       normal: 'Cảnh báo khác',
       quiet: 'Cảnh báo sớm',
     },
@@ -48,17 +48,17 @@ export default {
     permission: {
       on: 'Đang bật trên thiết bị này',
       unasked: 'Đang tắt. Chạm để bật.',
-      off: 'Đang tắt trong cài đặt điện thoại. Thẻ Cảnh báo vẫn liệt kê đầy đủ.',
+      off: 'Đang tắt trong cài đặt điện thoại. Mục Cảnh báo vẫn liệt kê đầy đủ.',
       offInBrowser:
-        'Đang tắt trong trình duyệt này. Thẻ Cảnh báo vẫn liệt kê đầy đủ.',
+        'Đang tắt trong trình duyệt này. Mục Cảnh báo vẫn liệt kê đầy đủ.',
     },
     notificationsOff: 'Thông báo đang tắt',
     turnOn: 'Bật',
-    myLines: 'Dây chuyền của tôi',
-    allLines: 'Mọi dây chuyền',
-    line: 'Dây chuyền %{line}',
+    myLines: 'Chuyền của tôi',
+    allLines: 'Mọi chuyền',
+    line: 'Chuyền %{line}',
     myLinesHelp:
-      'Bạn nhận thông báo và thư của các dây chuyền đã chọn. Cảnh báo của dây chuyền khác vẫn có trong danh sách, và sự cố chuyển cấp luôn đến với bạn.',
+      'Bạn nhận thông báo và thư của các chuyền đã chọn. Cảnh báo của chuyền khác vẫn có trong danh sách, và sự cố chuyển cấp luôn đến với bạn.',
     offShift: 'Ngoài ca',
     offShiftCaption: 'Tạm dừng thông báo và thư',
     offShiftHelp:
@@ -68,7 +68,7 @@ export default {
     shiftTomorrow: 'Ngày mai %{time} · ca %{shift}',
     backOn: 'Hoặc trở lại vào ngày khác',
     goOffShift: 'Chuyển sang ngoài ca',
-    silentUntil: 'Im lặng đến %{time}',
+    silentUntil: 'Tạm dừng đến %{time}',
     back: 'Tôi đã trở lại',
   },
 }

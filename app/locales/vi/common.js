@@ -10,13 +10,13 @@ export default {
     retry: 'Thử lại',
     discard: 'Bỏ',
     all: 'Tất cả',
-    more: 'Thêm…',
+    more: 'Xem thêm…',
     seeAll: 'Xem tất cả',
     clearFilters: 'Bỏ bộ lọc',
     loading: 'Đang tải',
     couldNotLoad: 'Không tải được',
     notStored:
-      'Nội dung này chưa có trên điện thoại. Nó sẽ được tải ngay khi máy chủ nhà máy trả lời.',
+      'Nội dung này chưa có trên điện thoại. Nó sẽ được tải ngay khi máy chủ nhà máy phản hồi.',
     deviceError:
       'Điện thoại không thực hiện được. Hãy kiểm tra dung lượng trống rồi thử lại.',
     chooseOne: 'Hãy chọn một mục.',

@@ -18,10 +18,10 @@ export default {
   },
   bladdersDue: {
     groups: {
-      over: 'Đã tới giới hạn',
+      over: 'Đã tới hạn',
       this_shift: 'Ca này',
       next_shift: 'Ca sau',
-      unknown: 'Sắp mòn, chưa có dự báo',
+      unknown: 'Sắp tới hạn, chưa có dự báo',
     },
     spares: 'Màng dự phòng để thay',
     need: 'Cần %{needed} · tồn kho %{spares}',
@@ -34,12 +34,12 @@ export default {
     withoutRateHelp: 'Ba ngày qua có quá ít lượt lưu hóa được ghi nhận.',
     emptyTitle: 'Không có màng nào sắp tới hạn',
     emptyMessage:
-      'Màng sẽ hiện ở đây khi dự kiến tới giới hạn trong ca này hoặc ca sau.',
+      'Màng sẽ hiện ở đây khi dự kiến tới hạn trong ca này hoặc ca sau.',
   },
   keypad: { decimalMark: 'Dấu thập phân', erase: 'Xóa' },
   cureSheet: {
     shift: 'Ca %{shift} · %{day}',
-    underWay: 'đang làm',
+    underWay: 'đang diễn ra',
     ended: 'đã kết thúc',
     open: 'Mở %{shift}',
     justBegun: 'Ca này vừa mới bắt đầu',
@@ -60,7 +60,7 @@ export default {
     totals: '%{count} dòng',
     save: 'Lưu %{count} dòng',
     saved: 'Đã lưu số liệu',
-    savedOffline: 'Đã lưu số liệu. Sẽ gửi khi có sóng trở lại.',
+    savedOffline: 'Đã lưu số liệu. Sẽ gửi khi có kết nối.',
     highTitle: 'Số lượt cao bất thường',
     highMessage:
       '%{totals}. Con số này vượt quá sản lượng một ca của máy. Hãy nhập số lượt trong ca, không phải tổng số lượt của màng.',

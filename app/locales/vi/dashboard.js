@@ -30,13 +30,13 @@ export default {
       outputToday: 'Sản lượng hôm nay',
       pressesRunning: 'Máy đang chạy',
       openIssues: 'Sự cố đang mở',
-      lowStockItems: 'Tồn kho thấp',
+      lowStockItems: 'Hàng sắp hết',
     },
     notes: {
       inRange: '%{cures} trong kỳ',
       noCures: 'Chưa ghi lượt nào',
       noPresses: 'Chưa có máy nào',
-      noIssues: 'Chưa có báo cáo nào',
+      noIssues: 'Chưa có sự cố nào',
       noStock: 'Chưa có số tồn kho',
       stopped: {
         zero: 'Không máy nào dừng',
@@ -45,7 +45,7 @@ export default {
       },
       down: { one: '1 dừng do hỏng', other: '%{count} dừng do hỏng' },
       critical: {
-        zero: 'Không có khẩn cấp',
+        zero: 'Không có sự cố khẩn cấp',
         one: '1 khẩn cấp',
         other: '%{count} khẩn cấp',
       },
@@ -72,7 +72,7 @@ export default {
     },
     stopped: {
       title: 'Máy đang dừng',
-      tally: '%{stopped} trên %{presses} máy không chạy',
+      tally: '%{stopped}/%{presses} máy không chạy',
       none: 'Tất cả các máy đang chạy',
     },
     issues: {
@@ -171,7 +171,7 @@ export default {
       reported: 'Đã báo',
       open: 'Còn mở',
       resolved: 'Đã giải quyết',
-      rejected: 'Bị từ chối',
+      rejected: 'Đã từ chối',
       acknowledgeSeconds: 'Thời gian tiếp nhận trung bình',
       resolveSeconds: 'Thời gian giải quyết trung bình',
       openIssues: 'Sự cố đang mở',

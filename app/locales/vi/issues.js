@@ -20,7 +20,7 @@ export default {
     openOnPress: 'Sự cố đang mở',
     moreOpen: 'Xem thêm',
     timeline: 'Diễn biến',
-    reported: 'Đã báo cáo',
+    reported: 'Đã báo',
     arrived: 'Đến máy chủ %{time}',
     note: 'Ghi chú',
     noteHint: { resolve: 'Đã làm gì?', reject: 'Vì sao từ chối?' },
@@ -38,7 +38,7 @@ export default {
     noMatch: 'Không có sự cố phù hợp',
     emptyTitle: 'Chưa có sự cố nào',
     emptyMessage:
-      'Khi có vấn đề ở xưởng, hãy báo tại đây. Không có sóng vẫn báo được.',
+      'Khi có vấn đề ở xưởng, hãy báo tại đây. Mất kết nối vẫn báo được.',
   },
   report: {
     whichPress: 'Máy nào?',
@@ -50,19 +50,19 @@ export default {
     symptom: 'Hiện tượng',
     description: 'Mô tả',
     descriptionHint: 'Chạm một hiện tượng hoặc mô tả tại đây',
-    markDown: 'Ghi luôn %{code} dừng do hỏng',
+    markDown: 'Đồng thời báo %{code} dừng do hỏng',
     markDownHelp: 'Cần có kết nối. Báo cáo luôn được lưu.',
     markedDown: 'Đã lưu báo cáo, %{code} được ghi dừng do hỏng',
     notMarkedDown: '%{code} vẫn được ghi là %{status}',
     notMarkedDownHelp:
-      'Báo cáo đã được lưu, nhưng chưa ghi được máy dừng do hỏng: %{cause}. Hãy thử lại bằng Sửa trạng thái.',
+      'Báo cáo đã được lưu, nhưng chưa ghi được máy dừng do hỏng: %{cause}. Hãy thử lại bằng nút Đổi trạng thái.',
     send: 'Gửi báo cáo',
-    sendLater: 'Lưu và gửi khi có mạng',
+    sendLater: 'Lưu, gửi khi có kết nối',
     saved: 'Đã lưu báo cáo',
   },
   photos: {
     title: 'Ảnh',
-    count: '%{count} trên %{limit}',
+    count: '%{count}/%{limit}',
     camera: 'Máy ảnh',
     library: 'Thư viện',
     take: 'Chụp ảnh',
@@ -89,7 +89,7 @@ export default {
     loader_jam: { label: 'Kẹt tay nạp', text: 'Tay nạp lốp bị kẹt.' },
     vacuum_fault: {
       label: 'Lỗi chân không',
-      text: 'Chân không không hút xẹp được màng.',
+      text: 'Không hút xẹp được màng do lỗi chân không.',
     },
     hydraulic_leak: {
       label: 'Rò thủy lực',

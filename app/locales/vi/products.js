@@ -6,7 +6,7 @@ export default {
     low: 'Sắp hết',
     lowIn: '%{places}, tối thiểu %{minimum}',
     lowSomewhere: 'Có vị trí còn dưới %{minimum}',
-    lowStock: 'Tồn kho thấp',
+    lowStock: 'Hàng sắp hết',
     recent: 'Gần đây',
     all: 'Tất cả sản phẩm',
     onPhone: '%{number} trên điện thoại',

@@ -1,7 +1,7 @@
 export default {
   errors: {
     escalation_order:
-      'No se puede avisar a la dirección antes que a los gerentes.',
+      'No se puede avisar a los directivos antes que a los gerentes.',
     off_shift_needs_end: 'Elija cuándo vuelve.',
     off_shift_too_long: 'Elija un momento dentro de los próximos %{days} días.',
     mail_server_missing: 'No hay un servidor de correo configurado.',
@@ -39,7 +39,7 @@ export default {
       body: '%{qty} %{unit} en %{locationName}, mínimo %{minLevel}',
     },
     countSubmitted: {
-      title: 'Recuento enviado',
+      title: 'Recuento entregado',
       body: '%{locationName} · contados: %{lines}, con diferencia: %{differing}',
     },
     leaveMessage: 'Aviso de ausencia de %{senderName}',

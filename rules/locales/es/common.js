@@ -10,10 +10,11 @@ export default {
     too_many_values:
       'La solicitud contiene más de %{limit} valores. Envíela por partes.',
     too_many_requests:
-      'Demasiados intentos. Espere unos minutos y vuelva a probar.',
+      'Demasiados intentos. Espere unos minutos y inténtelo de nuevo.',
     too_many_streams:
       'Esta cuenta ya tiene %{limit} conexiones activas. Cierre algunas.',
-    server_error: 'El servidor de la planta tuvo un problema. Vuelva a probar.',
+    server_error:
+      'El servidor de la planta tuvo un problema. Inténtelo de nuevo.',
     connection_needed: 'Se necesita conexión',
     no_server_there:
       'Ahí no responde ningún servidor de Treadshift. Revise la dirección, el wifi y que este teléfono confíe en el certificado de la planta.',

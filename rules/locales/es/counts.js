@@ -5,7 +5,7 @@ export default {
     count_already_open: 'Ya hay un recuento en curso en %{locationName}.',
     count_changed:
       'El recuento cambió mientras lo revisaba. Revíselo de nuevo antes de cerrarlo.',
-    count_is_open: 'Este recuento no se ha enviado.',
+    count_is_open: 'Este recuento no se ha entregado.',
     count_is_closed: 'Este recuento ya está cerrado.',
     count_is_discarded: 'Este recuento se descartó.',
     count_full:

@@ -9,7 +9,7 @@ export default {
     shifts_out_of_order:
       'Indique un inicio distinto para cada turno, en el orden en que se trabajan.',
     count_needs_correction:
-      'El número de ciclos solo cambia con vulcanizaciones o con una corrección (correct-count), que requiere un motivo.',
+      'El número de ciclos solo cambia al registrar ciclos o con una corrección (correct-count), que requiere un motivo.',
     bladder_needs_swap:
       'Para cambiar la vejiga, envíe bladderOut y bladderInId.',
     bladder_not_scrapped: '%{bladder} no está desechada.',

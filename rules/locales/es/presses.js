@@ -11,7 +11,7 @@ export default {
     bladder_scrapped: '%{bladder} se desechó y no se puede instalar.',
     bladder_in_use: '%{bladder} ya está instalada en una prensa.',
     bladder_worn:
-      '%{bladder} alcanzó su límite de ciclos y no se puede instalar.',
+      '%{bladder} llegó a su límite de ciclos y no se puede instalar.',
     running_needs_bladder:
       '%{press} no puede funcionar sin vejiga. Instale una o elija otro estado.',
     reason_required: 'Indique por qué está parada la prensa.',

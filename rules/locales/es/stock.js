@@ -3,7 +3,7 @@ export default {
     received: 'Entrada',
     issued: 'Salida',
     count: 'Recuento cerrado',
-    import: 'Nivel importado',
+    import: 'Importación',
     adjustment: 'Ajuste',
   },
   errors: {

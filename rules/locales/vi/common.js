@@ -15,7 +15,7 @@ export default {
     server_error: 'Máy chủ nhà máy gặp trục trặc. Hãy thử lại.',
     connection_needed: 'Cần có kết nối',
     no_server_there:
-      'Không có máy chủ Treadshift nào trả lời ở đó. Hãy kiểm tra địa chỉ, Wi-Fi và việc điện thoại đã tin cậy chứng chỉ của nhà máy.',
+      'Không có máy chủ Treadshift nào phản hồi ở đó. Hãy kiểm tra địa chỉ, Wi-Fi và việc điện thoại đã tin cậy chứng chỉ của nhà máy.',
     photo_lost: 'Một ảnh không còn trên điện thoại này.',
     not_an_address: 'Nhập một địa chỉ, ví dụ treadshift.plant.example:8443.',
     https_required:

@@ -9,7 +9,7 @@ export default {
     press_occupied: '%{press} đang có màng. Hãy trả về kho hoặc loại bỏ.',
     bladder_scrapped: '%{bladder} đã bị loại bỏ nên không thể lắp.',
     bladder_in_use: '%{bladder} đang được lắp trong một máy.',
-    bladder_worn: '%{bladder} đã đạt giới hạn lượt lưu hóa nên không thể lắp.',
+    bladder_worn: '%{bladder} đã tới hạn nên không thể lắp.',
     running_needs_bladder:
       '%{press} không thể chạy khi chưa có màng. Hãy lắp màng hoặc chọn trạng thái khác.',
     reason_required: 'Hãy nêu lý do dừng máy.',
