@@ -1,10 +1,10 @@
-import { daysInRange } from '#rules/reports/period.js'
 import { dashboardSchema, filterQuery } from '#rules/schemas/dashboard.js'
 import {
   handoverQuery,
   handoverSchema,
   reportSchemas,
 } from '#rules/schemas/reports.js'
+import { daysInRange } from '#rules/time.js'
 import { etagOf } from '../http/leanAnswers.js'
 import { overAllPresses } from '../presses/overAllPresses.js'
 import { readDashboard } from './readDashboard.js'
