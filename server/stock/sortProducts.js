@@ -1,4 +1,4 @@
-import { identity } from 'es-toolkit'
+import { sortBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import { tierOf } from '#rules/productSearch.js'
 import { readPage } from '../db/paging.js'
@@ -22,28 +22,31 @@ const mayMatch = (db, search) => (eb) =>
     ),
   ])
 
-function selectMatches(db, scope, search) {
-  const matches = selectScope(db, scope).where(mayMatch(db, search))
+function selectMatches(db, { search, scope, sort }) {
+  const all = selectScope(db, scope).clearSelect().select('seq')
+  if (!search) return all
+  const matches = all.where(mayMatch(db, search))
   const hasTrigrams = search.words.some((word) => word.length >= 3)
   if (db.engine === 'sqlite' || !hasTrigrams) return matches
   // The offset makes PostgreSQL find the matches first. Else it walks all products
   // in order, expecting matches to be spread evenly, though alike names sort together.
-  return db
-    .selectFrom(matches.select('sortKey').offset(sql.lit(0)).as('matches'))
-    .selectAll()
+  const unsorted = matches.select(productSorts[sort]).offset(sql.lit(0))
+  return db.selectFrom(unsorted.as('matches')).select('seq')
 }
 
-export default async function readSorted(db, { search, scope, sort, page }) {
-  const query = search
-    ? selectMatches(db, scope, search)
-    : selectScope(db, scope)
-  const by = [productSorts[sort], 'seq']
-  const { items, next } = await readPage(query, {
+// The page is chosen first, so that the sort moves no whole rows.
+export default async function readSorted(db, request) {
+  const { search, scope, sort, page } = request
+  const { items: seqs, next } = await readPage(selectMatches(db, request), {
     ...page,
-    by,
-    toItem: identity,
+    by: [productSorts[sort], 'seq'],
+    toItem: ({ seq }) => seq,
   })
-  const matches = items.filter((row) => !search || tierOf(row, search))
+  if (seqs.length === 0) return { items: [], next }
+  const rows = await selectScope(db, scope).where('seq', 'in', seqs).execute()
+  const matches = sortBy(rows, [({ seq }) => seqs.indexOf(seq)]).filter(
+    (row) => !search || tierOf(row, search)
+  )
   return { items: matches.map(toProduct), next }
 }
 
