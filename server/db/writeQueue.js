@@ -28,11 +28,16 @@ export function createWriteQueue(writer, engine) {
   async function runJob(trx, job) {
     const signals = []
     trx.signal = (topic, ids = []) => void signals.push([topic, ids])
+    const result = await job.work(trx)
+    return { signals, settle: () => job.resolve(result) }
+  }
+
+  async function runInSavepoint(trx, job) {
     await trx.executeQuery(savepoint)
     try {
-      const result = await job.work(trx)
+      const outcome = await runJob(trx, job)
       await trx.executeQuery(release)
-      return { signals, settle: () => job.resolve(result) }
+      return outcome
     } catch (error) {
       // A full disk or a lost connection ends the whole transaction.
       await trx.executeQuery(undo).catch(() => Promise.reject(error))
@@ -42,10 +47,12 @@ export function createWriteQueue(writer, engine) {
 
   async function commitGroup(trx, jobs) {
     trx.engine = engine.name
+    // Under a savepoint, each statement of a long write is slower than the last on SQLite.
+    const run = jobs.length > 1 ? runInSavepoint : runJob
     try {
       await engine.begin(trx)
       const outcomes = []
-      for (const job of jobs) outcomes.push(await runJob(trx, job))
+      for (const job of jobs) outcomes.push(await run(trx, job))
       const signals = outcomes.flatMap((outcome) => outcome.signals)
       await engine.commit(trx, mergeSignals(signals))
       for (const { settle } of outcomes) settle()
