@@ -15,7 +15,6 @@ export default function Choices({
   columns,
   fill = Boolean(columns),
   optional,
-  children,
 }) {
   const width = [fill && styles.fill, columns && evenShare(`${90 / columns}%`)]
   return (
@@ -33,7 +32,6 @@ export default function Choices({
             {...chip}
           />
         ))}
-        {children}
       </View>
       <FieldError message={error} />
     </View>

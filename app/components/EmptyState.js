@@ -5,17 +5,23 @@ import Icon from './Icon'
 import Text from './Text'
 
 // Says why there is nothing to show and what to do next. `action` is a Button's props.
-export default function EmptyState({ icon, title, message, action }) {
+export default function EmptyState({
+  icon,
+  color = colors.actionText,
+  title,
+  message,
+  action,
+}) {
   return (
     <View style={styles.state}>
       <View style={styles.disc}>
-        <Icon name={icon} size={34} color={colors.actionText} />
+        <Icon name={icon} size={34} color={color} />
       </View>
-      <Text variant="title" style={layout.centerText}>
+      <Text variant="title" style={layout.balanced}>
         {title}
       </Text>
       {message ? (
-        <Text color={colors.muted} style={styles.message}>
+        <Text color={colors.muted} style={[layout.balanced, styles.message]}>
           {message}
         </Text>
       ) : null}
@@ -39,6 +45,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.card,
   },
-  message: { textAlign: 'center', maxWidth: 340 },
-  action: { minWidth: 180, marginTop: space.xs },
+  message: { maxWidth: 340 },
+  action: { minWidth: 180, marginTop: space.xs, paddingHorizontal: space.xl },
 })

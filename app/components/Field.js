@@ -21,7 +21,12 @@ export default function Field({
     <View style={layout.stack}>
       {!bare && <Text variant="heading">{label}</Text>}
       <View
-        style={[styles.box, hasFocus && styles.focused, error && styles.wrong]}>
+        style={[
+          styles.box,
+          hasFocus && styles.focused,
+          error && styles.wrong,
+          input.readOnly && styles.fixed,
+        ]}>
         {icon && <Icon name={icon} color={colors.muted} style={styles.icon} />}
         <TextInput
           aria-label={label}
@@ -59,6 +64,7 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.actionText },
   wrong: { borderColor: colors.danger },
+  fixed: { backgroundColor: colors.canvas, borderColor: colors.divider },
   icon: { marginLeft: space.md },
   input: {
     flex: 1,

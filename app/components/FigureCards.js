@@ -1,6 +1,7 @@
 import { useState } from 'react'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
-import { layout, sizes } from '../styles/theme'
+import { StyleSheet, View } from 'react-native'
+import useIsTablet from '../hooks/useIsTablet'
+import { layout, space } from '../styles/theme'
 import Card from './Card'
 import Icon from './Icon'
 import Text from './Text'
@@ -13,7 +14,7 @@ function widthOf(count, isTablet) {
 
 // Each is `{ label, value, valueColor?, note?, icon?, color?, onPress? }`.
 export default function FigureCards({ figures }) {
-  const isTablet = useWindowDimensions().width >= sizes.column
+  const isTablet = useIsTablet()
   const longest = Math.max(...figures.map(({ value }) => value.length))
   const isTight = !isTablet && longest > (figures.length === 3 ? 5 : 8)
   // A label that wraps must not push its figure below its neighbour's.
@@ -69,7 +70,7 @@ export default function FigureCards({ figures }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.cards },
   card: { flexGrow: 1, flexBasis: '40%', gap: 0 },
   head: { alignItems: 'flex-start', gap: 2 },
   stretched: { flexGrow: 1 },

@@ -54,11 +54,10 @@ function Keypad({ onKey, decimalMark }) {
 export default memo(Keypad)
 
 const styles = StyleSheet.create({
-  keypad: { flexGrow: 1, gap: space.sm, justifyContent: 'flex-end' },
+  keypad: { flexGrow: 1, gap: space.sm },
   row: {
     flexGrow: 1,
     minHeight: sizes.touch,
-    maxHeight: 120,
     flexDirection: 'row',
     gap: space.sm,
   },

@@ -20,6 +20,7 @@ export default function LoadState({ query: { error, refetch } }) {
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      color={isOffline ? colors.amber : colors.danger}
       title={isOffline ? errorText(error) : t('common.couldNotLoad')}
       message={isOffline ? t('common.notStored') : errorText(error)}
       action={{

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { colors, layout } from '../styles/theme'
+import { colors, layout, space } from '../styles/theme'
 import Card from './Card'
 import Icon from './Icon'
 import Text from './Text'
@@ -37,4 +37,6 @@ export default function Notice({
   )
 }
 
-const styles = StyleSheet.create({ notice: { backgroundColor: colors.raised } })
+const styles = StyleSheet.create({
+  notice: { gap: space.md, backgroundColor: colors.raised },
+})

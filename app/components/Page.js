@@ -48,6 +48,10 @@ export default function Page({ top, footer, scroll, overTabBar, children }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { backgroundColor: colors.bar },
+  footer: {
+    backgroundColor: colors.bar,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   actions: { paddingVertical: space.md, gap: space.sm },
 })

@@ -24,7 +24,9 @@ export default function TimelineStep({
         {!isLast && <View style={styles.line} />}
       </View>
       <View style={[layout.fill, styles.words]}>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" style={onPress && styles.besideChevron}>
+          {title}
+        </Text>
         {lines.filter(Boolean).map((line, index) => (
           <Text key={index}>{line}</Text>
         ))}
@@ -54,5 +56,6 @@ const styles = StyleSheet.create({
   },
   line: { flex: 1, width: 2, backgroundColor: colors.divider },
   words: { gap: 2, paddingTop: 6, paddingBottom: space.lg },
-  chevron: { marginTop: 7 },
+  besideChevron: { paddingRight: space.xl },
+  chevron: { position: 'absolute', top: 7, right: 0 },
 })

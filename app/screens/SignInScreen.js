@@ -40,7 +40,7 @@ export default function SignInScreen({ navigation }) {
           <Text role="heading" variant="brand">
             Treadshift
           </Text>
-          <Text color={colors.muted} style={layout.centerText}>
+          <Text color={colors.muted} style={layout.balanced}>
             {t('signIn.tagline')}
           </Text>
         </Entrance>

@@ -4,8 +4,14 @@ import { colors } from '#rules/theme.js'
 
 export * from '#rules/theme.js'
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 }
-export const sizes = { touch: 48, mainAction: 56, stripe: 6, column: 720 }
+export const space = { xs: 4, sm: 8, cards: 10, md: 12, lg: 16, xl: 24 }
+export const sizes = {
+  touch: 48,
+  mainAction: 56,
+  stripe: 6,
+  column: 620,
+  tablet: 720,
+}
 
 export const fonts = {
   title: 'FaunaOne',
@@ -35,6 +41,13 @@ export const type = StyleSheet.create({
   badge: face(fonts.bold, 12, 16, colors.ink),
 })
 
+// For things in a row that are equally wide, until one needs more for its words.
+export const evenShare = (share) =>
+  Platform.select({
+    web: { flexGrow: 1, flexBasis: share, minWidth: 'fit-content' },
+    default: { flexGrow: 1, minWidth: share },
+  })
+
 const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' }
 
 export const layout = StyleSheet.create({
@@ -43,6 +56,11 @@ export const layout = StyleSheet.create({
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   centerText: { textAlign: 'center' },
+  // Centred lines of like length, so that no word is left alone on the last.
+  balanced: {
+    textAlign: 'center',
+    ...Platform.select({ web: { textWrap: 'balance' } }),
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   spread: {
@@ -52,18 +70,14 @@ export const layout = StyleSheet.create({
     gap: space.sm,
   },
   stack: { gap: space.sm },
-  // Keeps a page readable on a tablet.
+  // One of two buttons in a row.
+  half: { ...evenShare('35%'), flexShrink: 1, paddingHorizontal: 6 },
+  // Keeps a form or a record readable on a tablet.
   column,
   page: { ...column, padding: space.lg, gap: space.lg },
+  widePage: { padding: space.lg, gap: space.lg },
   pressed: { opacity: 0.7 },
 })
-
-// For things in a row that are equally wide, until one needs more for its words.
-export const evenShare = (share) =>
-  Platform.select({
-    web: { flexGrow: 1, flexBasis: share, minWidth: 'fit-content' },
-    default: { flexGrow: 1, minWidth: share },
-  })
 
 // Paper draws only the dialogs' backdrop.
 export const paperTheme = { dark: true, colors: { backdrop: colors.scrim } }

@@ -102,9 +102,9 @@ function AlertCard({ alert, now }) {
 export default memo(AlertCard)
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
+  card: { flexGrow: 1, padding: 0, gap: 0 },
   unread: { backgroundColor: colors.raised },
-  top: { flexDirection: 'row' },
+  top: { flexGrow: 1, flexDirection: 'row' },
   main: { flex: 1, flexDirection: 'row', gap: space.md, padding: space.md },
   besideMark: { paddingRight: 0 },
   whole: Platform.select({ web: { whiteSpace: 'nowrap' }, default: {} }),

@@ -1,4 +1,4 @@
-import List from '../../components/List'
+import CardList from '../../components/CardList'
 import RefreshFailure from '../../components/RefreshFailure'
 import Section from '../../components/Section'
 import { t } from '../../contexts/language'
@@ -28,7 +28,7 @@ export default function AlertsPane() {
     },
   }
   return (
-    <List
+    <CardList
       query={query}
       items={rows}
       getItemType={(row) => (row.heading ? 'heading' : 'alert')}

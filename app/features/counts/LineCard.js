@@ -20,7 +20,10 @@ function LineCard({ line, look = varianceLook(line), onPress, children }) {
   const counted = figure('counted', countedQty)
 
   return (
-    <Card stripe={look.color} onPress={onPress && (() => onPress(line))}>
+    <Card
+      style={layout.grow}
+      stripe={look.color}
+      onPress={onPress && (() => onPress(line))}>
       <View style={layout.spread}>
         <Text variant="strong" numberOfLines={2} style={layout.shrink}>
           {line.productName}

@@ -41,13 +41,13 @@ export default function BladderScreen({ navigation, route }) {
         <Button
           kind="outline"
           label={t('bladder.change')}
-          style={layout.fill}
+          style={layout.half}
           onPress={() => navigation.navigate('EditPress', { id: pressId })}
         />
       )}
       <Button
         label={t('issues.report')}
-        style={layout.fill}
+        style={layout.half}
         onPress={() => navigation.navigate('ReportIssue', { pressId })}
       />
     </View>

@@ -1,13 +1,18 @@
-import List from '../../components/List'
+import { StyleSheet } from 'react-native'
+import CardList from '../../components/CardList'
 import Notice from '../../components/Notice'
 import Screen from '../../components/Screen'
 import Section from '../../components/Section'
 import { REFRESH_EVERY } from '../../config/settings'
 import { t } from '../../contexts/language'
 import useAnswer from '../../hooks/useAnswer'
+import { space } from '../../styles/theme'
 import DueCard from './DueCard'
 import SparesCard from './SparesCard'
 import { hoursText } from './looks'
+
+const withHeading = (item, index, items) =>
+  items[index - 1]?.when === item.when ? item : [{ heading: item.when }, item]
 
 export default function BladdersDueScreen() {
   const query = useAnswer('/bladders/due', null, {
@@ -21,24 +26,30 @@ export default function BladdersDueScreen() {
   } = query.data ?? {}
   const shiftOfGroup = { this_shift: shifts[0], next_shift: shifts[1] }
 
-  function renderItem({ item, index }) {
-    if (items[index - 1]?.when === item.when) return <DueCard {...item} />
-    const shift = shiftOfGroup[item.when]
+  function renderItem({ item }) {
+    if (!item.heading) return <DueCard {...item} />
+    const shift = shiftOfGroup[item.heading]
     return (
       <Section
-        title={t(`bladdersDue.groups.${item.when}`)}
-        aside={shift && hoursText(shift)}>
-        <DueCard {...item} />
-      </Section>
+        title={t(`bladdersDue.groups.${item.heading}`)}
+        aside={shift && hoursText(shift)}
+      />
     )
   }
 
+  // What to change comes first, unless there is too little to change it for.
+  const spares = sizes.length > 0 ? <SparesCard sizes={sizes} /> : null
+  const isShort = sizes.some((size) => size.needed > size.spares)
+
   return (
     <Screen title={t('presses.shift.BladdersDue.title')}>
-      <List
+      <CardList
         query={query}
-        items={items}
-        keyExtractor={(item) => item.pressId}
+        items={items?.flatMap(withHeading)}
+        keyExtractor={(item) => item.heading ?? item.pressId}
+        getItemType={(item) => (item.heading ? 'heading' : 'press')}
+        ListFooterComponent={isShort ? null : spares}
+        ListFooterComponentStyle={styles.foot}
         renderItem={renderItem}
         header={
           <>
@@ -51,7 +62,7 @@ export default function BladdersDueScreen() {
                 message={t('bladdersDue.withoutRateHelp')}
               />
             )}
-            {sizes.length > 0 && <SparesCard sizes={sizes} />}
+            {isShort && spares}
           </>
         }
         empty={{
@@ -63,3 +74,5 @@ export default function BladdersDueScreen() {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ foot: { paddingTop: space.lg } })

@@ -41,6 +41,7 @@ export default function DueCard({
   const navigation = useNavigation()
   return (
     <Card
+      style={layout.grow}
       stripe={wearColors[bladder.wear]}
       onPress={() => navigation.navigate('Press', { id: pressId })}>
       <View style={layout.spread}>

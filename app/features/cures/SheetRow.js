@@ -28,7 +28,10 @@ export default function SheetRow({ row, onPress }) {
   const state = stateOf(row)
   const stripe = state?.color ?? (row.amount ? colors.action : colors.outline)
   return (
-    <Card stripe={row.problem ? colors.danger : stripe} onPress={onPress}>
+    <Card
+      style={layout.grow}
+      stripe={row.problem ? colors.danger : stripe}
+      onPress={onPress}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <View style={styles.name}>

@@ -1,6 +1,6 @@
 import { useState } from 'react'
+import CardList from '../../components/CardList'
 import FilterChips from '../../components/FilterChips'
-import List from '../../components/List'
 import Screen from '../../components/Screen'
 import { noPressesYet } from '../presses/looks'
 import SheetFooter from './SheetFooter'
@@ -47,7 +47,7 @@ export default function ShiftSheet({ title, ...choice }) {
 
   return (
     <Screen title={title} footer={footer}>
-      <List
+      <CardList
         query={query}
         items={shown}
         renderItem={({ item }) => (

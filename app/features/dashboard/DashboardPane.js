@@ -28,7 +28,7 @@ export default function DashboardPane() {
 
   return (
     <ScrollView
-      contentContainerStyle={[layout.page, styles.page]}
+      contentContainerStyle={[layout.widePage, styles.page]}
       refreshControl={
         <RefreshControl refreshing={isPulled} onRefresh={pull} />
       }>

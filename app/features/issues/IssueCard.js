@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { unresolvedStatuses } from '#rules/issues.js'
 import Badge from '../../components/Badge'
 import Card from '../../components/Card'
+import Icon from '../../components/Icon'
 import Status from '../../components/Status'
 import Text from '../../components/Text'
 import { useUser } from '../../contexts/session'
@@ -19,6 +20,7 @@ function IssueCard({ issue }) {
   const origin = [!isOwn && issue.reporterName, formatMoment(issue.capturedAt)]
   return (
     <Card
+      style={layout.grow}
       stripe={
         unresolvedStatuses.includes(issue.status)
           ? severity.color
@@ -29,10 +31,13 @@ function IssueCard({ issue }) {
           ? navigation.navigate('Outbox')
           : navigation.navigate('Issue', { id })
       }>
-      <View style={layout.spread}>
-        <Text variant="strong" style={layout.shrink}>
+      <View style={layout.row}>
+        <Text variant="strong" style={layout.fill}>
           {issueTitle(issue)}
         </Text>
+        {issue.photoUrls?.length > 0 && (
+          <Icon name="camera" size={18} color={colors.muted} />
+        )}
         <Badge {...severity} />
       </View>
       <Text numberOfLines={2}>{issue.description}</Text>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
+import CardList from '../../components/CardList'
 import FloatingButton from '../../components/FloatingButton'
-import List from '../../components/List'
 import RefreshFailure from '../../components/RefreshFailure'
 import { t } from '../../contexts/language'
 import IssueCard from './IssueCard'
@@ -13,7 +13,7 @@ export default function IssueListPane() {
     useIssues()
   return (
     <>
-      <List
+      <CardList
         query={query}
         items={issues}
         keyExtractor={(issue) => issue.id ?? issue.clientId}

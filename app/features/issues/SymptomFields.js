@@ -1,11 +1,10 @@
 import { useState } from 'react'
 import { symptoms } from '#rules/issues.js'
-import Chip from '../../components/Chip'
 import Choices from '../../components/Choices'
 import Field from '../../components/Field'
 import Section from '../../components/Section'
+import SectionLink from '../../components/SectionLink'
 import { t } from '../../contexts/language'
-import { layout } from '../../styles/theme'
 
 const FIRST_SHOWN = 3
 const allSymptoms = Object.keys(symptoms)
@@ -38,22 +37,24 @@ export default function SymptomFields({ form }) {
     .map((value) => ({ value, label: t(`symptoms.${value}.label`) }))
 
   return (
-    <Section title={t('report.whatHappened')}>
+    <Section
+      title={t('report.whatHappened')}
+      aside={
+        !showsAll && (
+          <SectionLink
+            label={t('common.more')}
+            onPress={() => setShowsAll(true)}
+          />
+        )
+      }>
       <Choices
         fill
         optional
         label={t('report.symptom')}
         options={options}
         value={symptom}
-        onChange={(next) => form.set(withSymptom(form.values, next))}>
-        {!showsAll && (
-          <Chip
-            label={t('common.more')}
-            onPress={() => setShowsAll(true)}
-            style={layout.grow}
-          />
-        )}
-      </Choices>
+        onChange={(next) => form.set(withSymptom(form.values, next))}
+      />
       <Field
         bare
         multiline

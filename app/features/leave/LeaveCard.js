@@ -14,6 +14,7 @@ function LeaveCard({ message, isReceived }) {
   const { id } = message
   return (
     <Card
+      style={layout.grow}
       stripe={message.readAt ? colors.divider : look.color}
       onPress={() =>
         id

@@ -3,9 +3,10 @@ import { View } from 'react-native'
 import Card from '../../components/Card'
 import Row from '../../components/Row'
 import Section from '../../components/Section'
+import Status from '../../components/Status'
 import Text from '../../components/Text'
 import { currentLanguage, t } from '../../contexts/language'
-import { colors } from '../../styles/theme'
+import { colors, layout } from '../../styles/theme'
 import { formatMoment } from '../../utils/format'
 import { datesText, daysText, messageLook } from './looks'
 
@@ -15,7 +16,6 @@ const weekdaysText = ({ fromDate, toDate }) =>
     .join(' – ')
 
 export default function LeaveDetails({ message, isReceived }) {
-  const { icon, color, label } = messageLook(message, isReceived)
   return (
     <>
       <View>
@@ -37,14 +37,12 @@ export default function LeaveDetails({ message, isReceived }) {
           <Text selectable>{message.text}</Text>
         </Card>
       </Section>
-      <Card>
-        <Row
-          icon={icon}
-          iconColor={color}
-          title={label}
-          caption={message.readAt && formatMoment(message.readAt)}
-        />
-      </Card>
+      <View style={layout.spread}>
+        <Status {...messageLook(message, isReceived)} />
+        {message.readAt && (
+          <Text variant="caption">{formatMoment(message.readAt)}</Text>
+        )}
+      </View>
     </>
   )
 }

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
+import CardList from '../../components/CardList'
 import FilterChips from '../../components/FilterChips'
 import FloatingButton from '../../components/FloatingButton'
-import List from '../../components/List'
 import { t } from '../../contexts/language'
 import { useMay } from '../../contexts/session'
 import LeaveCard from './LeaveCard'
@@ -15,7 +15,7 @@ export default function LeavePane() {
   const { query, messages } = useLeaveMessages(box)
   return (
     <>
-      <List
+      <CardList
         query={query}
         items={messages}
         keyExtractor={(message) => message.id ?? message.clientId}

@@ -44,6 +44,7 @@ export default function EditPressForm({ opened }) {
           <ReasonFields
             label={t('pressEdit.reason')}
             codes={downReasons}
+            columns={2}
             code={form.field('reasonCode')}
             text={form.field('statusReason')}
           />

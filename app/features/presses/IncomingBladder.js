@@ -6,6 +6,7 @@ import Card from '../../components/Card'
 import FieldError from '../../components/FieldError'
 import LoadState from '../../components/LoadState'
 import Section from '../../components/Section'
+import SectionLink from '../../components/SectionLink'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
 import { api } from '../../services/api'
@@ -83,12 +84,10 @@ export default function IncomingBladder({ press, form }) {
     <Section
       title={t('pressEdit.install')}
       aside={
-        <Button
-          kind="link"
+        <SectionLink
           icon="scan"
           label={t('pressEdit.scanTag')}
           onPress={() => setSheet('scan')}
-          style={styles.scan}
         />
       }>
       {spares.query.data ? (
@@ -140,7 +139,6 @@ export default function IncomingBladder({ press, form }) {
 }
 
 const styles = StyleSheet.create({
-  scan: { marginVertical: -space.md },
   spares: { gap: 0, paddingVertical: space.xs },
   none: { paddingVertical: space.md },
 })

@@ -46,6 +46,7 @@ export default function OutgoingBladder({ bladder, form }) {
               <ReasonFields
                 label={t('pressEdit.scrapReason')}
                 codes={scrapReasons}
+                columns={3}
                 code={form.field('scrapReasonCode')}
                 text={form.field('scrapReason')}
               />

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import Button from '../../components/Button'
 import Card from '../../components/Card'
-import List from '../../components/List'
+import CardList from '../../components/CardList'
 import Row from '../../components/Row'
 import SearchField from '../../components/SearchField'
 import Sheet from '../../components/Sheet'
@@ -50,7 +50,7 @@ export default function PressPicker({ noneLabel, onPick, onClose }) {
       footer={
         <Button kind="outline" label={noneLabel} onPress={() => pick(null)} />
       }>
-      <List
+      <CardList
         query={query}
         items={matches}
         renderItem={drawPress}
@@ -72,4 +72,4 @@ export default function PressPicker({ noneLabel, onPick, onClose }) {
   )
 }
 
-const styles = StyleSheet.create({ press: { paddingVertical: 6 } })
+const styles = StyleSheet.create({ press: { flexGrow: 1, paddingVertical: 6 } })

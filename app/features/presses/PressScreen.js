@@ -48,13 +48,13 @@ export default function PressScreen({
         <Button
           kind="outline"
           label={t('presses.editStatus')}
-          style={layout.fill}
+          style={layout.half}
           onPress={() => navigation.navigate('EditPress', { id })}
         />
       )}
       <Button
         label={t('issues.report')}
-        style={layout.fill}
+        style={layout.half}
         onPress={() => navigation.navigate('ReportIssue', { pressId: id })}
       />
     </View>

@@ -4,7 +4,7 @@ import { t } from '../../contexts/language'
 import { colors } from '../../styles/theme'
 
 // A reason is a chip, free text, or both. `code` and `text` are two fields of a form.
-export default function ReasonFields({ label, codes, code, text }) {
+export default function ReasonFields({ label, codes, columns, code, text }) {
   const options = codes.map((value) => ({
     value,
     label: t(`reasons.${value}`),
@@ -20,7 +20,7 @@ export default function ReasonFields({ label, codes, code, text }) {
   return (
     <>
       <Choices
-        fill
+        columns={columns}
         optional
         label={label}
         options={options}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { memo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { may } from '#rules/permissions.js'
+import Button from '../../components/Button'
 import Chip from '../../components/Chip'
 import Dialog from '../../components/Dialog'
 import Row from '../../components/Row'
@@ -57,6 +58,11 @@ function ShiftMenu() {
                 onPress={() => open(route)}
               />
             ))}
+          <Button
+            kind="link"
+            label={t('common.cancel')}
+            onPress={() => setIsOpen(false)}
+          />
         </Dialog>
       )}
     </>

@@ -1,5 +1,7 @@
 import { useState } from 'react'
-import List from '../../components/List'
+import { StyleSheet } from 'react-native'
+import Card from '../../components/Card'
+import CardList from '../../components/CardList'
 import SearchField from '../../components/SearchField'
 import Sheet from '../../components/Sheet'
 import { t } from '../../contexts/language'
@@ -13,15 +15,17 @@ export default function SparePicker({ spares, chosenId, onChoose, onClose }) {
   )
   return (
     <Sheet title={t('pressEdit.spares')} onClose={onClose}>
-      <List
+      <CardList
         query={spares.query}
         items={matches}
         renderItem={({ item }) => (
-          <SpareRow
-            bladder={item}
-            isChosen={item.id === chosenId}
-            onChoose={onChoose}
-          />
+          <Card style={styles.spare}>
+            <SpareRow
+              bladder={item}
+              isChosen={item.id === chosenId}
+              onChoose={onChoose}
+            />
+          </Card>
         )}
         header={
           <SearchField
@@ -35,3 +39,5 @@ export default function SparePicker({ spares, chosenId, onChoose, onClose }) {
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({ spare: { flexGrow: 1, paddingVertical: 2 } })

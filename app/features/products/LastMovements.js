@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
-import Button from '../../components/Button'
 import Card from '../../components/Card'
 import Section from '../../components/Section'
+import SectionLink from '../../components/SectionLink'
 import Text from '../../components/Text'
 import { REFRESH_EVERY } from '../../config/settings'
 import { t } from '../../contexts/language'
@@ -28,10 +28,8 @@ export default function LastMovements({ product }) {
       title={t('products.lastMovements')}
       aside={
         lastMovement && (
-          <Button
-            kind="link"
+          <SectionLink
             label={t('common.seeAll')}
-            style={styles.link}
             onPress={() => navigation.navigate('Movements', { id })}
           />
         )
@@ -50,6 +48,5 @@ export default function LastMovements({ product }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
-  link: { marginVertical: -space.sm },
+  card: { gap: space.lg },
 })

@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { isCheckpoint } from '#rules/stock.js'
-import Row from '../../components/Row'
+import Icon from '../../components/Icon'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
+import { colors, layout, space } from '../../styles/theme'
 import { formatMoment, formatSigned } from '../../utils/format'
 import { amountText, movementLook } from './looks'
 
@@ -15,26 +16,32 @@ export default function MovementRow({ movement, product }) {
     isCheckpoint(movement) &&
     t('products.setTo', { amount: amountText(movement.qty, product) })
   return (
-    <Row
-      accessible
-      icon={icon}
-      title={title}
-      caption={joined(
-        '\n',
-        `${movement.locationName} · ${unbroken(formatMoment(movement.at))}`,
-        joined(' · ', setTo, movement.userName),
-        movement.reason,
-        movement.superseded && t('products.superseded')
-      )}
-      trailing={
-        <Text variant="strong" color={color} style={styles.change}>
-          {`${formatSigned(movement.change)} ${product.unit}`}
+    <View accessible style={styles.row}>
+      <Icon name={icon} size={24} color={colors.muted} />
+      <View style={layout.fill}>
+        <View style={layout.spread}>
+          <Text variant="strong" style={layout.shrink}>
+            {title}
+          </Text>
+          <Text variant="strong" color={color} style={styles.change}>
+            {`${formatSigned(movement.change)} ${product.unit}`}
+          </Text>
+        </View>
+        <Text variant="caption">
+          {joined(
+            '\n',
+            `${movement.locationName} · ${unbroken(formatMoment(movement.at))}`,
+            joined(' · ', setTo, movement.userName),
+            movement.reason,
+            movement.superseded && t('products.superseded')
+          )}
         </Text>
-      }
-    />
+      </View>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  change: { maxWidth: '40%', textAlign: 'right' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  change: { maxWidth: '55%', textAlign: 'right' },
 })

@@ -5,7 +5,7 @@ import Badge from '../../components/Badge'
 import Card from '../../components/Card'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
-import { colors, space } from '../../styles/theme'
+import { colors, layout, space } from '../../styles/theme'
 import LowPlaces from './LowPlaces'
 import MarkedText from './MarkedText'
 import { amountText, levelColor } from './looks'
@@ -21,6 +21,7 @@ function captionOf({ code, name, barcode }, search) {
 export default memo(function ProductCard({ product, search, onPress }) {
   return (
     <Card
+      style={layout.grow}
       stripe={product.low ? colors.amber : colors.action}
       onPress={() => onPress(product)}>
       <View style={styles.row}>

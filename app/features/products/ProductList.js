@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react'
 import { ActivityIndicator, Keyboard, View } from 'react-native'
 import { parseSearch } from '#rules/productSearch.js'
-import List from '../../components/List'
+import CardList from '../../components/CardList'
 import RefreshFailure from '../../components/RefreshFailure'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
@@ -43,10 +43,10 @@ export default function ProductList({ typed = '', low, intro, onPress }) {
       </Text>
     </View>
   )
-  const opening = !q && intro
+  const opening = !q && query.data?.length > 0 && intro
 
   return (
-    <List
+    <CardList
       ref={list}
       query={query}
       header={

@@ -6,7 +6,7 @@ import { layout, space } from '../../styles/theme'
 // Stays above the list as it scrolls. `children` stand beside the field.
 export default function SearchBox({ children, ...field }) {
   return (
-    <View style={[layout.column, layout.row, styles.box]}>
+    <View style={[layout.row, styles.box]}>
       <View style={layout.fill}>
         <SearchField label={t('products.search')} {...field} />
       </View>

@@ -14,9 +14,9 @@ const HEADROOM = 1.1
 function Level({ level: { locationName, qty, low }, product, scale }) {
   return (
     <View accessible style={styles.level}>
-      <View style={[layout.spread, styles.wrapping]}>
-        <Text style={layout.shrink}>{locationName}</Text>
-        <View style={[layout.row, styles.wrapping, styles.figures]}>
+      <View style={styles.figures}>
+        <View style={[layout.spread, styles.place]}>
+          <Text style={layout.shrink}>{locationName}</Text>
           {low && (
             <Badge
               label={t('products.below', {
@@ -24,10 +24,10 @@ function Level({ level: { locationName, qty, low }, product, scale }) {
               })}
             />
           )}
-          <Text variant="strong" color={levelColor(qty)}>
-            {amountText(qty, product)}
-          </Text>
         </View>
+        <Text variant="strong" color={levelColor(qty)}>
+          {amountText(qty, product)}
+        </Text>
       </View>
       <Meter
         share={qty / scale}
@@ -63,6 +63,6 @@ export default function StockByLocation({ product }) {
 const styles = StyleSheet.create({
   card: { gap: space.md },
   level: { gap: 6, paddingBottom: space.xs },
-  wrapping: { flexWrap: 'wrap', rowGap: 2 },
-  figures: { flexShrink: 1, marginLeft: 'auto', justifyContent: 'flex-end' },
+  figures: { flexDirection: 'row', gap: space.sm },
+  place: { flex: 1, flexWrap: 'wrap', rowGap: 2 },
 })

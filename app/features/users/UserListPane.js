@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query'
 import { useState } from 'react'
-import List from '../../components/List'
+import CardList from '../../components/CardList'
 import SearchField from '../../components/SearchField'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
@@ -17,7 +17,7 @@ export default function UserListPane() {
     { placeholderData: keepPreviousData, ...(q && { persister: undefined }) }
   )
   return (
-    <List
+    <CardList
       query={query}
       renderItem={({ item }) => <UserCard user={item} />}
       header={

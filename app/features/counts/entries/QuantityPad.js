@@ -106,16 +106,14 @@ export default function QuantityPad({ count, draft, onClose }) {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    justifyContent: 'flex-end',
     gap: space.sm,
     paddingTop: space.md,
     paddingBottom: 0,
   },
-  // Spare room goes to the keys, then to the figure, which stays beside them.
-  keys: { flexGrow: 100, maxHeight: 504 },
+  // Most of the spare room goes to the keys.
+  keys: { flexGrow: 8 },
   display: {
     flexGrow: 1,
-    maxHeight: 120,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

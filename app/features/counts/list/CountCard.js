@@ -22,6 +22,7 @@ export default function CountCard({ session }) {
   ]
   return (
     <Card
+      style={layout.grow}
       stripe={status.color}
       onPress={() =>
         navigation.navigate('Count', { id: session.id, from: 'list' })

@@ -1,7 +1,7 @@
 import { useState } from 'react'
+import CardList from '../../../components/CardList'
 import FilterChips from '../../../components/FilterChips'
 import FloatingButton from '../../../components/FloatingButton'
-import List from '../../../components/List'
 import RefreshFailure from '../../../components/RefreshFailure'
 import { t } from '../../../contexts/language'
 import { useMay } from '../../../contexts/session'
@@ -20,7 +20,7 @@ export default function CountListPane() {
 
   return (
     <>
-      <List
+      <CardList
         query={query}
         renderItem={({ item }) => <CountCard session={item} />}
         header={

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import Button from '../../../components/Button'
 import Card from '../../../components/Card'
-import List from '../../../components/List'
+import CardList from '../../../components/CardList'
 import Notice from '../../../components/Notice'
 import Row from '../../../components/Row'
 import Scanner from '../../../components/Scanner'
@@ -11,6 +11,7 @@ import Status from '../../../components/Status'
 import { t } from '../../../contexts/language'
 import usePages from '../../../hooks/usePages'
 import useSettled from '../../../hooks/useSettled'
+import { layout } from '../../../styles/theme'
 import { errorText } from '../../../utils/errorText'
 import { countStatusLook } from '../looks'
 import useCountSessions from './useCountSessions'
@@ -26,7 +27,7 @@ export default function StartCountSheet({ onClose }) {
   function drawLocation({ item: { id, code, name } }) {
     const session = running?.find(({ locationId }) => locationId === id)
     return (
-      <Card onPress={() => start({ id })}>
+      <Card style={layout.grow} onPress={() => start({ id })}>
         <Row
           icon="location-outline"
           title={name}
@@ -57,7 +58,7 @@ export default function StartCountSheet({ onClose }) {
       {isScanning ? (
         <Scanner paused={isPending} onCode={(code) => start({ code })} />
       ) : (
-        <List
+        <CardList
           query={locations}
           renderItem={drawLocation}
           header={

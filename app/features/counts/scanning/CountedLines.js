@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { differs } from '#rules/counts.js'
-import List from '../../../components/List'
+import CardList from '../../../components/CardList'
 import RefreshFailure from '../../../components/RefreshFailure'
 import Section from '../../../components/Section'
 import Text from '../../../components/Text'
@@ -57,7 +57,7 @@ export default function CountedLines({ query, count, isBusy, onPress }) {
   )
 
   return (
-    <List
+    <CardList
       ref={list}
       query={query}
       items={rows}

@@ -46,7 +46,7 @@ export default function CountingView({ query, count, place }) {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.snug}
-        contentContainerStyle={[layout.page, styles.scanner]}>
+        contentContainerStyle={[layout.widePage, styles.scanner]}>
         <Scanner
           height={Math.round(height / 5)}
           paused={Boolean(draft || question || isPicking || !isFocused)}

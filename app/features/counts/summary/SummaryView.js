@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react'
 import { SECOND } from '#rules/time.js'
+import CardList from '../../../components/CardList'
 import HeaderButton from '../../../components/HeaderButton'
-import List from '../../../components/List'
 import Section from '../../../components/Section'
 import { t } from '../../../contexts/language'
 import { useMay } from '../../../contexts/session'
@@ -20,7 +20,7 @@ const rowsOf = (parts, only) =>
   Object.entries(parts)
     .filter(([part, lines]) => lines.length > 0 && (!only || part === only))
     .flatMap(([part, lines]) => [
-      { id: part, part },
+      { id: part, part, heading: `counts.parts.${part}` },
       ...lines.map((line) => ({
         id: part === 'late' ? line.id : line.productId,
         part,
@@ -59,7 +59,7 @@ export default function SummaryView({ query, count, place }) {
       />
     ) : (
       <Section
-        title={t(`counts.parts.${item.part}`)}
+        title={t(item.heading)}
         aside={
           item.part === 'uncounted' &&
           t(isCounting ? 'counts.tapToCount' : 'counts.keepLevel')
@@ -90,7 +90,7 @@ export default function SummaryView({ query, count, place }) {
           />
         )
       }>
-      <List
+      <CardList
         query={{ data: query.data, refetch: () => readLatest(session.id) }}
         items={rows}
         getItemType={(row) => (row.line ? row.part : 'heading')}

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import Chip from '../../../components/Chip'
 import { t } from '../../../contexts/language'
 import { layout } from '../../../styles/theme'
@@ -26,20 +26,18 @@ export default function FilterBar({ query, datesOnly }) {
     },
   }
   return (
-    <View style={layout.row}>
+    <View style={layout.wrap}>
       <Chip
         icon="calendar-outline"
         label={range}
         aria-label={`${t('dashboard.filters.dates')}: ${range}`}
         onPress={() => setOpen('range')}
-        style={layout.shrink}
       />
       {!datesOnly && (
         <Chip
           icon="time-outline"
           label={shiftLabel(filter.shift)}
           onPress={() => setOpen('shift')}
-          style={styles.shift}
         />
       )}
       {open === 'range' && <RangeDialog {...dialog} />}
@@ -47,5 +45,3 @@ export default function FilterBar({ query, datesOnly }) {
     </View>
   )
 }
-
-const styles = StyleSheet.create({ shift: { maxWidth: '46%' } })

@@ -1,3 +1,4 @@
+import { View } from 'react-native'
 import { rangeProblem } from '#rules/reports/period.js'
 import { rangeInput } from '#rules/schemas/dashboard.js'
 import Button from '../../../components/Button'
@@ -6,6 +7,7 @@ import DateField from '../../../components/DateField'
 import Dialog from '../../../components/Dialog'
 import { t } from '../../../contexts/language'
 import useForm from '../../../hooks/useForm'
+import { layout } from '../../../styles/theme'
 import { presetLabel } from './labels'
 
 // The long ones are whole weeks, as their charts are.
@@ -38,7 +40,19 @@ export default function RangeDialog({ filter, scope, onChoose, onClose }) {
           {...form.field(name)}
         />
       ))}
-      <Button label={t('dashboard.filters.show')} onPress={form.submit} />
+      <View style={layout.row}>
+        <Button
+          kind="outline"
+          label={t('common.cancel')}
+          onPress={onClose}
+          style={layout.half}
+        />
+        <Button
+          label={t('dashboard.filters.show')}
+          onPress={form.submit}
+          style={layout.half}
+        />
+      </View>
     </Dialog>
   )
 }

@@ -1,3 +1,4 @@
+import Button from '../../../components/Button'
 import Choices from '../../../components/Choices'
 import Dialog from '../../../components/Dialog'
 import { t } from '../../../contexts/language'
@@ -18,6 +19,7 @@ export default function ShiftDialog({ filter, scope, onChoose, onClose }) {
         value={filter.shift}
         onChange={(shift) => onChoose({ ...filter, shift })}
       />
+      <Button kind="link" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   )
 }

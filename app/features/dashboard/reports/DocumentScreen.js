@@ -25,6 +25,7 @@ export default function DocumentScreen({
       footer={document && <ShareButtons document={document} />}
       {...screen}>
       <List
+        wide
         query={query}
         items={document ? linesOf(document, unfolded) : []}
         getItemType={(line) => line.type}

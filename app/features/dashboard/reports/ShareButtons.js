@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import Button from '../../../components/Button'
 import { t } from '../../../contexts/language'
 import { shareCsv, sharePdf } from '../../../services/share'
-import { layout, space } from '../../../styles/theme'
+import { layout } from '../../../styles/theme'
 import asCsv from '../documents/asCsv'
 import asHtml from '../documents/asHtml'
 import useSharing from './useSharing'
@@ -20,14 +20,14 @@ export default function ShareButtons({ document }) {
   return (
     <View style={layout.row}>
       <Button
-        style={styles.button}
+        style={layout.half}
         kind="outline"
         icon="grid-outline"
         label={t('reports.shareCsv')}
         {...useSharing(() => shareCsv(name, asCsv(document)))}
       />
       <Button
-        style={styles.button}
+        style={layout.half}
         icon="share-outline"
         label={t('reports.sharePdf')}
         {...useSharing(() => sharePdf(name, asHtml(document)))}
@@ -35,7 +35,3 @@ export default function ShareButtons({ document }) {
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1, paddingHorizontal: space.xs },
-})

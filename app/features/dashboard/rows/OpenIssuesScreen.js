@@ -1,5 +1,5 @@
 import { unresolvedStatuses } from '#rules/issues.js'
-import List from '../../../components/List'
+import CardList from '../../../components/CardList'
 import Screen from '../../../components/Screen'
 import { REFRESH_EVERY } from '../../../config/settings'
 import { t } from '../../../contexts/language'
@@ -11,7 +11,7 @@ const mostUrgentFirst = { status: unresolvedStatuses.join(), sort: 'urgent' }
 export default function OpenIssuesScreen() {
   return (
     <Screen title={t('dashboard.kpis.openIssues')}>
-      <List
+      <CardList
         query={usePages('/issues', mostUrgentFirst, {
           refetchInterval: REFRESH_EVERY,
         })}

@@ -1,5 +1,5 @@
 import { downtimeStatuses } from '#rules/reports/downtime.js'
-import List from '../../../components/List'
+import CardList from '../../../components/CardList'
 import Screen from '../../../components/Screen'
 import Text from '../../../components/Text'
 import { t } from '../../../contexts/language'
@@ -15,7 +15,7 @@ export default function StoppedPressesScreen({ navigation }) {
   const open = ({ id }) => navigation.navigate('Press', { id })
   return (
     <Screen title={t('dashboard.stopped.title')}>
-      <List
+      <CardList
         query={query}
         items={stopped}
         renderItem={({ item }) => <PressTile press={item} onOpen={open} />}
