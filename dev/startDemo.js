@@ -7,6 +7,7 @@ import { controlPage } from './controlPage.js'
 import { startCureFeeder } from './cureFeeder.js'
 import { startMailCatcher } from './mailCatcher.js'
 import { emailOf, logins } from './plant/people.js'
+import { addPhotos } from './plant/photos/index.js'
 import { buildStandIn } from './standIn.js'
 
 export const demoCommand = program
@@ -54,4 +55,5 @@ export async function startDemo({ port, lan }) {
       program.error(`Port ${port} is in use. Add "-- --port NUMBER".`)
     })
   console.log(greeting(origin, originOf({ port }), passwordOf))
+  await addPhotos(plant)
 }

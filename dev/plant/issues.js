@@ -161,8 +161,11 @@ export const seedIssues = ({ db, users, presses, now, days }) =>
       .where('createdAt', '<', ago(480))
       .execute()
 
+    const openIssues = []
     for (const [minutes, login, code, ...fault] of currentFaults) {
       const issue = await report(minutes, login, code, fault)
       if (fault[3]) await answer(issue, minutes - 6, 'acknowledge')
+      else openIssues.push(issue)
     }
+    return { openIssues }
   })
