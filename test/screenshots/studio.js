@@ -1,6 +1,8 @@
 import { openDemo } from '#test/demo.js'
 import { fakeCamera } from '#test/fakeCamera.js'
-import { drawnPhoto } from '#test/photos.js'
+import { addPhotos } from '../../dev/plant/photos/index.js'
+import { paint } from '../../dev/plant/photos/paint.js'
+import { crackedBladder } from '../../dev/plant/photos/scenes.js'
 import { devices, wordsIn } from './devices.js'
 import { watchPage } from './watchPage.js'
 
@@ -18,9 +20,9 @@ const serverFault = {
 
 // Shows the screens of one plant, one after another, in as few pages as it can.
 export async function openStudio(test, plantOptions) {
-  const view = await drawnPhoto(640, 480).toBuffer()
-  const browserArgs = await fakeCamera(test, view)
+  const browserArgs = await fakeCamera(test, await paint(crackedBladder))
   const plant = await openDemo(test, { days: 8, browserArgs, ...plantOptions })
+  if (!plantOptions.isEmpty) await addPhotos(plant)
   const sessions = {}
   let stage = null
 

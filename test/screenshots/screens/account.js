@@ -1,7 +1,8 @@
 import { DEMO_PASSWORD } from '../../../dev/accounts.js'
 import { emailOf } from '../../../dev/plant/people.js'
+import { answerWith, filled, inTurn, tap } from './steps.js'
 
-const signedOut = { login: null, states: ['filled'] }
+const signedOut = { login: null, states: filled }
 
 const signInAs =
   (login) =>
@@ -29,24 +30,62 @@ async function queueReport(phone, { t }) {
   await phone.find('heading', t('outbox.title')).waitFor()
 }
 
-const refuseReports = ({ page }) =>
-  page.route(/\/api\/issues$/, (route) =>
-    route.fulfill({ status: 422, json: { error: { code: 'unknown_press' } } })
-  )
+const refuseReports = answerWith(/\/api\/issues$/, {
+  status: 422,
+  json: { error: { code: 'unknown_press' } },
+})
+
+// This plant has no mail server.
+const openResetForm = inTurn(
+  ({ page }) =>
+    page.route(/\/api\/health$/, async (route) => {
+      const health = await (await route.fetch()).json()
+      await route.fulfill({ json: { ...health, sendsMail: true } })
+    }),
+  tap('signIn.forgot'),
+  (phone, { t }) => phone.type(t('signIn.email'), emailOf('nobody'))
+)
 
 export default [
   { name: 'sign-in', path: '/sign-in', ...signedOut },
   {
+    name: 'language',
+    path: '/sign-in',
+    ...signedOut,
+    reach: (phone) => phone.tap(/English|Español|Tiếng Việt/),
+  },
+  {
     name: 'forgot-password',
     path: '/sign-in',
     ...signedOut,
-    reach: (phone, { t }) => phone.tap(t('signIn.forgot')),
+    reach: openResetForm,
+    leavesTraces: true,
+  },
+  {
+    name: 'link-sent',
+    path: '/sign-in',
+    ...signedOut,
+    reach: openResetForm,
+    act: tap('forgot.submit'),
+    leavesTraces: true,
+  },
+  {
+    name: 'no-mail',
+    path: '/sign-in',
+    ...signedOut,
+    reach: tap('signIn.forgot'),
   },
   {
     name: 'server',
     path: '/sign-in',
     ...signedOut,
-    reach: (phone, { t }) => phone.tap(t('server.title')),
+    reach: tap('server.title'),
+  },
+  {
+    name: 'scan-server',
+    path: '/sign-in',
+    ...signedOut,
+    reach: inTurn(tap('server.title'), tap('server.scan')),
   },
   {
     name: 'sign-in',
@@ -83,7 +122,27 @@ export default [
     act: queueReport,
     leavesTraces: true,
   },
+  {
+    name: 'discard-unsent',
+    path: '/report-issue',
+    states: ['failing'],
+    reach: refuseReports,
+    act: inTurn(queueReport, tap('common.discard')),
+    leavesTraces: true,
+  },
+  {
+    name: 'sign-out',
+    path: '/report-issue',
+    states: ['offline'],
+    act: inTurn(
+      queueReport,
+      tap('common.back'),
+      (phone, { t }) => phone.tap(t('tabs.Me'), 'tab'),
+      tap('me.signOut')
+    ),
+    leavesTraces: true,
+  },
   { name: 'outbox', path: '/outbox', states: ['empty'] },
   { name: 'me', path: '/?pane=me' },
-  { name: 'password', path: '/password', states: ['filled'] },
+  { name: 'password', path: '/password', states: filled },
 ]

@@ -1,3 +1,5 @@
+import { filled, tap } from './steps.js'
+
 const path = '/?pane=dashboard'
 const starting = (words) => new RegExp(`^${words}`)
 
@@ -6,15 +8,21 @@ export default [
   {
     name: 'bar',
     path,
-    states: ['filled'],
+    states: filled,
     reach: (phone, { t }) =>
       phone.tap(starting(t('dashboard.charts.cures.shift')), 'img'),
   },
   {
     name: 'date-range',
     path,
-    states: ['filled'],
+    states: filled,
     reach: (phone, { t }) => phone.tap(starting(t('dashboard.filters.dates'))),
+  },
+  {
+    name: 'shift',
+    path,
+    states: filled,
+    reach: tap('dashboard.filters.allShifts'),
   },
   { name: 'output', path: '/dashboard/output' },
   { name: 'stopped-presses', path: '/dashboard/presses' },

@@ -1,4 +1,13 @@
-const ofARecord = ['filled', 'failing', 'offline']
+import {
+  choose,
+  filled,
+  inTurn,
+  ofARecord,
+  pressKeys,
+  scan,
+  tap,
+} from './steps.js'
+
 const productPath = ({ products }) => `/products/${products['CH-1043'].id}`
 
 const countIn = (code) => async (plant) => {
@@ -8,18 +17,6 @@ const countIn = (code) => async (plant) => {
   )
   return `/counts/${items[0].id}`
 }
-
-const tap =
-  (words) =>
-  (phone, { t }) =>
-    phone.tap(t(words))
-
-const scan =
-  (code) =>
-  async (phone, { t }) => {
-    await phone.type(t('scanner.code'), code)
-    await phone.tap(t('scanner.lookUp'))
-  }
 
 // Offline, the service worker has the scanner's decoder. These pages have no worker.
 const storeDecoder = ({ page }) =>
@@ -37,7 +34,7 @@ export default [
   {
     name: 'unknown-code',
     path: '/?pane=search',
-    states: ['failing', 'offline'],
+    states: ofARecord,
     async reach(phone, { t }) {
       await storeDecoder(phone)
       await phone.tap(t('products.scan'))
@@ -52,9 +49,21 @@ export default [
   },
   { name: 'counts', path: '/?pane=counts' },
   {
+    name: 'finished-counts',
+    path: '/?pane=counts',
+    states: ['filled', 'empty'],
+    reach: choose('counts.filters.ended'),
+  },
+  {
     name: 'start-count',
     path: '/?pane=counts',
     reach: tap('counts.start.action'),
+  },
+  {
+    name: 'scan-location',
+    path: '/?pane=counts',
+    states: filled,
+    reach: inTurn(tap('counts.start.action'), tap('counts.start.scan')),
   },
   {
     name: 'count',
@@ -63,11 +72,24 @@ export default [
     reach: storeDecoder,
   },
   {
+    name: 'choose-product',
+    path: countIn('MAIN'),
+    states: filled,
+    reach: tap('counts.findByName'),
+  },
+  {
+    name: 'review-count',
+    path: countIn('MAIN'),
+    states: filled,
+    reach: tap('counts.review'),
+    leavesTraces: true,
+  },
+  {
     name: 'submitted-count',
     path: countIn('FG'),
     states: ['filled', 'offline'],
   },
-  { name: 'closed-count', path: countIn('MIX'), states: ['filled'] },
+  { name: 'closed-count', path: countIn('MIX'), states: filled },
   {
     name: 'close-count',
     path: countIn('FG'),
@@ -75,9 +97,36 @@ export default [
     act: tap('counts.close.action'),
   },
   {
+    name: 'recount',
+    path: countIn('FG'),
+    states: filled,
+    reach: tap('counts.recount.action'),
+  },
+  {
+    name: 'discard-count',
+    path: countIn('FG'),
+    states: filled,
+    reach: tap('counts.discard.action'),
+  },
+  {
+    name: 'add-or-replace',
+    path: countIn('MAIN'),
+    states: filled,
+    reach: inTurn(scan('CH-1042'), pressKeys('25'), tap('common.save')),
+    leavesTraces: true,
+  },
+  {
+    name: 'take-line-out',
+    path: countIn('MAIN'),
+    states: filled,
+    reach: (phone) => phone.tap(/BL-1504/),
+    act: tap('counts.takeOut.action'),
+    leavesTraces: true,
+  },
+  {
     name: 'keypad',
     path: countIn('MAIN'),
-    states: ['filled'],
+    states: filled,
     act: scan('CH-1042'),
     leavesTraces: true,
   },

@@ -1,12 +1,14 @@
-import { drawnPhoto, photoForm } from '#test/photos.js'
+import {
+  choose,
+  denyCamera,
+  filled,
+  inTurn,
+  ofARecord,
+  pressKeys,
+  scan,
+  tap,
+} from './steps.js'
 
-const filled = ['filled']
-const ofARecord = ['filled', 'failing', 'offline']
-
-const tap =
-  (word) =>
-  (phone, { t }) =>
-    phone.tap(t(word))
 const pressPath = ({ presses }) => `/presses/${presses['P-12'].id}`
 const editPath = (plant) => `${pressPath(plant)}/edit`
 
@@ -16,16 +18,26 @@ const firstOf = (path, query) => async (plant) => {
   return `${path}/${(await client.ok.get(`${path}?${query}`)).items[0].id}`
 }
 
-// The demo's issues have no photos, so this one is given two.
-async function issueWithPhotos(plant) {
-  const path = await firstOf('/issues', 'status=open&severity=high')(plant)
-  const { ok: reporter } = await plant.clientOf('technician')
-  while ((await reporter.get(path)).photoUrls.length < 2) {
-    const form = photoForm(await drawnPhoto(800, 600).toBuffer())
-    await reporter.post(`${path}/photos`, await reporter.post('/photos', form))
-  }
-  return path
-}
+const issueWithPhotos = firstOf('/issues', 'status=open&severity=high')
+const reportPath = ({ presses }) =>
+  `/report-issue?pressId=${presses['P-12'].id}`
+
+const typeHighTotal = inTurn(
+  (phone) => phone.tap(/^P-01/),
+  pressKeys('412'),
+  tap('common.back')
+)
+
+// As if a colleague had saved first.
+const outdateEdits = ({ page }) =>
+  page.route(/\/api\/presses\/[^/]+$/, (route, request) =>
+    request.method() === 'PUT'
+      ? route.fulfill({
+          status: 409,
+          json: { error: { code: 'press_changed' } },
+        })
+      : route.fallback()
+  )
 
 async function fillInReport(phone, { t }) {
   await phone.choose(t('symptoms.pinhole_leak.label'))
@@ -48,11 +60,27 @@ const presses = [
     name: 'scan-label',
     path: '/?pane=presses',
     states: filled,
-    async reach(phone, { t }) {
-      await phone.tap(t('tags.scan'))
-      await phone.type(t('scanner.code'), 'X-404')
-      await phone.tap(t('scanner.lookUp'))
-    },
+    reach: inTurn(tap('tags.scan'), scan('X-404')),
+  },
+  {
+    name: 'scan-without-camera',
+    path: '/?pane=presses',
+    states: filled,
+    reach: inTurn(denyCamera, tap('tags.scan')),
+    leavesTraces: true,
+  },
+  {
+    name: 'down-presses',
+    path: '/?pane=presses',
+    states: filled,
+    reach: (phone, { t }) =>
+      phone.tap(new RegExp(t('presses.counters.down')), 'checkbox'),
+    leavesTraces: true,
+  },
+  {
+    name: 'down-press',
+    path: ({ presses }) => `/presses/${presses['P-10'].id}`,
+    states: filled,
   },
   { name: 'press', path: pressPath, states: ofARecord },
   { name: 'edit-press', path: editPath, states: ['failing'] },
@@ -84,6 +112,49 @@ const presses = [
       await phone.tap(/\(\d+\)$/)
     },
   },
+  {
+    name: 'other-size',
+    path: editPath,
+    states: filled,
+    async reach(phone, { t }) {
+      await phone.choose(t('pressEdit.toStock'))
+      await phone.tap(/\(\d+\)$/)
+      await phone.type(t('pressEdit.searchSpares'), 'SUV')
+      await phone
+        .find('radio', /SUV-18/)
+        .first()
+        .click()
+    },
+  },
+  {
+    name: 'scan-tag',
+    path: editPath,
+    states: filled,
+    reach: inTurn(
+      choose('pressEdit.toStock'),
+      tap('pressEdit.scanTag'),
+      scan('B-118')
+    ),
+  },
+  {
+    name: 'earlier-change',
+    path: editPath,
+    states: filled,
+    reach: inTurn(choose('pressEdit.earlier'), (phone) =>
+      phone.find('button', /^−5/).click()
+    ),
+  },
+  {
+    name: 'press-changed',
+    path: editPath,
+    states: filled,
+    reach: inTurn(
+      outdateEdits,
+      choose('pressStatuses.idle'),
+      tap('common.save')
+    ),
+    leavesTraces: true,
+  },
   { name: 'bladder', path: firstOf('/bladders', 'q=B-204'), states: ofARecord },
   { name: 'bladders-due', path: '/bladders-due' },
   { name: 'cure-sheet', path: '/cure-sheet' },
@@ -93,10 +164,39 @@ const presses = [
     states: filled,
     reach: tap('cureSheet.start'),
   },
+  {
+    name: 'unsaved-totals',
+    path: '/cure-sheet',
+    states: filled,
+    reach: typeHighTotal,
+    leavesTraces: true,
+  },
+  {
+    name: 'high-total',
+    path: '/cure-sheet',
+    states: filled,
+    reach: typeHighTotal,
+    act: tap('cureSheet.save', { count: 1 }),
+    leavesTraces: true,
+  },
+  {
+    name: 'discard-totals',
+    path: '/cure-sheet',
+    states: filled,
+    reach: typeHighTotal,
+    act: tap('common.discard'),
+    leavesTraces: true,
+  },
 ]
 
 const issues = [
   { name: 'issues', path: '/?pane=issues' },
+  {
+    name: 'severity',
+    path: '/?pane=issues',
+    states: filled,
+    reach: tap('issues.severity'),
+  },
   {
     name: 'issue',
     path: issueWithPhotos,
@@ -114,12 +214,63 @@ const issues = [
     states: filled,
     reach: tap('issues.actions.resolve'),
   },
+  {
+    name: 'reject-issue',
+    path: issueWithPhotos,
+    states: filled,
+    reach: tap('issues.actions.reject'),
+    act: tap('issues.confirm.reject'),
+  },
   { name: 'report-issue', path: '/report-issue', states: ['empty', 'failing'] },
   {
     name: 'report-issue',
-    path: ({ presses }) => `/report-issue?pressId=${presses['P-12'].id}`,
+    path: reportPath,
     states: ['filled', 'offline'],
     reach: fillInReport,
+  },
+  {
+    name: 'unfinished-report',
+    path: '/report-issue',
+    states: filled,
+    reach: tap('report.send'),
+  },
+  {
+    name: 'symptoms',
+    path: reportPath,
+    states: filled,
+    reach: inTurn(tap('common.more'), choose('symptoms.spill.label')),
+  },
+  {
+    name: 'abandon-report',
+    path: reportPath,
+    states: filled,
+    reach: inTurn(choose('symptoms.burst.label'), tap('common.back')),
+  },
+  {
+    name: 'camera',
+    path: reportPath,
+    states: filled,
+    reach: tap('photos.camera'),
+  },
+  {
+    name: 'no-camera',
+    path: reportPath,
+    states: filled,
+    reach: inTurn(denyCamera, tap('photos.camera')),
+    leavesTraces: true,
+  },
+  {
+    name: 'not-marked-down',
+    path: reportPath,
+    states: ['offline'],
+    act: inTurn(
+      choose('symptoms.burst.label'),
+      (phone, { t }) =>
+        phone.tap(t('report.markDown', { code: 'P-12' }), 'switch'),
+      tap('report.sendLater'),
+      (phone, { t }) => phone.find('button', t('common.ok')).waitFor()
+    ),
+    leavesTraces: true,
   },
   {
     name: 'choose-press',
