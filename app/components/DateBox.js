@@ -1,15 +1,11 @@
-import dayjs from 'dayjs'
 import { StyleSheet, View } from 'react-native'
-import { currentLanguage, t } from '../contexts/language'
+import { t } from '../contexts/language'
 import { colors, layout, radii, space } from '../styles/theme'
-import { formatDay } from '../utils/format'
+import { formatDayOfWeek } from '../utils/format'
 import FieldError from './FieldError'
 import Icon from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
-
-const withWeekday = (date) =>
-  `${dayjs(date).locale(currentLanguage()).format('ddd')} ${formatDay(date)}`
 
 // How DateField looks on every platform. `children` lie over the box.
 export default function DateBox({
@@ -21,7 +17,7 @@ export default function DateBox({
   children,
 }) {
   const Frame = onPress ? Touchable : View
-  const shown = value ? withWeekday(value) : t('dateField.choose')
+  const shown = value ? formatDayOfWeek(value) : t('dateField.choose')
   return (
     <View style={layout.stack}>
       <Text variant="heading">{label}</Text>

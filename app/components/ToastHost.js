@@ -8,18 +8,11 @@ const draw = ({ type, text1, isVisible }) =>
   isVisible && <Notice kind={type} title={text1} style={styles.toast} />
 const config = { success: draw, info: draw, error: draw }
 
-// Clear of the tab bar, a floating button and a form's footer.
-const ABOVE_ACTIONS = 150
-
+// A toast lies over the header, where it hides no record and no main action.
 export default function ToastHost() {
-  const { bottom } = useSafeAreaInsets()
+  const { top } = useSafeAreaInsets()
   return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={bottom + ABOVE_ACTIONS}
-      visibilityTime={2500}
-    />
+    <Toast config={config} topOffset={top + space.sm} visibilityTime={2500} />
   )
 }
 

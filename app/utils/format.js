@@ -32,6 +32,9 @@ export function formatDay(time) {
   )
 }
 
+export const formatDayOfWeek = (date) =>
+  `${dayjs(date).locale(currentLanguage()).format('ddd')} ${formatDay(date)}`
+
 // "today 09:12", "yesterday 22:30" or "4 Jan 09:12".
 export function formatMoment(time) {
   const daysAgo = dayjs(plantNow())

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { openDemo } from '#test/demo.js'
+import { eventually } from '#test/eventually.js'
 import { devices } from '../screenshots/devices.js'
 import { screens } from '../screenshots/screens/index.js'
 import { openStudio } from '../screenshots/studio.js'
@@ -16,4 +18,29 @@ test('no filled screen has a serious access fault, or writes to the console', as
     faults.push(...found.map((fault) => `${screen.name}: ${fault}`))
   }
   assert.deepEqual(faults, [])
+})
+
+test('a tablet sets cards side by side in their order, and each opens its own record', async (t) => {
+  const demo = await openDemo(t)
+  const tablet = await demo.phoneOf('supervisor', {
+    viewport: devices.phone.sizes.at(-1),
+  })
+  await tablet.openTab('Work')
+  await tablet.openTab('Issues')
+  const cards = [/Steam leak at/, /surface is cracking/, /Loader jammed/].map(
+    (words) => tablet.find('button', words)
+  )
+  await eventually(async () => {
+    const [first, second, third] = await Promise.all(
+      cards.map((card) => card.boundingBox())
+    )
+    return (
+      first.y === second.y &&
+      first.x < second.x &&
+      third.x === first.x &&
+      third.y > first.y
+    )
+  })
+  await cards[1].click()
+  await tablet.find('button', 'Press P-14').waitFor()
 })

@@ -1,11 +1,11 @@
 import { t } from '../../contexts/language'
-import { formatClock, formatDay } from '../../utils/format'
+import { formatClock, formatDayOfWeek } from '../../utils/format'
 
 export const hoursText = ({ from, to }) =>
   `${formatClock(from)} – ${formatClock(to)}`
 
 export const shiftName = ({ date, shift }) =>
-  t('cureSheet.shift', { shift, day: formatDay(date) })
+  t('cureSheet.shift', { shift, day: formatDayOfWeek(date) })
 
 export const bladderText = (row) =>
   [

@@ -38,7 +38,11 @@ function issueCard({ kpis: { openIssues, criticalIssues }, recorded }) {
   if (!recorded.issues) return gap('noIssues')
   return {
     value: formatNumber(openIssues),
-    ...tally('critical', criticalIssues, colors.danger),
+    ...tally(
+      openIssues > 0 ? 'critical' : 'allClosed',
+      criticalIssues,
+      colors.danger
+    ),
   }
 }
 

@@ -57,4 +57,6 @@ function IssueCard({ issue }) {
 
 export default memo(IssueCard)
 
-const styles = StyleSheet.create({ foot: { flexWrap: 'wrap', rowGap: 2 } })
+const styles = StyleSheet.create({
+  foot: { marginTop: 'auto', flexWrap: 'wrap', rowGap: 2 },
+})

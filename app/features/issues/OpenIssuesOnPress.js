@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
-import Button from '../../components/Button'
 import Badge from '../../components/Badge'
+import Button from '../../components/Button'
 import Card from '../../components/Card'
+import Icon from '../../components/Icon'
 import Row from '../../components/Row'
 import Section from '../../components/Section'
 import { REFRESH_EVERY } from '../../config/settings'
 import { t } from '../../contexts/language'
 import usePages from '../../hooks/usePages'
+import { colors } from '../../styles/theme'
 import { formatMoment } from '../../utils/format'
 import { issueStatusLook, issueTitle, severityLook } from './looks'
 
@@ -32,7 +34,12 @@ export default function OpenIssuesOnPress({ pressId, title }) {
                 iconColor={color}
                 title={issueTitle({ category })}
                 caption={`${label} · ${formatMoment(capturedAt)}`}
-                trailing={<Badge {...severityLook(severity)} />}
+                trailing={
+                  <>
+                    <Badge {...severityLook(severity)} />
+                    {id && <Icon name="chevron-forward" color={colors.muted} />}
+                  </>
+                }
                 onPress={id && (() => navigation.navigate('Issue', { id }))}
               />
             )

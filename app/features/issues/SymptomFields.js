@@ -48,7 +48,7 @@ export default function SymptomFields({ form }) {
         )
       }>
       <Choices
-        fill
+        columns={3}
         optional
         label={t('report.symptom')}
         options={options}

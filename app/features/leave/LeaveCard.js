@@ -28,7 +28,7 @@ function LeaveCard({ message, isReceived }) {
         </Text>
         <Text variant="caption">{daysText(message)}</Text>
       </View>
-      <Text numberOfLines={2} color={colors.muted}>
+      <Text numberOfLines={2} color={colors.muted} style={layout.grow}>
         {message.text}
       </Text>
       <View style={layout.spread}>

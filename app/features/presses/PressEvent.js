@@ -13,6 +13,11 @@ function removalLine(edit) {
   return reason ? `${removal} (${reason})` : removal
 }
 
+function swapTitle({ bladderInId, bladderOutId }) {
+  if (!bladderOutId) return t('presses.events.onlyIn')
+  return t(bladderInId ? 'presses.events.swap' : 'presses.events.onlyOut')
+}
+
 // One entry of a press's timeline: an `edit` or an `issue`.
 export default function PressEvent({ edit, issue, isLast }) {
   if (issue) return <IssueEvent issue={issue} isLast={isLast} />
@@ -25,7 +30,7 @@ export default function PressEvent({ edit, issue, isLast }) {
   return (
     <TimelineStep
       {...look}
-      title={isOnlySwap ? t('presses.events.swap') : label}
+      title={isOnlySwap ? swapTitle(edit) : label}
       lines={[
         !isOnlySwap && reasonText(t, edit.reasonCode, edit.reason),
         edit.bladderOutId && removalLine(edit),

@@ -41,8 +41,8 @@ export default {
   },
   keypad: { decimalMark: 'Decimal mark', erase: 'Erase' },
   cureSheet: {
-    shift: 'Shift %{shift} · %{day}',
-    underWay: 'under way',
+    shift: '%{day} · Shift %{shift}',
+    underWay: 'in progress',
     ended: 'ended',
     open: 'Open %{shift}',
     justBegun: 'This shift has only just begun',

@@ -3,7 +3,6 @@ export default {
   common: { earlier: 'Earlier', later: 'Later' },
   sync: { outdated: 'Not refreshed, stale since %{time}' },
   time: {
-    weekdayPattern: 'ddd',
     weekdayAndDayPattern: 'ddd D',
     monthPattern: 'MMM YYYY',
   },
@@ -37,6 +36,7 @@ export default {
       noCures: 'No cures recorded',
       noPresses: 'No presses yet',
       noIssues: 'None reported yet',
+      allClosed: 'All dealt with',
       noStock: 'No stock levels yet',
       stopped: {
         zero: 'None stopped',
@@ -199,8 +199,8 @@ export default {
   handover: {
     title: 'Shift handover',
     about: 'Output, stops, bladders and open issues, ready for the next crew',
-    hours: '%{from} to %{to}',
-    hoursSoFar: '%{from} to %{to}, in progress',
+    hours: '%{from} – %{to}',
+    hoursSoFar: '%{from} – %{to} · in progress',
     current: 'Back to the current shift',
     stops: 'Presses stopped',
     ongoing: '%{status}, ongoing',

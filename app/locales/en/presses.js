@@ -39,6 +39,8 @@ export default {
       'The information department registers presses in the back office.',
     events: {
       swap: 'Bladder changed',
+      onlyIn: 'Bladder installed',
+      onlyOut: 'Bladder taken out',
       installed: '%{code} installed',
       stock: '%{code} returned to stock',
       scrapped: '%{code} scrapped',
@@ -80,11 +82,12 @@ export default {
     allSpares: 'All bladders in stock (%{count})',
     searchSpares: 'Code or size',
     noSpareMatch: 'No bladder matches',
-    noSpares: 'No bladders are in stock.',
+    noSpares:
+      'No bladders are in stock. The information department registers them in the back office.',
     noneOfSize: 'No %{size} bladders are in stock.',
     otherSizeTitle: 'Install another size?',
     otherSizeMessage:
-      '%{code} is a %{size}. The last bladder in %{press} was a %{usualSize}.',
+      '%{code} is size %{size}. The last bladder in %{press} was size %{usualSize}.',
     chooseAnother: 'Choose another',
     installAnyway: 'Install the %{size}',
     when: 'When was it done?',

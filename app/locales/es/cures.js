@@ -42,7 +42,7 @@ export default {
   },
   keypad: { decimalMark: 'Coma decimal', erase: 'Borrar' },
   cureSheet: {
-    shift: 'Turno %{shift} · %{day}',
+    shift: '%{day} · Turno %{shift}',
     underWay: 'en curso',
     ended: 'terminado',
     open: 'Abrir %{shift}',

@@ -3,7 +3,6 @@ export default {
   common: { earlier: 'Anterior', later: 'Siguiente' },
   sync: { outdated: 'Sin actualizar. Últimos datos: %{time}' },
   time: {
-    weekdayPattern: 'ddd',
     weekdayAndDayPattern: 'ddd D',
     monthPattern: 'MMM YYYY',
   },
@@ -38,6 +37,7 @@ export default {
       noCures: 'Sin ciclos registrados',
       noPresses: 'Aún no hay prensas',
       noIssues: 'Aún no hay ninguna',
+      allClosed: 'Todas atendidas',
       noStock: 'Aún sin existencias',
       stopped: {
         zero: 'Ninguna parada',
@@ -201,8 +201,8 @@ export default {
     title: 'Relevo de turno',
     about:
       'Producción, paradas, vejigas e incidencias abiertas para el equipo entrante',
-    hours: '%{from} a %{to}',
-    hoursSoFar: '%{from} a %{to}, en curso',
+    hours: '%{from} – %{to}',
+    hoursSoFar: '%{from} – %{to} · en curso',
     current: 'Volver al turno actual',
     stops: 'Prensas paradas',
     ongoing: '%{status}, continúa',

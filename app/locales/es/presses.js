@@ -40,6 +40,8 @@ export default {
       'El departamento de informática registra las prensas en la web de administración.',
     events: {
       swap: 'Vejiga cambiada',
+      onlyIn: 'Vejiga instalada',
+      onlyOut: 'Vejiga retirada',
       installed: '%{code} instalada',
       stock: '%{code} devuelta al almacén',
       scrapped: '%{code} desechada',
@@ -81,7 +83,8 @@ export default {
     allSpares: 'Todas las vejigas en almacén (%{count})',
     searchSpares: 'Código o medida',
     noSpareMatch: 'Ninguna vejiga coincide',
-    noSpares: 'No hay vejigas en almacén.',
+    noSpares:
+      'No hay vejigas en almacén. El departamento de informática las registra en la web de administración.',
     noneOfSize: 'No hay vejigas %{size} en almacén.',
     otherSizeTitle: '¿Instalar otra medida?',
     otherSizeMessage:

@@ -38,7 +38,7 @@ export default {
   },
   keypad: { decimalMark: 'Dấu thập phân', erase: 'Xóa' },
   cureSheet: {
-    shift: 'Ca %{shift} · %{day}',
+    shift: '%{day} · Ca %{shift}',
     underWay: 'đang diễn ra',
     ended: 'đã kết thúc',
     open: 'Mở %{shift}',

@@ -3,7 +3,6 @@ export default {
   common: { earlier: 'Trước đó', later: 'Sau đó' },
   sync: { outdated: 'Chưa cập nhật, dữ liệu từ %{time}' },
   time: {
-    weekdayPattern: 'ddd',
     weekdayAndDayPattern: 'D/M',
     monthPattern: 'M/YYYY',
   },
@@ -37,6 +36,7 @@ export default {
       noCures: 'Chưa ghi lượt nào',
       noPresses: 'Chưa có máy nào',
       noIssues: 'Chưa có sự cố nào',
+      allClosed: 'Đã xong hết',
       noStock: 'Chưa có số tồn kho',
       stopped: {
         zero: 'Không máy nào dừng',
@@ -199,8 +199,8 @@ export default {
   handover: {
     title: 'Bàn giao ca',
     about: 'Sản lượng, máy dừng, màng và sự cố còn mở cho ca sau',
-    hours: '%{from} đến %{to}',
-    hoursSoFar: '%{from} đến %{to}, đang diễn ra',
+    hours: '%{from} – %{to}',
+    hoursSoFar: '%{from} – %{to} · đang diễn ra',
     current: 'Về ca hiện tại',
     stops: 'Máy đã dừng',
     ongoing: '%{status}, chưa xong',

@@ -34,6 +34,8 @@ export default {
     emptyMessage: 'Phòng công nghệ thông tin đăng ký máy trong trang quản trị.',
     events: {
       swap: 'Đã thay màng',
+      onlyIn: 'Đã lắp màng',
+      onlyOut: 'Đã tháo màng',
       installed: 'Đã lắp %{code}',
       stock: 'Đã trả %{code} về kho',
       scrapped: 'Đã loại bỏ %{code}',
@@ -72,7 +74,8 @@ export default {
     allSpares: 'Tất cả màng trong kho (%{count})',
     searchSpares: 'Mã hoặc cỡ',
     noSpareMatch: 'Không có màng phù hợp',
-    noSpares: 'Trong kho không còn màng.',
+    noSpares:
+      'Trong kho không có màng. Phòng công nghệ thông tin đăng ký màng trong trang quản trị.',
     noneOfSize: 'Trong kho không còn màng cỡ %{size}.',
     otherSizeTitle: 'Lắp cỡ khác?',
     otherSizeMessage:

@@ -35,13 +35,9 @@ const refuseReports = answerWith(/\/api\/issues$/, {
   json: { error: { code: 'unknown_press' } },
 })
 
-// This plant has no mail server.
+// This plant has no mail server, and the form shows only where there is one.
 const openResetForm = inTurn(
-  ({ page }) =>
-    page.route(/\/api\/health$/, async (route) => {
-      const health = await (await route.fetch()).json()
-      await route.fulfill({ json: { ...health, sendsMail: true } })
-    }),
+  answerWith(/\/api\/health$/, { json: { sendsMail: true } }),
   tap('signIn.forgot'),
   (phone, { t }) => phone.type(t('signIn.email'), emailOf('nobody'))
 )

@@ -34,7 +34,7 @@ export default [
   {
     name: 'unknown-code',
     path: '/?pane=search',
-    states: ofARecord,
+    states: ['failing', 'offline'],
     async reach(phone, { t }) {
       await storeDecoder(phone)
       await phone.tap(t('products.scan'))

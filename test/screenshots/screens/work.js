@@ -28,16 +28,14 @@ const typeHighTotal = inTurn(
   tap('common.back')
 )
 
-// As if a colleague had saved first.
-const outdateEdits = ({ page }) =>
-  page.route(/\/api\/presses\/[^/]+$/, (route, request) =>
-    request.method() === 'PUT'
-      ? route.fulfill({
-          status: 409,
-          json: { error: { code: 'press_changed' } },
-        })
-      : route.fallback()
+// The server recovers, and then answers as if a colleague had saved first.
+async function outdateEdits(phone, { t }) {
+  const refusal = { status: 409, json: { error: { code: 'press_changed' } } }
+  await phone.page.route(/\/api\/presses/, (route, request) =>
+    request.method() === 'PUT' ? route.fulfill(refusal) : route.continue()
   )
+  await phone.tap(t('common.retry'))
+}
 
 async function fillInReport(phone, { t }) {
   await phone.choose(t('symptoms.pinhole_leak.label'))
@@ -147,7 +145,7 @@ const presses = [
   {
     name: 'press-changed',
     path: editPath,
-    states: filled,
+    states: ['failing'],
     reach: inTurn(
       outdateEdits,
       choose('pressStatuses.idle'),

@@ -39,4 +39,6 @@ export default function CountCard({ session }) {
   )
 }
 
-const styles = StyleSheet.create({ foot: { flexWrap: 'wrap', rowGap: 2 } })
+const styles = StyleSheet.create({
+  foot: { marginTop: 'auto', flexWrap: 'wrap', rowGap: 2 },
+})

@@ -31,7 +31,7 @@ export default function StartCountSheet({ onClose }) {
         <Row
           icon="location-outline"
           title={name}
-          caption={code}
+          caption={code !== name && code}
           trailing={session && <Status {...countStatusLook(session)} />}
         />
       </Card>

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs'
 import { currentLanguage, t } from '../../../contexts/language'
 import { plantNow } from '../../../services/clock'
-import { formatDay } from '../../../utils/format'
+import { formatDayOfWeek } from '../../../utils/format'
 
 export const dateLabel = (date, pattern) =>
   dayjs(date)
@@ -14,7 +14,7 @@ const wholeDay = (date, withYear) =>
 
 // "2 to 6 Jan" or "31 Dec to 6 Jan". Years show once a range began too long ago to guess them.
 export function rangeLabel({ from, to }) {
-  if (from === to) return `${dateLabel(to, 'weekday')} ${formatDay(to)}`
+  if (from === to) return formatDayOfWeek(to)
   const start = dayjs(from)
   const isOld = dayjs(plantNow()).diff(start, 'month') >= 6
   return t('dashboard.filters.range', {
