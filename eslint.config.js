@@ -32,6 +32,42 @@ const keepsToItself = (part) => ({
   },
 })
 
+// A phone has only these of a browser's globals.
+const onPhones = [
+  ...['AbortController', 'Blob', 'FileReader', 'FormData', 'URL'],
+  ...['TextDecoder', 'TextEncoder', 'queueMicrotask', 'structuredClone'],
+  ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
+  ...['requestAnimationFrame', 'cancelAnimationFrame', 'performance'],
+  ...['requestIdleCallback', 'cancelIdleCallback'],
+]
+const message = 'Browsers and Jest have this, but on phones it fails.'
+
+const runsOnPhones = {
+  files: ['{app,rules}/**/*.js'],
+  ignores: [
+    '**/*.{web,test,config}.js',
+    'app/{public,plugins}/*',
+    // Only the server and the back office check a time zone.
+    'rules/schemas/plant.js',
+  ],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...Object.keys(globals.browser)
+        .filter((name) => !onPhones.includes(name))
+        .map((name) => ({ name, message })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      { property: 'toSorted', message },
+      { object: 'Array', property: 'fromAsync', message },
+      { object: 'Map', property: 'groupBy', message },
+      { object: 'Object', property: 'groupBy', message },
+      { object: 'Intl', allowProperties: ['NumberFormat'], message },
+    ],
+  },
+}
+
 export default [
   { ignores: ['**/dist/', '.cache/', 'data/', 'app/{android,ios,.expo}/'] },
   js.configs.recommended,
@@ -82,4 +118,8 @@ export default [
     languageOptions: { globals: globals.jest },
   },
   ...['rules', 'app', 'office', 'server'].map(keepsToItself),
+  // The command is the server's front, and the one part of it that prints.
+  { ...keepsToItself('server'), files: ['bin/*.js'] },
+  { files: ['bin/*.js'], rules: { 'no-console': 'off' } },
+  runsOnPhones,
 ]

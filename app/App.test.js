@@ -1,8 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, waitFor } from '@testing-library/react-native'
+import { Directory, File, Paths } from 'expo-file-system'
+import { launchImageLibraryAsync } from 'expo-image-picker'
 import * as SecureStore from 'expo-secure-store'
 import { BackHandler, Platform } from 'react-native'
 import { tap, type, withDemoPlant } from '#jest/phone'
+import { HOUR, MINUTE, isoTime } from '#rules/time.js'
+import { useSession } from './contexts/session'
+import { plantNow, setClock } from './services/clock'
+import photoStore from './services/outbox/photoStore'
+import {
+  changePassword,
+  refreshUser,
+  restoreSession,
+  signIn,
+  signOut,
+} from './services/session'
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
 
 const plant = withDemoPlant()
 
@@ -54,6 +69,71 @@ test('a 403 wipes the token and the cache, but not an unsent report', async () =
   await waitFor(async () => expect(await storedKeys('cache.')).toEqual([]))
   expect(await SecureStore.getItemAsync('session.token')).toBeNull()
   expect(await storedKeys('outbox.')).toHaveLength(1)
+})
+
+test('a report waits for the photos that the picker is still copying', async () => {
+  let finishPicking
+  launchImageLibraryAsync.mockReturnValue(
+    new Promise((resolve) => (finishPicking = resolve))
+  )
+  await plant.openAppAs('manager')
+  await tap(/Work/, 'tab')
+  await tap('Report issue')
+  await tap('Library')
+  const send = screen.getByLabelText('Send report')
+  expect(send).toBeDisabled()
+  await act(async () => finishPicking({ canceled: true, assets: null }))
+  expect(send).toBeEnabled()
+})
+
+test("a sign-out wipes the libraries' copies of a photo, but not the outbox's", async () => {
+  await signIn({ email: 'manager@plant.example', password: 'treadshift-demo' })
+  const copies = ['Camera', 'ImagePicker', 'ImageManipulator'].map((name) => {
+    new Directory(Paths.cache, name).create()
+    const copy = new File(Paths.cache, name, 'fault.jpg')
+    copy.create()
+    return copy
+  })
+  await photoStore.keep('unsent', copies[0].uri)
+  signOut()
+  await waitFor(() => expect(copies.filter((copy) => copy.exists)).toEqual([]))
+  expect(await photoStore.uriOf('unsent')).not.toBeNull()
+})
+
+test('a request made while a new password is being stored signs nobody out', async () => {
+  const currentPassword = 'treadshift-demo'
+  await signIn({ email: 'executive@plant.example', password: currentPassword })
+  const store = SecureStore.setItemAsync.getMockImplementation()
+  SecureStore.setItemAsync.mockImplementationOnce(async (...entry) => {
+    await refreshUser()
+    await store(...entry)
+  })
+  await changePassword({ currentPassword, newPassword: 'known to me alone' })
+  expect(useSession.getState()).toMatchObject({
+    token: await SecureStore.getItemAsync('session.token'),
+    user: { role: 'executive' },
+  })
+})
+
+test('a keychain that fails does not lose the server, and one that outlived the app is emptied', async () => {
+  const { serverUrl } = useSession.getState()
+  await AsyncStorage.setItem('device.serverUrl', serverUrl)
+  useSession.setState({ serverUrl: null })
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Keystore is busy'))
+  await expect(restoreSession()).rejects.toThrow('Keystore is busy')
+  expect(useSession.getState().serverUrl).toBe(serverUrl)
+
+  await SecureStore.setItemAsync('session.token', 'from the last install')
+  await restoreSession()
+  expect(await SecureStore.getItemAsync('session.token')).toBeNull()
+})
+
+test("takes the server's time, but not from an answer that the phone slept on", async () => {
+  const minutesAhead = () => Math.round((plantNow() - Date.now()) / MINUTE)
+  await setClock(isoTime(Date.now() + MINUTE), Date.now())
+  expect(minutesAhead()).toBe(1)
+  await setClock(isoTime(Date.now() - HOUR), Date.now() - HOUR)
+  expect(minutesAhead()).toBe(1)
 })
 
 if (Platform.OS === 'android') {

@@ -20,6 +20,7 @@ const allowExpo = (app) =>
 // The real server on an in-memory demo plant, with fault switches. It does not listen yet.
 export async function buildStandIn({
   settings: overrides,
+  seed = seedDemoPlant,
   ...seedOptions
 } = {}) {
   const settings = {
@@ -30,7 +31,7 @@ export async function buildStandIn({
   }
   const db = await openDatabase(settings.database)
   await migrate(db)
-  const plant = await seedDemoPlant(db, seedOptions)
+  const plant = await seed(db, seedOptions)
   const app = buildApp(
     { db, settings },
     {

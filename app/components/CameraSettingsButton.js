@@ -1,8 +1,8 @@
 import { t } from '../contexts/language'
-import { openSystemSettings } from '../services/push/notifications'
+import { openSystemSettings } from '../services/systemSettings'
 import Button from './Button'
 
-// A phone asks for the camera only once. A page cannot open its browser's settings.
+// A phone asks for the camera only once.
 export default function CameraSettingsButton() {
   if (!openSystemSettings) return null
   return (

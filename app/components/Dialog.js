@@ -1,11 +1,19 @@
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { useEffect } from 'react'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
+import { useIsInView } from '../contexts/inView'
 import { t } from '../contexts/language'
 import { colors, radii, space } from '../styles/theme'
 import Text from './Text'
 
-// Shown for as long as it is mounted. `high` keeps it clear of the keyboard.
+// Shown for as long as it is mounted, and its screen is in view. One that is
+// typed into stands `high`. Any other puts away the keyboard, which would cover it.
 export default function Dialog({ title, high, onClose, children }) {
+  useEffect(() => {
+    if (!high && Keyboard.isVisible()) Keyboard.dismiss()
+  }, [high])
+
+  if (!useIsInView()) return null
   return (
     <Portal>
       <Modal
@@ -14,7 +22,9 @@ export default function Dialog({ title, high, onClose, children }) {
         overlayAccessibilityLabel={t('common.close')}
         style={[styles.wrapper, high && styles.high]}
         contentContainerStyle={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView
+          automaticallyAdjustKeyboardInsets={high}
+          keyboardShouldPersistTaps="handled">
           <View role="dialog" aria-label={title} style={styles.content}>
             <Text role="heading" aria-level={2} variant="title">
               {title}

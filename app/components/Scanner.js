@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { t } from '../contexts/language'
 import { useIsLocked } from '../contexts/lock'
 import useCameraAccess from '../hooks/useCameraAccess'
@@ -14,7 +14,8 @@ import Viewfinder from './Viewfinder'
 
 // Reads a code from the camera, from a hardware scanner that types, or as typed
 // by hand, and calls `onCode(text, barcodeType?)`.
-export default function Scanner({ onCode, paused, height = 280 }) {
+export default function Scanner({ onCode, paused, height }) {
+  const usualHeight = Math.round(useWindowDimensions().height * 0.4)
   const { access, onMountError } = useCameraAccess(prepareDecoder)
   const [typed, setTyped] = useState('')
   const [wantsKeyboard, setWantsKeyboard] = useState(false)
@@ -27,9 +28,9 @@ export default function Scanner({ onCode, paused, height = 280 }) {
 
   // A hardware scanner types into whatever has the focus. The keyboard stays down until asked for.
   useEffect(() => {
-    input.current.blur()
-    if (!isResting) input.current.focus()
-  }, [isResting, showsKeyboard])
+    if (isResting) input.current.blur()
+    else input.current.focus()
+  }, [isResting])
 
   function submit(text) {
     setTyped('')
@@ -46,7 +47,7 @@ export default function Scanner({ onCode, paused, height = 280 }) {
           <CameraSettingsButton />
         </Notice>
       ) : (
-        <View style={[styles.camera, { height }]}>
+        <View style={[styles.camera, { height: height ?? usualHeight }]}>
           {access === 'granted' && isInView && (
             <Viewfinder
               onCode={onCode}
@@ -57,6 +58,10 @@ export default function Scanner({ onCode, paused, height = 280 }) {
         </View>
       )}
       <Field
+        // Android would refocus the old input before its mode had changed.
+        key={showsKeyboard}
+        // On iOS, the effect's focus comes before the sheet has opened.
+        autoFocus={!isResting}
         bare
         ref={input}
         icon="keypad-outline"

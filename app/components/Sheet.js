@@ -1,32 +1,24 @@
-import { useState, useSyncExternalStore } from 'react'
 import { Modal } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { useIsInView } from '../contexts/inView'
 import { useIsLocked } from '../contexts/lock'
-import navigationRef from '../navigation/navigationRef'
+import { colors } from '../styles/theme'
 import Header from './Header'
+import LockCover from './LockCover'
 import Page from './Page'
 import ToastHost from './ToastHost'
 
-const onNavigation = (listener) => navigationRef.addListener('state', listener)
-const topScreen = () =>
-  navigationRef.isReady() && navigationRef.getCurrentRoute()?.key
-
-// A tapped notification opens its screen under any sheet. useIsFocused would
-// not do, as a sheet inside a dialog is drawn outside the navigator.
-function useIsOnTop() {
-  const current = useSyncExternalStore(onNavigation, topScreen)
-  const [own] = useState(current)
-  return own === current
-}
-
-// A full screen over the current one, for picking or scanning. Shown for as long as it is mounted.
+// A full screen over the current one, for picking or scanning. Shown for as long as
+// it is mounted, unless a tapped notification has opened another screen under it.
 export default function Sheet({ title, actions, onClose, ...page }) {
-  const isOnTop = useIsOnTop()
+  const isInView = useIsInView()
   return (
     <Modal
-      visible={!useIsLocked() && isOnTop}
+      visible={!useIsLocked() && isInView}
       aria-label={title}
       onRequestClose={onClose}
+      backdropColor={colors.canvas}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent>
       <SafeAreaProvider>
@@ -35,6 +27,7 @@ export default function Sheet({ title, actions, onClose, ...page }) {
           {...page}
         />
         <ToastHost />
+        <LockCover />
       </SafeAreaProvider>
     </Modal>
   )

@@ -8,7 +8,7 @@ export const linkPrefix = `${Constants.expoConfig.scheme}://`
 // The web build is served by the plant server itself.
 export const defaultServerUrl =
   Platform.OS === 'web' && !__DEV__
-    ? location.origin
+    ? globalThis.location.origin
     : (Constants.expoConfig.extra?.serverUrl ?? null)
 
 export const REQUEST_TIMEOUT = 15 * SECOND

@@ -4,3 +4,9 @@ import { create } from 'zustand'
 export const useConnection = create(() => ({ isOnline: true, isLive: false }))
 
 export const useIsOnline = () => useConnection(({ isOnline }) => isOnline)
+
+// Hears each time that the server answers again. Gives a function that stops.
+export const onReconnect = (listener) =>
+  useConnection.subscribe(({ isOnline }, before) => {
+    if (isOnline && !before.isOnline) listener()
+  })

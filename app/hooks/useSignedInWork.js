@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 import { useSession } from '../contexts/session'
 import { signedInWork } from '../features'
 import { shareLanguage } from '../services/language'
+import { stopAll } from '../utils/stopAll'
 
 // Runs the features' background work for as long as one token is in use.
 export default function useSignedInWork() {
@@ -11,7 +12,6 @@ export default function useSignedInWork() {
   useEffect(() => {
     const { user } = useSession.getState()
     if (!workingToken || !user) return
-    const stops = [shareLanguage, ...signedInWork].map((start) => start(user))
-    return () => stops.forEach((stop) => stop?.())
+    return stopAll([shareLanguage, ...signedInWork].map((start) => start(user)))
   }, [workingToken])
 }

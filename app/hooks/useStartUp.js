@@ -10,33 +10,35 @@ import { keepAnswersPruned } from '../services/storedAnswers'
 import { watchConnection } from '../services/watchConnection'
 import { setUpWebPage } from '../services/webPage'
 import loadFonts from '../styles/loadFonts'
+import { stopAll } from '../utils/stopAll'
 
+// The lock goes last, as its screen needs the fonts and the language.
 const restore = () =>
   Promise.allSettled([
     loadFonts(),
     restoreClock(),
-    restoreLanguage().finally(() => restoreSession().then(lockAtStart)),
-  ])
+    restoreLanguage(),
+    restoreSession(),
+  ]).then(lockAtStart)
 
 // True once the fonts and what the phone remembers are loaded. It never waits for an answer from the server.
 export default function useStartUp() {
   const [isRestored, setIsRestored] = useState(false)
 
   useEffect(() => {
-    restore().then(() => setIsRestored(true))
+    restore().finally(() => setIsRestored(true))
     return runOutbox(outboxKinds)
   }, [])
 
   useEffect(() => {
     if (!isRestored) return
     hideSplashScreen()
-    const stops = [
+    return stopAll([
       watchConnection(),
       watchLock(),
       setUpWebPage(),
       keepAnswersPruned(),
-    ]
-    return () => stops.forEach((stop) => stop?.())
+    ])
   }, [isRestored])
 
   return isRestored

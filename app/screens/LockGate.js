@@ -1,23 +1,22 @@
 import { StyleSheet, View } from 'react-native'
-import { useLock } from '../contexts/lock'
+import LockCover from '../components/LockCover'
+import { useIsLocked } from '../contexts/lock'
 import { layout } from '../styles/theme'
 import LockScreen from './LockScreen'
 
 // What is behind the lock keeps its state, but is neither drawn nor read out.
 export default function LockGate({ children }) {
-  const { isEnabled, isLocked, isAway } = useLock()
+  const isLocked = useIsLocked()
   return (
     <>
       <View
+        // Otherwise each lock moves every screen to a new native parent.
+        collapsable={false}
         aria-hidden={isLocked}
         style={[layout.fill, isLocked && styles.hidden]}>
         {children}
       </View>
-      {(isLocked || (isEnabled && isAway)) && (
-        <View style={[StyleSheet.absoluteFill, layout.canvas]}>
-          {isLocked && <LockScreen />}
-        </View>
-      )}
+      <LockCover>{isLocked && <LockScreen />}</LockCover>
     </>
   )
 }

@@ -5,7 +5,7 @@ import Logo from '../components/Logo'
 import Page from '../components/Page'
 import Text from '../components/Text'
 import { t } from '../contexts/language'
-import { unlock } from '../services/appLock'
+import { unlock, unlockOnceInFront } from '../services/appLock'
 import { signOut } from '../services/session'
 import { colors, layout, space } from '../styles/theme'
 
@@ -19,7 +19,7 @@ function leaveAppOnBack() {
 }
 
 export default function LockScreen() {
-  useEffect(() => void unlock(), [])
+  useEffect(unlockOnceInFront, [])
   useEffect(leaveAppOnBack, [])
   return (
     <Page

@@ -5,8 +5,11 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native'
-import { authenticateAsync } from 'expo-local-authentication'
-import { AppState } from 'react-native'
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+} from 'expo-local-authentication'
+import { moveApp } from '#jest/appState'
 import { tap, withDemoPlant } from '#jest/phone'
 import { MINUTE, SECOND } from '#rules/time.js'
 import App from '../App'
@@ -14,7 +17,7 @@ import navigationRef from '../navigation/navigationRef'
 
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
-  getEnrolledLevelAsync: async () => 1,
+  getEnrolledLevelAsync: jest.fn(async () => 1),
   authenticateAsync: jest.fn(),
 }))
 
@@ -22,21 +25,17 @@ const plant = withDemoPlant()
 const LOCKED = 'Treadshift is locked'
 
 async function stayAwayFor(ms) {
-  const tell = (state) =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(state)
-    )
   const leftAt = Date.now()
   await act(async () => {
     const clock = jest.spyOn(Date, 'now').mockReturnValue(leftAt)
-    tell('background')
+    moveApp('background')
     clock.mockReturnValue(leftAt + ms)
-    tell('active')
+    moveApp('active')
     clock.mockRestore()
   })
 }
 
-test('locks at 5:00 in the background but not at 4:59, and on a cold start', async () => {
+test('locks at 5:00 away but not at 4:59, and on a cold start, unless the phone has lost its own lock', async () => {
   await plant.openAppAs('admin')
   await tap('Me', 'tab')
   await stayAwayFor(6 * MINUTE)
@@ -64,8 +63,20 @@ test('locks at 5:00 in the background but not at 4:59, and on a cold start', asy
     expect.objectContaining({ disableDeviceFallback: false })
   )
 
+  // As iOS does for a background task.
   await cleanupAsync()
+  authenticateAsync.mockClear()
+  moveApp('background')
   render(<App />)
   await screen.findByText(LOCKED)
   expect(screen.queryByText('Me')).toBeNull()
+  expect(authenticateAsync).not.toHaveBeenCalled()
+  await act(async () => moveApp('active'))
+  // Android's passcode screen is such a trip itself.
+  await stayAwayFor(SECOND)
+  expect(authenticateAsync).toHaveBeenCalledTimes(1)
+
+  getEnrolledLevelAsync.mockResolvedValue(0)
+  await tap('Unlock')
+  await screen.findByText('Me')
 })

@@ -6,6 +6,7 @@ import { useLock } from '../contexts/lock'
 import { useSession } from '../contexts/session'
 import { storeMakingRoom } from './cacheStorage'
 import deviceUnlock from './deviceUnlock'
+import { onReturnToApp } from './onReturnToApp'
 
 const LOCK_AFTER = 5 * MINUTE
 
@@ -18,15 +19,28 @@ export async function lockAtStart() {
   useLock.setState({ isEnabled, isLocked: isEnabled })
 }
 
+// Whoever took the phone's own lock off gave its passcode for that.
+const isOwner = async () =>
+  !(await deviceUnlock.isSetUp()) || deviceUnlock.prove(t('lock.prompt'))
+
 export async function unlock() {
-  if (await deviceUnlock.prove(t('lock.prompt')))
-    useLock.setState({ isLocked: false })
+  if (await isOwner()) useLock.setState({ isLocked: false })
+}
+
+// Asked from the background, Android never answers, and refuses every later try.
+// Gives a function that stops waiting, if it has to wait.
+export function unlockOnceInFront() {
+  if (AppState.currentState !== 'background') return void unlock()
+  const stop = onReturnToApp(() => {
+    stop()
+    unlock()
+  })
+  return stop
 }
 
 // Either way round it asks the device first, so that nobody is locked out by mistake.
 export async function setLockEnabled(isEnabled) {
-  const hasLostItsLock = !isEnabled && !(await deviceUnlock.isSetUp())
-  if (!hasLostItsLock && !(await deviceUnlock.prove(t('lock.prompt')))) return
+  if (!(await isOwner())) return
   await storeMakingRoom(settingKey(), isEnabled ? 'on' : 'off')
   useLock.setState({ isEnabled })
 }

@@ -4,7 +4,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 export const CACHE_PREFIX = 'cache.'
 
 // Android cannot read back an entry of over 2 MB.
-const MAX_ENTRY_LENGTH = 1_500_000
+const MAX_ENTRY_BYTES = 1_500_000
+const MAX_BYTES_PER_CHARACTER = 3
+
+const fits = (text) =>
+  text.length * MAX_BYTES_PER_CHARACTER <= MAX_ENTRY_BYTES ||
+  new TextEncoder().encode(text).length <= MAX_ENTRY_BYTES
 
 export async function emptyCacheStorage() {
   const keys = await AsyncStorage.getAllKeys()
@@ -26,7 +31,7 @@ export const cacheStorage = {
   getItem: (key) => AsyncStorage.getItem(key),
   removeItem: (key) => AsyncStorage.removeItem(key),
   async setItem(key, value) {
-    if (value.length > MAX_ENTRY_LENGTH) return
+    if (!fits(value)) return
     // An answer that cannot be kept is still shown.
     await storeMakingRoom(key, value).catch(() => {})
   },

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { REQUEST_TIMEOUT } from '../config/settings'
 import { storeMakingRoom } from './cacheStorage'
 
 const KEY = 'device.clockOffset'
@@ -12,6 +13,8 @@ export async function restoreClock() {
 }
 
 export function setClock(serverTime, askedAt) {
+  // The phone slept with the answer unread, so its age is anyone's guess.
+  if (Date.now() - askedAt > REQUEST_TIMEOUT) return
   offset = Math.round(Date.parse(serverTime) - (askedAt + Date.now()) / 2)
   return storeMakingRoom(KEY, String(offset))
 }

@@ -1,11 +1,11 @@
 import { createParser } from 'eventsource-parser'
 import { fetch } from 'expo/fetch'
-import { AppState } from 'react-native'
 import { HEARTBEAT_EVERY } from '#rules/alerts.js'
 import { SECOND } from '#rules/time.js'
 import { useConnection } from '../contexts/connection'
 import { useSession } from '../contexts/session'
 import { emitLiveEvent } from './liveEvents'
+import { onReturnToApp } from './onReturnToApp'
 import { moveAlertCursor, readAlertCursor } from './push/alertCursor'
 import { probeServer } from './watchConnection'
 
@@ -80,8 +80,7 @@ export function runEventStream() {
     timer = setTimeout(connect, pauseAfter(failures))
   }
 
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return
+  const stopWaking = onReturnToApp(() => {
     // Timers stand still while the app is suspended.
     if (Date.now() - lastHeardAt > LONGEST_SILENCE) connection?.abort()
     connect()
@@ -94,7 +93,7 @@ export function runEventStream() {
 
   return () => {
     isStopped = true
-    appState.remove()
+    stopWaking()
     stopWatching()
     clearTimeout(timer)
     connection?.abort()

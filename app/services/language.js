@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { languageNames, languages } from '#rules/translator.js'
-import { useConnection } from '../contexts/connection'
+import { onReconnect } from '../contexts/connection'
 import { currentLanguage, t, useLanguage } from '../contexts/language'
 import { useSession } from '../contexts/session'
+import { stopAll } from '../utils/stopAll'
 import { api } from './api'
 import { ask } from './ask'
 import { storeMakingRoom } from './cacheStorage'
@@ -41,11 +42,5 @@ export function shareLanguage() {
       .catch(() => {})
   }
   share()
-  const stops = [
-    useLanguage.subscribe(share),
-    useConnection.subscribe(
-      ({ isOnline }, before) => isOnline && !before.isOnline && share()
-    ),
-  ]
-  return () => stops.forEach((stop) => stop())
+  return stopAll([useLanguage.subscribe(share), onReconnect(share)])
 }

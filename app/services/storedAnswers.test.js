@@ -36,3 +36,10 @@ test('stores only the start of a long list', async () => {
     pageParams: [null, 'a'],
   })
 })
+
+test('leaves out an answer with more bytes than Android can read back', async () => {
+  await store('/plain', 'e'.repeat(800_000))
+  await store('/accented', 'ệ'.repeat(800_000))
+  expect(await storedData('/plain')).toHaveLength(800_000)
+  expect(await storedData('/accented')).toBeUndefined()
+})

@@ -1,5 +1,9 @@
+import { AccessibilityInfo, Platform } from 'react-native'
 import Toast from 'react-native-toast-message'
 
 // `kind` is "success", "info" or "error".
-export const toast = (text, kind = 'success') =>
+export function toast(text, kind = 'success') {
   Toast.show({ type: kind, text1: text })
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text)
+}

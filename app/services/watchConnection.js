@@ -2,8 +2,9 @@ import NetInfo from '@react-native-community/netinfo'
 import { focusManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { SECOND } from '#rules/time.js'
-import { useConnection } from '../contexts/connection'
+import { onReconnect, useConnection } from '../contexts/connection'
 import { useSession } from '../contexts/session'
+import { stopAll } from '../utils/stopAll'
 import { api } from './api'
 import { setClock } from './clock'
 import { queryClient } from './queryClient'
@@ -38,18 +39,16 @@ export function watchConnection() {
     focusManager.setFocused(state === 'active')
     if (state === 'active') probeServer()
   })
-  const stops = [
+  probeServer()
+  return stopAll([
     () => clearInterval(timer),
     () => appState.remove(),
     NetInfo.addEventListener(probeServer),
     useSession.subscribe(
       ({ token }, before) => token !== before.token && probeServer()
     ),
-    useConnection.subscribe(({ isOnline }, before) => {
-      if (isOnline && !before.isOnline)
-        queryClient.invalidateQueries({}, { cancelRefetch: false })
-    }),
-  ]
-  probeServer()
-  return () => stops.forEach((stop) => stop())
+    onReconnect(() =>
+      queryClient.invalidateQueries({}, { cancelRefetch: false })
+    ),
+  ])
 }

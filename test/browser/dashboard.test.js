@@ -2,11 +2,8 @@ import assert from 'node:assert/strict'
 import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 import Papa from 'papaparse'
-import { launchBrowser } from '#test/browser.js'
 import { openDemo } from '#test/demo.js'
-import { asPhone } from '#test/phone.js'
-import { anIssue, openPlant } from '#test/plant.js'
-import { DEMO_PASSWORD } from '../../dev/accounts.js'
+import { anIssue } from '#test/plant.js'
 
 const written = (number) => number.toLocaleString('en')
 const card = (phone, words) => phone.find('button', new RegExp(`^${words}`))
@@ -189,10 +186,8 @@ test("a technician shares the handover, without a colleague's words", async (t) 
 })
 
 test('a new plant is told what to connect, and sees no zeros', async (t) => {
-  const plant = await openPlant(t, 'sqlite')
-  const origin = await plant.app.listen({ host: '127.0.0.1', port: 0 })
-  const phone = asPhone(await (await launchBrowser(t))(origin))
-  await phone.signIn((await plant.addUser('manager')).email, DEMO_PASSWORD)
+  const demo = await openDemo(t, { isEmpty: true })
+  const phone = await demo.phoneOf('manager')
   for (const step of [
     'Register the presses',
     'Record cures',

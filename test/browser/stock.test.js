@@ -33,12 +33,17 @@ test('Acceptance check 11: camera denied', async (t) => {
   await phone.see('Main warehouse')
 })
 
-test('the camera reads a barcode into Product detail, calling no other host', async (t) => {
+test('the camera reads a barcode into Product detail, calling no other host, also after its decoder failed to load', async (t) => {
   const browserArgs = await fakeCamera(
     t,
     await drawnBarcode('ean13', '2001042000018')
   )
   const phone = await openSearch(await openDemo(t, { browserArgs }))
+  await phone.page.route('**/*.wasm', (route) => route.abort())
+  await phone.tap('Scan')
+  await phone.page.getByPlaceholder('Type the code').waitFor()
+  await phone.tap('Back')
+  await phone.page.unrouteAll()
   await phone.tap('Scan')
   await phone.find('heading', 'Bladder release agent, silicone').waitFor()
   await phone.see('48 L')

@@ -157,7 +157,7 @@ test("a report and its photo are saved when the caches have filled the browser's
   await assertArrivesOnce(demo)
 })
 
-test('an unchanged refresh is a bare 304, and the next user starts afresh', async (t) => {
+test('an unchanged refresh is a bare 304, a failed one says so, and the next user starts afresh', async (t) => {
   const demo = await openDemo(t)
   const phone = await demo.phoneOf('technician')
   async function openIssues() {
@@ -174,6 +174,17 @@ test('an unchanged refresh is a bare 304, and the next user starts afresh', asyn
   await phone.see(items[0].description)
   assert.equal(await openIssues(), 304)
   await phone.see(items[0].description)
+
+  const json = { error: { code: 'server_error' } }
+  await phone.page.route('**/api/issues?*', (route) =>
+    route.fulfill({ status: 500, json })
+  )
+  await openIssues()
+  await phone.see(/Not refreshed, stale since/)
+  await phone.see(items[0].description)
+  await phone.page.unrouteAll()
+  await openIssues()
+  await phone.stopSeeing(/Not refreshed/)
 
   await phone.openTab('Me')
   await phone.tap('Sign out')

@@ -17,7 +17,10 @@ export function withDemoPlant() {
 
   beforeAll(async () => {
     server = fork(require.resolve('./standInProcess.js'))
-    const [serverUrl] = await once(server, 'message')
+    const [serverUrl] = await Promise.race([
+      once(server, 'message'),
+      once(server, 'exit').then(() => Promise.reject(new Error('No server'))),
+    ])
     useSession.setState({ serverUrl })
   })
   afterEach(async () => {

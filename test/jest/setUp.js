@@ -38,8 +38,8 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('crypto').randomUUID }))
 jest.mock('expo-secure-store', () => {
   const keychain = new Map()
   return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
     deleteItemAsync: async (key) => void keychain.delete(key),
   }
 })

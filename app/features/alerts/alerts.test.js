@@ -146,6 +146,27 @@ test('a burst is one summary, as loud as its most urgent alert, which opens the 
   )
 })
 
+test('a tapped notification never takes a half-typed note to another issue', async () => {
+  await listenAsSupervisor()
+  await reportFault('low')
+  await reportFault('medium')
+  await waitFor(() => expect(shown()).toHaveLength(2))
+  const [first, second] = shown()
+  await act(async () => tray.tap(first))
+  await tap('Reject')
+  await type('Note', 'Only condensation.')
+
+  await act(async () => tray.tap(second))
+  await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull())
+  await tap('Back')
+  await tap('Reject issue')
+  await waitFor(async () =>
+    expect(await api.get(`/issues/${first.content.data.refId}`)).toMatchObject({
+      resolutionNote: 'Only condensation.',
+    })
+  )
+})
+
 test('the polling channel hands over each new alert once, and any that is injected', async () => {
   await listenAsSupervisor()
   await cleanupAsync()

@@ -5,6 +5,7 @@ import { SECOND } from '#rules/time.js'
 import { pagesQuery } from '../../hooks/usePages'
 import { onLiveEvent } from '../../services/liveEvents'
 import { queryClient, refresh } from '../../services/queryClient'
+import { stopAll } from '../../utils/stopAll'
 
 const pathsOfTopic = {
   issues: ['/issues', '/presses/'],
@@ -69,7 +70,7 @@ export default function keepAnswersCurrent(user) {
     lastEdits.set(id, updatedAt)
   }
 
-  const stops = [
+  return stopAll([
     reload.cancel,
     () => stalePaths.clear(),
     onLiveEvent('connected', () =>
@@ -80,6 +81,5 @@ export default function keepAnswersCurrent(user) {
     onLiveEvent('leave', () => markStale('/leave-messages')),
     onLiveEvent('count', noteChangeOf),
     onLiveEvent('press', notePress),
-  ]
-  return () => stops.forEach((stop) => stop())
+  ])
 }

@@ -5,6 +5,7 @@ import {
   forgetLastTap,
   onNotificationTap,
 } from '../../services/push/notifications'
+import { stopAll } from '../../utils/stopAll'
 import openAlert from './openAlert'
 
 // Opens what a tapped notification is about, as soon as the screens are there.
@@ -24,7 +25,7 @@ export default function openTappedAlerts(user) {
 
   // The tap is kept until the server has taken the session. Should that have
   // ended while the app was closed, the tap is followed again after sign-in.
-  const stops = [
+  return stopAll([
     onLiveEvent('connected', forgetLastTap),
     navigationRef.addListener('ready', openWaiting),
     navigationRef.addListener('state', openWaiting),
@@ -33,6 +34,5 @@ export default function openTappedAlerts(user) {
       if (tapped.userId === user.id) waiting = tapped
       openWaiting()
     }),
-  ]
-  return () => stops.forEach((stop) => stop())
+  ])
 }

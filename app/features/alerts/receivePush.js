@@ -3,6 +3,7 @@ import { useSession } from '../../contexts/session'
 import { api } from '../../services/api'
 import pushChannel from '../../services/push/channel'
 import { askPermission } from '../../services/push/notifications'
+import { stopAll } from '../../utils/stopAll'
 import { announce } from './announce'
 import { markAlertStale } from './keepAnswersCurrent'
 import { refreshPermission } from './useNotificationPermission'
@@ -28,7 +29,7 @@ export default function receivePush(user) {
   askPermission().then(refreshPermission)
 
   const arrived = []
-  const stops = [
+  return stopAll([
     keepEndpointSaved(),
     pushChannel.onMessage((alert) => {
       markAlertStale(alert)
@@ -36,6 +37,5 @@ export default function receivePush(user) {
       if (arrived.push(alert) === 1)
         queueMicrotask(() => announce(arrived.splice(0)))
     }),
-  ]
-  return () => stops.forEach((stop) => stop())
+  ])
 }

@@ -1,11 +1,11 @@
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
 import { create } from 'zustand'
+import { onReturnToApp } from '../../services/onReturnToApp'
 import {
   askPermission,
-  openSystemSettings,
   readPermission,
 } from '../../services/push/notifications'
+import { openSystemSettings } from '../../services/systemSettings'
 
 const usePermission = create(() => ({ permission: null }))
 
@@ -22,8 +22,7 @@ async function turnOn() {
 export default function useNotificationPermission() {
   useEffect(() => {
     refreshPermission()
-    const appState = AppState.addEventListener('change', refreshPermission)
-    return () => appState.remove()
+    return onReturnToApp(refreshPermission)
   }, [])
   return { ...usePermission(), turnOn }
 }

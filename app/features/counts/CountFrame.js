@@ -17,7 +17,11 @@ export default function CountFrame({
       title={t('counts.title', count.session)}
       actions={!draft && actions}
       footer={!draft && footer}>
-      <View aria-hidden={Boolean(draft)} style={layout.fill}>
+      <View
+        // Otherwise each scan moves the camera to a new native parent.
+        collapsable={false}
+        aria-hidden={Boolean(draft)}
+        style={layout.fill}>
         {children}
       </View>
       {draft && (

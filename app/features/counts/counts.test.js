@@ -1,8 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { moveApp } from '#jest/appState'
 import { withDemoPlant } from '#jest/phone'
 
 jest.mock('expo-camera', () => ({
-  Camera: { requestCameraPermissionsAsync: async () => ({ granted: false }) },
+  Camera: {
+    requestCameraPermissionsAsync: async () => ({ granted: false }),
+    getCameraPermissionsAsync: async () => ({ granted: true }),
+  },
+  CameraView: () => null,
 }))
 
 const plant = withDemoPlant()
@@ -26,6 +31,11 @@ test('starts a count by its label, counts with no signal, submits and closes', a
   await tapEach('Inventory', 'Counts', 'Start count', 'Scan a location label')
   await scan(' cur ')
   await screen.findByText('Scan the first item')
+
+  // The camera is allowed in the phone's settings.
+  await screen.findByText('Open settings')
+  await act(async () => ['background', 'active'].forEach(moveApp))
+  await screen.findByLabelText('Turn the torch on')
 
   await plant.setFaults({ offline: true })
   await scan('2001042000018')

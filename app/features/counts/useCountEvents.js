@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import debounce from 'lodash.debounce'
 import { useEffect } from 'react'
 import { onLiveEvent } from '../../services/liveEvents'
+import { stopAll } from '../../utils/stopAll'
 
 const GATHER = 400
 
@@ -17,11 +18,10 @@ export default function useCountEvents({ refetch }, id) {
       reading = refetch({ cancelRefetch: false })
     }
     const soon = debounce(readAgain, GATHER, { maxWait: GATHER })
-    const stops = [
+    return stopAll([
       onLiveEvent('count', (event) => (!id || event.id === id) && soon()),
       onLiveEvent('connected', soon),
       soon.cancel,
-    ]
-    return () => stops.forEach((stop) => stop())
+    ])
   }, [id, refetch, isFocused])
 }

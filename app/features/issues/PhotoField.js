@@ -1,6 +1,12 @@
 import { launchImageLibraryAsync } from 'expo-image-picker'
 import { useState } from 'react'
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native'
+import {
+  ActivityIndicator,
+  Image,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native'
 import { MAX_PHOTOS } from '#rules/issues.js'
 import FieldError from '../../components/FieldError'
 import Icon from '../../components/Icon'
@@ -42,6 +48,13 @@ export default function PhotoField({ value: uris, onChange, isBusy, onBusy }) {
     onBusy(false)
   }
 
+  async function addFromLibrary() {
+    // A phone goes on copying after its picker has closed. A browser may never say that it has.
+    onBusy(Platform.OS !== 'web')
+    await pickFromLibrary(room).then(add, showFailure)
+    onBusy(false)
+  }
+
   const drawPhoto = (uri, index) => (
     <>
       <Image
@@ -72,7 +85,7 @@ export default function PhotoField({ value: uris, onChange, isBusy, onBusy }) {
       ) : (
         <Icon name={icon} size={24} color={colors.actionText} />
       )}
-      <Text variant="label" color={colors.actionText} numberOfLines={1}>
+      <Text variant="badge" color={colors.actionText} numberOfLines={1}>
         {label}
       </Text>
     </Touchable>
@@ -80,9 +93,7 @@ export default function PhotoField({ value: uris, onChange, isBusy, onBusy }) {
 
   const sources = [
     drawSource('camera', t('photos.camera'), () => setIsCameraOpen(true)),
-    drawSource('images', t('photos.library'), () =>
-      pickFromLibrary(room).then(add, showFailure)
-    ),
+    drawSource('images', t('photos.library'), addFromLibrary),
   ]
 
   return (

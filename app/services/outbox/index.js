@@ -3,8 +3,9 @@ import { randomUUID } from 'expo-crypto'
 import { useMemo } from 'react'
 import { create } from 'zustand'
 import { PHOTO_TIMEOUT } from '../../config/settings'
-import { useConnection } from '../../contexts/connection'
+import { onReconnect } from '../../contexts/connection'
 import { useSession } from '../../contexts/session'
+import { stopAll } from '../../utils/stopAll'
 import { ApiError, api } from '../api'
 import { storeMakingRoom } from '../cacheStorage'
 import { createOutbox } from './createOutbox'
@@ -68,14 +69,11 @@ export function runOutbox(kinds) {
   }
 
   openFor(useSession.getState().user)
-  const stops = [
+  return stopAll([
     () => openFor(null),
     useSession.subscribe(({ user }, before) => {
       if (user?.id !== before.user?.id) openFor(user)
     }),
-    useConnection.subscribe(({ isOnline }, before) => {
-      if (isOnline && !before.isOnline) current?.sendNow()
-    }),
-  ]
-  return () => stops.forEach((stop) => stop())
+    onReconnect(() => current?.sendNow()),
+  ])
 }

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications'
-import { Linking, Platform } from 'react-native'
+import { Platform } from 'react-native'
 import { t } from '../../contexts/language'
 
 const { MAX, DEFAULT, LOW } = Notifications.AndroidImportance
@@ -43,8 +43,6 @@ export async function askPermission() {
   if ((await readPermission()) === 'unasked')
     await Notifications.requestPermissionsAsync()
 }
-
-export const openSystemSettings = () => Linking.openSettings()
 
 // One with the `id` of an earlier one replaces it. `data` comes back with its tap.
 export const showNotification = ({ id, title, body, tone, data }) =>

@@ -24,9 +24,6 @@ export async function askPermission() {
     await Notification.requestPermission()
 }
 
-// A page cannot open the browser's settings.
-export const openSystemSettings = null
-
 function showFromPage(title, options) {
   const notification = new Notification(title, options)
   notification.onclick = () => {

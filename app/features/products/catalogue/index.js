@@ -2,11 +2,12 @@ import { useMemo } from 'react'
 import { create } from 'zustand'
 import { MINUTE } from '#rules/time.js'
 import { may } from '#rules/permissions.js'
-import { useConnection } from '../../../contexts/connection'
+import { onReconnect } from '../../../contexts/connection'
 import { useSession } from '../../../contexts/session'
 import { api } from '../../../services/api'
 import bulkStorage from '../../../services/bulkStorage'
 import { wipeAtSignOut } from '../../../services/session'
+import { stopAll } from '../../../utils/stopAll'
 import createCatalogue from './createCatalogue'
 
 const SYNC_EVERY = 2 * MINUTE
@@ -46,11 +47,5 @@ export function syncCatalogue() {
 export function keepCatalogueFresh() {
   syncCatalogue()
   const timer = setInterval(syncCatalogue, SYNC_EVERY)
-  const unsubscribe = useConnection.subscribe(({ isOnline }, before) => {
-    if (isOnline && !before.isOnline) syncCatalogue()
-  })
-  return () => {
-    clearInterval(timer)
-    unsubscribe()
-  }
+  return stopAll([() => clearInterval(timer), onReconnect(syncCatalogue)])
 }
