@@ -1,6 +1,7 @@
 import { isoTime } from '#rules/time.js'
-import { holdingWords, matching } from '../db/filters.js'
+import { matching } from '../db/filters.js'
 import { readPage } from '../db/paging.js'
+import { holdingIndexedWords } from '../db/textIndex.js'
 
 const toEntry = (row) => ({
   ...row,
@@ -8,13 +9,13 @@ const toEntry = (row) => ({
   at: isoTime(row.at),
 })
 
-export function listAuditLog(db, { q, kind, ...page }) {
+export async function listAuditLog(db, { q, kind, ...page }) {
   const query = db
     .selectFrom('auditLog')
     .leftJoin('users', 'users.id', 'auditLog.userId')
     .selectAll('auditLog')
     .select('displayName as userName')
-    .$call(holdingWords('auditLog.searchText', q))
+    .$call(await holdingIndexedWords(db, 'auditLog', q))
     .$call(matching({ kind }))
   return readPage(query, { ...page, by: ['seq'], toItem: toEntry })
 }

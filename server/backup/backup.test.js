@@ -43,15 +43,16 @@ onEachEngine('A backup', (engine) => {
     const before = source.as(token)
     const photo = photoForm(await drawnPhoto(320, 240).toBuffer())
     const { url } = await before.ok.post('/photos', photo)
-    const search = '/products?q=valve'
-    assert.ok((await before.ok.get(search)).items.length > 0)
+    const searches = ['/products?q=valve', '/bladders?q=b-204']
+    for (const search of searches)
+      assert.ok((await before.ok.get(search)).items.length > 0)
     const file = await backUp(source)
 
     for (const target of engines) {
       const copy = await openRestored(t, target, file)
       assert.deepEqual(await readTables(copy.db), await readTables(source.db))
       const after = copy.as(token)
-      for (const path of [search, url.replace('/api', '')]) {
+      for (const path of [...searches, url.replace('/api', '')]) {
         assert.deepEqual(await after.ok.get(path), await before.ok.get(path))
       }
       assert.equal((await after.post('/issues', anIssue())).status, 201)

@@ -1,12 +1,14 @@
 import { existsSync } from 'node:fs'
 import { mkdir } from 'node:fs/promises'
 import { basename, join } from 'node:path'
-import { zipObject } from 'es-toolkit'
+import { chunk, zipObject } from 'es-toolkit'
 import writeFileAtomic from 'write-file-atomic'
+import { ROWS_PER_STATEMENT } from '../db/given.js'
+import { insertRows } from '../db/insertRows.js'
 import { migrateWithin, refuseNewerData } from '../db/migrate.js'
 import { openStorage } from '../operations/openStorage.js'
 import { StartError, sqliteFileIn } from '../settings.js'
-import { searchIndexOf } from '../stock/searchIndex.js'
+import { indexerOf } from '../stock/indexProducts.js'
 import { tlsFolder } from '../tls/plantCertificate.js'
 import { readArchive } from './archive.js'
 import { dataTables, engineOf } from './engines.js'
@@ -31,16 +33,20 @@ async function insertBatches(trx, batches) {
     await trx.deleteFrom(table).execute()
   }
   for await (const { table, columns, rows } of batches) {
-    await trx
-      .insertInto(table)
-      .values(rows.map((row) => zipObject(columns, row)))
-      .execute()
+    const records = rows.map((row) => zipObject(columns, row))
+    // The quick way sends JSON, which has no bytes.
+    await (rows[0].some(Buffer.isBuffer)
+      ? trx.insertInto(table).values(records).execute()
+      : insertRows(trx, table, records, { columns }))
   }
 }
 
 async function rebuildSearchIndex(trx) {
+  const { entryOf, add } = indexerOf(trx)
   const products = trx.selectFrom('products').select(['seq', 'searchText'])
-  await searchIndexOf(trx).add(trx, await products.execute())
+  const toEntry = ({ seq, searchText }) => ({ seq, entry: entryOf(searchText) })
+  for (const part of chunk(await products.execute(), ROWS_PER_STATEMENT))
+    await add(trx, part.map(toEntry))
 }
 
 async function writeTlsFiles(settings, files) {

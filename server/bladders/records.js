@@ -1,9 +1,10 @@
 import { wearOf } from '#rules/bladders.js'
 import { naturalKey } from '#rules/text.js'
 import { isoTime } from '#rules/time.js'
-import { holdingWords, matching } from '../db/filters.js'
+import { matching } from '../db/filters.js'
 import { readPage } from '../db/paging.js'
 import { prepared } from '../db/prepared.js'
+import { holdingIndexedWords } from '../db/textIndex.js'
 
 const byCode = ['bladders.sortKey', 'bladders.id']
 
@@ -42,12 +43,12 @@ export const onlyInstallable = (query) =>
 const withCode = (comparison, code) => (query) =>
   query.where('bladders.sortKey', comparison, naturalKey(code))
 
-export function listBladders(
+export async function listBladders(
   db,
   { q, state, size, installable, firstCode, lastCode, sort, ...page }
 ) {
   const query = selectBladders(db)
-    .$call(holdingWords('bladders.searchText', q))
+    .$call(await holdingIndexedWords(db, 'bladders', q))
     .$call(matching({ state, size }))
     .$if(Boolean(installable), onlyInstallable)
     .$if(Boolean(firstCode), withCode('>=', firstCode))

@@ -1,27 +1,18 @@
 import { stepAnswerSchema } from '#rules/schemas/counts.js'
-import { prepared } from '../db/prepared.js'
 import { serializerFor } from '../http/schemas.js'
-import { FEW_ROWS, runTask } from '../tasks/runTask.js'
+import { keepsMoreThan } from '../stock/locations.js'
+import { FEW_ROWS, FEW_ROWS_TO_READ, runTask } from '../tasks/runTask.js'
 import { advanceCount } from './advanceCount.js'
 import { readChanges, readCount } from './readCount.js'
 import { readSession } from './sessions.js'
 
 const toJson = serializerFor(stepAnswerSchema)
 
-const levelPastFew = prepared((db, slot) =>
-  db
-    .selectFrom('stockLevels')
-    .select('productId')
-    .where('locationId', '=', slot('locationId'))
-    .limit(1)
-    .offset(FEW_ROWS)
-)
-
-async function isLarge(db, { id, since }) {
-  const session = await readSession(db, id)
-  if (since !== undefined) return session.revision - since > FEW_ROWS
-  if (session.lineCount > FEW_ROWS) return true
-  return (await levelPastFew(db, session)).length > 0
+async function isLarge(db, { id, since, step }) {
+  const { revision, lineCount, locationId } = await readSession(db, id)
+  if (since !== undefined) return revision - since > FEW_ROWS_TO_READ
+  if (lineCount > (step ? FEW_ROWS : FEW_ROWS_TO_READ)) return true
+  return keepsMoreThan(db, locationId, FEW_ROWS_TO_READ)
 }
 
 export default async function answer(db, { id, since, user, step }) {

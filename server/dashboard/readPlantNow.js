@@ -7,7 +7,7 @@ const counts = prepared((db, slot) => {
     db
       .selectFrom(table)
       .select(sql`1`)
-      .limit(sql`1`)
+      .limit(1)
   const presses = countOf('presses').where('retired', '=', 0)
   const openIssues = countOf('issues').where('urgency', '>', 0)
   const lowProducts = countOf('products').where('lowSince', 'is not', null)

@@ -3,9 +3,11 @@ import { searchWords } from '#rules/text.js'
 
 const containing = (word) => `%${word.replace(/[!%_]/g, '!$&')}%`
 
+export const wordsOf = (q = '') => searchWords(q.replaceAll('\0', ' '))
+
 // For `$call`: keeps rows whose folded `column` holds every word of `q`.
 export const holdingWords = (column, q) => (query) =>
-  searchWords((q ?? '').replaceAll('\0', ' ')).reduce(
+  wordsOf(q).reduce(
     (narrowed, word) =>
       narrowed.where(
         sql`${sql.ref(column)} like ${containing(word)} escape '!'`

@@ -1,3 +1,4 @@
+import { orderBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import * as z from 'zod'
 import { refusal } from '#rules/errors.js'
@@ -16,9 +17,7 @@ export function decodeCursor(cursor, length) {
   }
 }
 
-// Reads `{ items, next }` in the order of the columns `by`, which must be
-// non-null and, together, unique.
-export async function readPage(query, { limit, after, by, order, toItem }) {
+function rowsAfter(query, { limit, after, by, order }) {
   let paged = query.limit(limit + 1)
   by.forEach((column, index) => {
     paged = paged.select(`${column} as cursor${index}`).orderBy(column, order)
@@ -29,10 +28,28 @@ export async function readPage(query, { limit, after, by, order, toItem }) {
     const beyond = order === 'desc' ? '<' : '>'
     paged = paged.where(sql`(${columns})`, beyond, sql`(${values})`)
   }
-  const rows = await paged.execute()
+  return paged.execute()
+}
+
+function toPage(rows, { limit, by, toItem }) {
   const last = rows.length > limit ? rows[limit - 1] : null
   return {
     items: rows.slice(0, limit).map((row) => toItem(row)),
     next: last && encodeCursor(by.map((_, index) => last[`cursor${index}`])),
   }
+}
+
+// Reads `{ items, next }` for a `page` of `{ limit, after, by, order, toItem }`.
+// The columns `by` must be non-null and, together, unique.
+export const readPage = async (query, page) =>
+  toPage(await rowsAfter(query, page), page)
+
+// The same from queries that share no row, highest `seq` first. Each follows its
+// own index, where one query with "or" would sort all their rows.
+export async function readNewestOf(queries, { seq, ...asked }) {
+  const page = { by: [seq], order: 'desc', ...asked }
+  const heads = await Promise.all(
+    queries.map((query) => rowsAfter(query, page))
+  )
+  return toPage(orderBy(heads.flat(), ['cursor0'], ['desc']), page)
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit'
 import { excerptOf } from '#rules/text.js'
 import { recordAction } from '../audit/recordChange.js'
 import { planJob, startJob } from './job.js'
@@ -43,12 +44,16 @@ export default async function importFile(db, request) {
   const draft = await planJob(db, records, job)
   if (job.options.dryRun) return draft.counts
 
-  return db.write(async (trx) => {
+  await draft.prepare?.()
+  const { counts, tidy } = await db.write(async (trx) => {
     const stillHolds = (await lastAuditEntry(trx)) === plannedAfter
     const plan = stillHolds ? draft : await planJob(trx, records, job)
     job.progress('saving')
     await plan.save(trx)
     await auditImport(trx, job, plan.counts)
-    return plan.counts
+    return plan
   })
+  // The file is imported by now, whatever becomes of the tidying.
+  await tidy?.(db).catch(noop)
+  return counts
 }

@@ -67,6 +67,19 @@ onEachEngine('imports', (engine) => {
     ])
   })
 
+  it('leaves each product searchable by the name that it now has', async (t) => {
+    const { admin, load } = await setUp(t)
+    await load('products', seals)
+    await load(
+      'products',
+      lines('code,name,minLevel', 'SE-1,Ring gasket,12', 'SE-2,Clamp seal,9')
+    )
+    const found = async (q) =>
+      (await admin.ok.get(`/products?q=${q}`)).items.map(({ code }) => code)
+    assert.deepEqual(await found('gasket'), ['SE-1'])
+    assert.deepEqual(await found('seal'), ['SE-2'])
+  })
+
   it('names every wrong row of a file, and keeps none of its good ones', async (t) => {
     const { load, problemsOf, exported } = await setUp(t)
     await load('products', seals)

@@ -47,6 +47,17 @@ onEachEngine('leave messages', (engine) => {
     assert.deepEqual(await supervisor.ok.get('/alerts/unread'), { seqs: [] })
   })
 
+  it('pages through both boxes as one list, newest first', async (t) => {
+    const { supervisor, employee } = await setUp(t)
+    const sent = []
+    for (const sender of [supervisor, employee, employee, employee, supervisor])
+      sent.unshift(await sender.ok.post(PATH, aLeaveMessage()))
+    const first = await supervisor.ok.get(`${PATH}?limit=2`)
+    const rest = await supervisor.ok.get(`${PATH}?limit=3&after=${first.next}`)
+    assert.deepEqual([...first.items, ...rest.items], sent)
+    assert.equal(rest.next, null)
+  })
+
   it('names the field of each bad value, and saves nothing', async (t) => {
     const { employee } = await setUp(t)
     for (const [field, value] of [

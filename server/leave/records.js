@@ -1,7 +1,7 @@
 import { found } from '#rules/errors.js'
 import { may } from '#rules/permissions.js'
 import { isoTime } from '#rules/time.js'
-import { readPage } from '../db/paging.js'
+import { readNewestOf } from '../db/paging.js'
 
 const ownerOfBox = {
   sent: 'message.senderId',
@@ -42,9 +42,7 @@ export async function readMessage(db, user, id, box) {
 }
 
 export const listMessages = (db, user, { box, ...page }) =>
-  readPage(selectMessages(db, user, box), {
-    ...page,
-    by: ['message.seq'],
-    order: 'desc',
-    toItem: toMessage,
-  })
+  readNewestOf(
+    (box ? [box] : boxesOf(user)).map((each) => selectMessages(db, user, each)),
+    { seq: 'message.seq', toItem: toMessage, ...page }
+  )

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { it } from 'node:test'
 import { unpackProducts } from '#rules/catalogue.js'
 import { MINUTE } from '#rules/time.js'
+import { stockParts } from '#test/counts.js'
 import { onEachEngine } from '#test/engines.js'
 import { openStore } from '#test/stock.js'
 import { readCatalogue } from './catalogue.js'
@@ -22,6 +23,20 @@ const lostChanges = {
   edits: (trx, { admin }, { id }) =>
     updateProduct(trx, admin, id, { minLevel: 1 }),
 }
+
+onEachEngine('the catalogue', (engine) => {
+  it('sends the hundreds of products of a renamed location again', async (t) => {
+    const { db, admin, manager, location } = await openStore(t, engine)
+    await stockParts(db, location.id, 201)
+    const { cursor } = await manager.ok.get('/catalogue?limit=500')
+    await admin.ok.patch(`/locations/${location.id}`, { name: 'Cage' })
+    const page = await manager.ok.get(`/catalogue?limit=500&after=${cursor}`)
+    assert.deepEqual(
+      unpackProducts(page.packed).map(({ stock }) => stock[0].locationName),
+      Array(201).fill('Cage')
+    )
+  })
+})
 
 onEachEngine('the catalogue after a restore', (engine) => {
   for (const [name, change] of Object.entries(lostChanges)) {

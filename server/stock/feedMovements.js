@@ -1,13 +1,10 @@
 import { refusal } from '#rules/errors.js'
 import { toThousandths } from '#rules/quantities.js'
-import { MINUTE } from '#rules/time.js'
+import { MAX_MINUTES_AHEAD, isTooFarAhead } from '#rules/time.js'
 import { overRows } from '../db/given.js'
 import { atGivenPlaces, placeTypes } from './books.js'
 import { locationsByCode, productsByCode } from './byCode.js'
 import { postEntries } from './postEntries.js'
-
-// A movement dated later would be added to every count until that date.
-const MAX_MINUTES_AHEAD = 5
 
 const identityOf = ({ productId, locationId, at, clientId }) =>
   [productId, locationId, at, clientId].join()
@@ -16,7 +13,7 @@ async function toMovements(trx, items) {
   const codes = (field) => items.map((item) => item[field])
   const productOf = await productsByCode(trx, codes('productCode'))
   const locationOf = await locationsByCode(trx, codes('locationCode'))
-  const latest = Date.now() + MAX_MINUTES_AHEAD * MINUTE
+  const now = Date.now()
 
   return items.map((item, index) => {
     const refused = (code, field) =>
@@ -28,7 +25,8 @@ async function toMovements(trx, items) {
     const location = locationOf(item.locationCode)
     if (!product) throw refused('unknown_product', 'productCode')
     if (!location) throw refused('unknown_location', 'locationCode')
-    if (item.at > latest) throw refused('movement_ahead', 'at')
+    // It would be added to every count until its date.
+    if (isTooFarAhead(item.at, now)) throw refused('movement_ahead', 'at')
     return {
       kind: 'movement',
       productId: product.id,

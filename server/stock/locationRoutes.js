@@ -6,12 +6,12 @@ import {
   newLocationInput,
 } from '#rules/schemas/stock.js'
 import { created } from '../http/replies.js'
+import { changeLocation } from './changeLocation.js'
 import {
   findLocation,
   insertLocation,
   listLocations,
   locationSorts,
-  updateLocation,
 } from './locations.js'
 
 const locationQuery = tableQuery(Object.keys(locationSorts)).extend({
@@ -49,6 +49,6 @@ export default async function locationRoutes(app, { db }) {
       response: { 200: locationSchema },
     },
     handler: ({ user, params, body }) =>
-      db.write((trx) => updateLocation(trx, user, params.id, body)),
+      changeLocation(db, { user, id: params.id, changes: body }),
   })
 }

@@ -7,6 +7,7 @@ import { overTexts } from '../db/given.js'
 import { newId } from '../db/ids.js'
 import { insertRows } from '../db/insertRows.js'
 import { readPage } from '../db/paging.js'
+import { prepared } from '../db/prepared.js'
 import { nextVersion, summariseProducts } from './summarise.js'
 
 export const locationSorts = {
@@ -21,6 +22,18 @@ const toLocation = (row) => row && { ...row, retired: Boolean(row.retired) }
 
 export const findLocation = async (db, id) =>
   toLocation(await selectLocations(db).where('id', '=', id).executeTakeFirst())
+
+const levelPast = prepared((db, slot) =>
+  db
+    .selectFrom('stockLevels')
+    .select('productId')
+    .where('locationId', '=', slot('id'))
+    .limit(1)
+    .offset(slot('products'))
+)
+
+export const keepsMoreThan = async (db, id, products) =>
+  (await levelPast(db, { id, products })).length > 0
 
 export function listLocations(db, { q, retired = false, sort, ...page }) {
   const query = selectLocations(db)

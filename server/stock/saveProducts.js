@@ -8,8 +8,8 @@ import { refuseTakenCode } from '../db/codes.js'
 import { overTexts } from '../db/given.js'
 import { newId } from '../db/ids.js'
 import { insertRows } from '../db/insertRows.js'
+import { indexerOf } from './indexProducts.js'
 import { findProduct } from './records.js'
-import { searchIndexOf } from './searchIndex.js'
 import { nextVersion, summariseProducts } from './summarise.js'
 
 // Gives `{ index, error }` for each product whose barcode would be another's once
@@ -43,34 +43,68 @@ export async function barcodeClashes(db, products) {
   })
 }
 
-// Adds the products that have no `id`, and overwrites the others. Each is whole,
-// as the API takes it, with no clash of code or barcode. Gives their ids.
-export async function saveProducts(trx, products) {
-  const version = await nextVersion(trx)
-  const rows = products.map((product) => ({
-    id: product.id ?? newId(),
-    code: product.code,
-    sortKey: naturalKey(product.code),
-    barcode: product.barcode || null,
-    name: product.name,
-    unit: product.unit,
-    minLevel: toThousandths(product.minLevel),
-    retired: Number(product.retired ?? false),
-    version,
-    ...searchKeys(product),
-  }))
-  const changedIds = products.map(({ id }) => id).filter(Boolean)
-  await overTexts(trx, changedIds, (ids) =>
+const rowOf = (product) => ({
+  id: product.id ?? newId(),
+  code: product.code,
+  sortKey: naturalKey(product.code),
+  barcode: product.barcode || null,
+  name: product.name,
+  unit: product.unit,
+  minLevel: toThousandths(product.minLevel),
+  retired: Number(product.retired ?? false),
+  ...searchKeys(product),
+})
+
+// The part of saving that needs no write. It holds until a product changes.
+export async function draftProducts(db, products) {
+  const ids = products.map(({ id }) => id).filter(Boolean)
+  const stored = await overTexts(db, ids, (wanted) =>
+    db
+      .selectFrom('products')
+      .select(['id', 'barcodeKey', 'searchText'])
+      .where('id', 'in', wanted)
+  )
+  const storedById = new Map(stored.map((row) => [row.id, row]))
+  return products.map(rowOf).map((row) => {
+    const before = storedById.get(row.id)
+    const isIndexed = before?.searchText === row.searchText
+    return {
+      row,
+      isStored: Boolean(before),
+      freesBarcode: Boolean(before) && before.barcodeKey !== row.barcodeKey,
+      entry: isIndexed ? null : indexerOf(db).entryOf(row.searchText),
+    }
+  })
+}
+
+export async function saveDrafts(trx, drafts) {
+  const idsWhere = (flag) =>
+    drafts.filter((draft) => draft[flag]).map(({ row }) => row.id)
+  await overTexts(trx, idsWhere('freesBarcode'), (ids) =>
     trx.updateTable('products').set({ barcodeKey: null }).where('id', 'in', ids)
   )
-  const saved = await insertRows(trx, 'products', rows, {
-    unique: ['id'],
-    returning: ['seq', 'searchText'],
-  })
-  await searchIndexOf(trx).add(trx, saved)
-  await summariseProducts(trx, changedIds)
-  return rows.map(({ id }) => id)
+  const version = await nextVersion(trx)
+  const saved = await insertRows(
+    trx,
+    'products',
+    drafts.map(({ row }) => ({ version, ...row })),
+    { unique: ['id'], returning: ['id', 'seq'] }
+  )
+  const seqById = new Map(saved.map(({ id, seq }) => [id, seq]))
+  await indexerOf(trx).add(
+    trx,
+    drafts
+      .filter(({ entry }) => entry)
+      .map(({ row, entry }) => ({ seq: seqById.get(row.id), entry }))
+  )
+  await summariseProducts(trx, idsWhere('isStored'))
+  return drafts.map(({ row }) => row.id)
 }
+
+// Adds the products that have no `id`, and overwrites the others. Each is whole,
+// as the API takes it, with no clash of code or barcode. Gives their ids.
+export const saveProducts = async (trx, products) =>
+  saveDrafts(trx, await draftProducts(trx, products))
 
 async function saveOne(trx, admin, product, before) {
   await refuseTakenCode(trx, 'products', product)

@@ -11,6 +11,8 @@ const openPool = once(async () => {
     minThreads: 0,
     maxThreads: 3,
     idleTimeout: 20 * SECOND,
+    // From 2 GB on, V8 lets a heap grow fourfold between collections.
+    resourceLimits: { maxOldGenerationSizeMb: 2000 },
     // An idle thread must still run its event loop, to finish closing its database.
     atomics: 'disabled',
     recordTiming: false,
@@ -36,6 +38,7 @@ export async function runTask(db, url, input) {
 
 // Work on more rows than this would hold up other requests.
 export const FEW_ROWS = 200
+export const FEW_ROWS_TO_READ = 1000
 
 // The same for work on so many `rows`. A few are done sooner without a thread.
 export const runBatch = (db, url, input, rows) =>

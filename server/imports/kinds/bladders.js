@@ -34,9 +34,9 @@ const bladdersByCode = async (db, codes) =>
     )
   )
 
-async function checkInstalls(db, created, problems) {
+function checkInstalls(created, presses, problems) {
   const pressOf = reportingUnknown(
-    await pressesByCode(db),
+    presses,
     problems,
     'pressCode',
     'unknown_press'
@@ -74,7 +74,8 @@ export default async function planBladders(db, records, job) {
     storedOf,
     schema,
   })
-  await checkInstalls(db, created, problems)
+  const pressOf = await pressesByCode(db, valuesIn(applying, 'pressCode'))
+  checkInstalls(created, pressOf, problems)
 
   async function save(trx) {
     await saveEach(aftersOf(updated), job, (bladder) =>
@@ -82,7 +83,6 @@ export default async function planBladders(db, records, job) {
     )
     const bladders = aftersOf(created)
     const ids = await insertBladders(trx, admin, bladders)
-    const pressOf = await pressesByCode(trx)
     for (const [index, { pressCode }] of bladders.entries()) {
       if (pressCode)
         await install(trx, admin, pressOf(pressCode).id, ids[index])

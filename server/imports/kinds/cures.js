@@ -6,7 +6,7 @@ import { isoTime } from '#rules/time.js'
 import { ledgerRowsAt, momentOf } from '../../cures/ledgerRowsAt.js'
 import { recordCures } from '../../cures/recordCures.js'
 import { entryNumberOf, outputKinds } from '../exports/cureRows.js'
-import { aftersOf } from '../planning/compareRecords.js'
+import { aftersOf, valuesIn } from '../planning/compareRecords.js'
 import { reportingUnknown } from '../planning/lookUp.js'
 import { repeatChecker } from '../planning/repeats.js'
 import { saveInParts } from '../planning/saveInParts.js'
@@ -44,7 +44,7 @@ function withoutRepeats(entries, recordedAs, problems) {
 export default async function planCures(db, records, job) {
   const { problems, progress, startedAt } = job
   const pressOf = reportingUnknown(
-    await pressesByCode(db),
+    await pressesByCode(db, valuesIn(records, 'pressCode')),
     problems,
     'pressCode',
     'unknown_press'

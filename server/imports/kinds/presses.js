@@ -1,17 +1,24 @@
 import { newPressInput } from '#rules/schemas/presses.js'
+import { identityKey } from '#rules/text.js'
+import { overTexts } from '../../db/given.js'
 import { selectPresses } from '../../presses/records.js'
 import { insertPress, updatePress } from '../../presses/savePress.js'
-import { compareRecords } from '../planning/compareRecords.js'
+import { compareRecords, valuesIn } from '../planning/compareRecords.js'
 import { lookUpBy } from '../planning/lookUp.js'
 import { saveEach } from '../planning/saveInParts.js'
 
-export const pressesByCode = async (db) =>
-  lookUpBy('code', await selectPresses(db).execute())
+export const pressesByCode = async (db, codes) =>
+  lookUpBy(
+    'code',
+    await overTexts(db, codes.map(identityKey), (keys) =>
+      selectPresses(db).where('presses.codeKey', 'in', keys)
+    )
+  )
 
 export default async function planPresses(db, records, job) {
   const { created, updated } = compareRecords(records, job, {
     key: 'code',
-    storedOf: await pressesByCode(db),
+    storedOf: await pressesByCode(db, valuesIn(records, 'code')),
     schema: newPressInput,
   })
 

@@ -1,7 +1,13 @@
+import { once } from 'es-toolkit'
 import { fromThousandths } from '#rules/quantities.js'
 import { newProductInput } from '#rules/schemas/stock.js'
 import { productsByCode } from '../../stock/byCode.js'
-import { barcodeClashes, saveProducts } from '../../stock/saveProducts.js'
+import { indexerOf } from '../../stock/indexProducts.js'
+import {
+  barcodeClashes,
+  draftProducts,
+  saveDrafts,
+} from '../../stock/saveProducts.js'
 import { auditUpdates } from '../planning/auditUpdates.js'
 import {
   aftersOf,
@@ -25,11 +31,19 @@ export default async function planProducts(db, records, job) {
     job.problems.addRefusal(changes[index].row, 'barcode', error)
   }
 
+  const indexer = indexerOf(db)
+  const prepare = once(() => draftProducts(db, aftersOf(changes)))
+
   // The changed ones go first and together, as they may give up or swap barcodes.
   async function save(trx) {
-    await saveProducts(trx, aftersOf(updated))
+    const drafts = await prepare()
+    await indexer.untidily(trx, async () => {
+      await saveDrafts(trx, drafts.slice(0, updated.length))
+      await saveInParts(drafts.slice(updated.length), job, (part) =>
+        saveDrafts(trx, part)
+      )
+    })
     await auditUpdates(trx, job, 'product', updated)
-    await saveInParts(aftersOf(created), job, (part) => saveProducts(trx, part))
   }
-  return { created, updated, save }
+  return { created, updated, prepare, save, tidy: indexer.tidy }
 }

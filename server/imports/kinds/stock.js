@@ -10,7 +10,7 @@ import {
 import { code } from '#rules/schemas/fields.js'
 import { enter } from '#rules/stock.js'
 import { identityKey } from '#rules/text.js'
-import { cappedAt, isoTime, MINUTE } from '#rules/time.js'
+import { cappedAt, isTooFarAhead, isoTime } from '#rules/time.js'
 import { openBooks } from '../../stock/books.js'
 import { locationsByCode, productsByCode } from '../../stock/byCode.js'
 import { saveLocations } from '../../stock/locations.js'
@@ -21,8 +21,6 @@ import { lookUpBy, reportingUnknown } from '../planning/lookUp.js'
 import { repeatChecker } from '../planning/repeats.js'
 import { saveInParts } from '../planning/saveInParts.js'
 
-const CLOCK_TOLERANCE = 5 * MINUTE
-
 const schema = z.object({
   productCode: code,
   locationCode: code,
@@ -31,7 +29,7 @@ const schema = z.object({
 
 // The time that the admin gives, or else the one that this very file had before.
 async function statedTime(db, fileHash, { options: { asOf }, startedAt }) {
-  if (asOf > startedAt + CLOCK_TOLERANCE)
+  if (isTooFarAhead(asOf, startedAt))
     throw refusal('level_in_future', { field: 'asOf' })
   const earlier = await db
     .selectFrom('stockFiles')

@@ -1,9 +1,12 @@
+import { uniqBy } from 'es-toolkit'
 import * as z from 'zod'
 import { refusal } from '#rules/errors.js'
 import { newUserInput } from '#rules/schemas/accounts.js'
 import { code } from '#rules/schemas/fields.js'
+import { identityKey } from '#rules/text.js'
 import { toUser } from '../../accounts/records.js'
 import { mailCode } from '../../accounts/oneTimeCodes.js'
+import { overTexts } from '../../db/given.js'
 import { exportQueries } from '../exports/queries.js'
 import { checkUsers } from '../planning/checkUsers.js'
 import {
@@ -21,8 +24,22 @@ const schema = newUserInput
     active: z.boolean().default(true),
   })
 
-const readUsers = async (db) =>
-  (await exportQueries.users(db).execute()).map(toUser)
+// Those that the file names in any way, and the admins, of whom one must stay.
+async function readUsers(db, records) {
+  const keysIn = (...fields) =>
+    fields.flatMap((field) => valuesIn(records, field)).map(identityKey)
+  const withAny = (column, values) =>
+    overTexts(db, values, (wanted) =>
+      exportQueries.users(db).clearOrderBy().where(column, 'in', wanted)
+    )
+  const numbers = keysIn('employeeNo', 'supervisorEmployeeNo')
+  const rows = [
+    ...(await withAny('emailKey', keysIn('email'))),
+    ...(await withAny('users.employeeKey', numbers)),
+    ...(await withAny('users.role', ['admin'])),
+  ]
+  return uniqBy(rows, ({ id }) => id).map(toUser)
+}
 
 // An empty cell must not bring back someone who was deactivated.
 const withoutBlankActive = ({ row, values: { active, ...values } }) => ({
@@ -38,7 +55,7 @@ const waitingForInvitation = (records, users) =>
 export default async function planUsers(db, records, job) {
   const { options, settings, problems } = job
   if (options.invite && !settings.smtpUrl) throw refusal('mail_not_set')
-  const stored = await readUsers(db)
+  const stored = await readUsers(db, records)
   const { created, updated } = compareRecords(
     records.map(withoutBlankActive),
     job,
@@ -56,7 +73,8 @@ export default async function planUsers(db, records, job) {
   async function save(trx) {
     await saveUsers(trx, changes, job)
     if (!options.invite) return
-    for (const user of waitingForInvitation(records, await readUsers(trx))) {
+    const saved = await readUsers(trx, records)
+    for (const user of waitingForInvitation(records, saved)) {
       await mailCode(trx, settings, 'invitation', user)
     }
   }
