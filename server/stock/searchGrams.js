@@ -4,7 +4,6 @@ import { range } from 'es-toolkit'
 // cannot find one or two letters, and so many products share each one that a rare
 // word or a code would cost more with every product added.
 const GRAM_LENGTHS = [5, 3, 2, 1]
-const MAX_GRAMS = 12
 
 // Keeps FTS5 from splitting at punctuation, and makes each letter one code unit.
 const asToken = (word) =>
