@@ -1,4 +1,5 @@
 import { leaveDates } from './leave.js'
+import { may } from './permissions.js'
 import { reasonText } from './presses.js'
 import { identityKey } from './text.js'
 import { SECOND } from './time.js'
@@ -18,6 +19,7 @@ const figure = (value, language) =>
 // One row for each type of alert.
 //   topic: the filter that lists it.
 //   roles: who gets it. Without it, the caller names the reader.
+//   permission: what its reader needs to go on seeing it, if more than alerts.
 //   includesActor: the person who caused it gets it too.
 //   tone: "urgent", "quiet" or, without it, "normal".
 //   insists: no setting silences it.
@@ -27,6 +29,7 @@ export const alertTypes = {
   issue_new: {
     topic: 'issues',
     roles: supervisors,
+    permission: 'issues.readAll',
     tone: ({ severity }) => urgentIf(['high', 'critical'].includes(severity)),
     followUps: ({ severity }) =>
       severity === 'critical' ? ['mail', 'managers', 'executives'] : [],
@@ -41,6 +44,7 @@ export const alertTypes = {
   issue_escalated: {
     topic: 'issues',
     roles: ({ role }) => [role],
+    permission: 'issues.readAll',
     tone: () => 'urgent',
     insists: true,
     wording: (t, params) => ({
@@ -100,6 +104,7 @@ export const alertTypes = {
   // The message's own text may be private, and a notification shows on a locked phone.
   leave_message: {
     topic: 'leave',
+    permission: 'leave.receive',
     wording: (t, params, language) => ({
       title: t('alertText.leaveMessage', params),
       body: leaveDates(t, language, params),
@@ -113,6 +118,12 @@ export const alertTopics = [
 
 export const typesOfTopic = (topic) =>
   Object.keys(alertTypes).filter((type) => alertTypes[type].topic === topic)
+
+// An alert quotes its record, so it goes out of sight when a new role may not read that.
+export const alertTypesHiddenFrom = (user) =>
+  Object.keys(alertTypes).filter(
+    (type) => !may(user, alertTypes[type].permission ?? 'alerts.read')
+  )
 
 // A step with a `role` escalates to it. The other one mails the alert to its readers.
 export const followUpSteps = {

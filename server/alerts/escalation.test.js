@@ -61,6 +61,14 @@ onEachEngine('unanswered alerts', (engine) => {
     }
   }
 
+  it('mails no issue to a supervisor who was demoted since its alert', async (t) => {
+    const { admin, supervisor, addUser, report, mailedBy } = await setUp(t)
+    const demoted = await addUser('supervisor')
+    await report()
+    await admin.ok.patch(`/users/${demoted.id}`, { role: 'technician' })
+    assert.deepEqual(await mailedBy(120), [supervisor.email])
+  })
+
   it('mails and escalates a critical issue once at each step', async (t) => {
     const {
       settings,

@@ -1,4 +1,4 @@
-import { alertTypes } from '#rules/alerts.js'
+import { alertTypes, alertTypesHiddenFrom } from '#rules/alerts.js'
 import { wordsIn } from '#rules/words.js'
 import { queueMail } from '../mail/queueMail.js'
 import { selectAlerts, toAlert } from './records.js'
@@ -9,7 +9,7 @@ export async function mailAlerts(trx, { smtpUrl, publicUrl }, ids) {
   const rows = await selectAlerts(trx)
     .innerJoin('users', 'users.id', 'alerts.userId')
     .innerJoin('credentials', 'credentials.authUid', 'users.authUid')
-    .select(['email', 'language'])
+    .select(['email', 'language', 'role'])
     .where('alerts.id', 'in', ids)
     .where('active', '=', 1)
     .execute()
@@ -18,7 +18,7 @@ export async function mailAlerts(trx, { smtpUrl, publicUrl }, ids) {
       row,
       row.language
     )
-    if (silenced) continue
+    if (silenced || alertTypesHiddenFrom(row).includes(type)) continue
     const { topic } = alertTypes[type]
     const why = wordsIn(row.language)(`alertMail.${topic}`, params)
     await queueMail(trx, {

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache'
 import {
   UNREAD_COUNT_LIMIT,
   alertText,
+  alertTypesHiddenFrom,
   isSilenced,
   typesOfTopic,
 } from '#rules/alerts.js'
@@ -34,6 +35,12 @@ export const selectAlerts = (db, source = 'alerts') =>
     .leftJoin('alertSettings', 'alertSettings.userId', 'alerts.userId')
     .selectAll('alerts')
     .select(['lines', 'offShiftUntil'])
+
+// For `$call`: keeps the alerts that this role may see.
+export const visibleTo = (role) => (query) => {
+  const hidden = alertTypesHiddenFrom({ role })
+  return hidden.length > 0 ? query.where('type', 'not in', hidden) : query
+}
 
 export function toAlert(row, language) {
   const { id, seq, userId, type, refId, read, createdAt } = row
@@ -75,7 +82,7 @@ function partsOf({ unread, topic }) {
 
 // A page merges the head of each part.
 const pageQueryFor = memoize(
-  ({ order, unread, topic }) =>
+  ({ role, order, unread, topic }) =>
     prepared((db, slot) => {
       const head = ({ read, type }) =>
         db
@@ -84,6 +91,7 @@ const pageQueryFor = memoize(
               .selectFrom('alerts')
               .selectAll()
               .$call(matching({ read, type }))
+              .$call(visibleTo(role))
               .$if(typeof type === 'string', (part) => part.where(inTypeIndex))
               .where('userId', '=', slot('userId'))
               .where('seq', '>', slot('since'))
@@ -106,7 +114,8 @@ const pageQueryFor = memoize(
 export async function listAlerts(db, user, query) {
   const { limit, after, since = 0, unread, topic } = query
   const [before] = after ? decodeCursor(after, 1) : [NO_LIMIT]
-  const rows = await pageQueryFor({ order: 'desc', unread, topic })(db, {
+  const view = { role: user.role, order: 'desc', unread, topic }
+  const rows = await pageQueryFor(view)(db, {
     userId: user.id,
     since,
     before,
@@ -121,19 +130,22 @@ export async function listAlerts(db, user, query) {
 // Oldest first.
 export async function alertsSince(db, user, since, limit) {
   const range = { userId: user.id, since, before: NO_LIMIT, limit }
-  const rows = await pageQueryFor({ order: 'asc' })(db, range)
+  const rows = await pageQueryFor({ role: user.role, order: 'asc' })(db, range)
   return toHandledAlerts(db, rows, user.language)
 }
 
-const newestUnread = prepared((db, slot) =>
-  db
-    .selectFrom('alerts')
-    .select('seq')
-    .where('userId', '=', slot('userId'))
-    .where('read', '=', 0)
-    .orderBy('seq', 'desc')
-    .limit(UNREAD_COUNT_LIMIT)
+const newestUnreadFor = memoize((role) =>
+  prepared((db, slot) =>
+    db
+      .selectFrom('alerts')
+      .select('seq')
+      .where('userId', '=', slot('userId'))
+      .where('read', '=', 0)
+      .$call(visibleTo(role))
+      .orderBy('seq', 'desc')
+      .limit(UNREAD_COUNT_LIMIT)
+  )
 )
 
-export const unreadSeqs = async (db, userId) =>
-  (await newestUnread(db, { userId })).map(({ seq }) => seq)
+export const unreadSeqs = async (db, { id: userId, role }) =>
+  (await newestUnreadFor(role)(db, { userId })).map(({ seq }) => seq)

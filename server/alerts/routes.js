@@ -36,7 +36,7 @@ export default async function alertRoutes(app, { db, settings }) {
       summary: `The seq of each of the newest ${UNREAD_COUNT_LIMIT} unread alerts`,
       response: { 200: unreadAlertsSchema },
     },
-    handler: async ({ user }) => ({ seqs: await unreadSeqs(db, user.id) }),
+    handler: async ({ user }) => ({ seqs: await unreadSeqs(db, user) }),
   })
 
   app.post('/alerts/:id/read', {

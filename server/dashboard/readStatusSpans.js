@@ -61,9 +61,11 @@ const entriesIn = (db, { from, to }) =>
 export async function readStatusSpans(db, period, now) {
   const opening = await statusesBefore(db, period.from)
   const entries = await entriesIn(db, period)
-  return spansWithin(
-    period,
-    [...opening.filter(({ start }) => start < period.from), ...entries],
-    now
+  const edited = new Set(entries.map(({ pressId }) => pressId))
+  // A new press begins with its first edit, which may be dated before it was registered.
+  const begun = opening.filter(
+    ({ pressId, start }) =>
+      start < (edited.has(pressId) ? period.from : period.to)
   )
+  return spansWithin(period, [...begun, ...entries], now)
 }

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { it } from 'node:test'
-import { pick } from 'es-toolkit'
+import { partition, pick } from 'es-toolkit'
+import { startSession } from '#server/accounts/sessions.js'
 import { assertRefused } from '#test/client.js'
 import { anEntry } from '#test/counts.js'
 import { onEachEngine } from '#test/engines.js'
@@ -141,6 +142,51 @@ onEachEngine("other people's records", (engine) => {
       await supervisor.ok.get(`/leave-messages/${message.id}`),
       message
     )
+  })
+
+  it('hides from a demoted supervisor the alerts that quote what they may no longer read', async (t) => {
+    const { app, as, db, callers, records } = await openBusyPlant(t, engine)
+    const { admin, supervisor, technician } = callers
+    const { issue, message, press } = records
+    await sendPressEdit(technician, press, {
+      status: 'down',
+      reasonCode: 'steam_leak',
+    })
+    const alerts = (await supervisor.ok.get('/alerts')).items
+    const [hidden, kept] = partition(alerts, ({ refId }) =>
+      [issue.id, message.id].includes(refId)
+    )
+    assert.equal(hidden.length, 2)
+    async function signInAs(role) {
+      await admin.ok.patch(`/users/${supervisor.id}`, { role })
+      const { token } = await db.write((trx) =>
+        startSession(trx, supervisor.id)
+      )
+      return { role, ...as(token) }
+    }
+
+    const demoted = await signInAs('technician')
+    await assertReadsNone(demoted, records, [
+      issue.description,
+      message.fromDate,
+    ])
+    assert.deepEqual(await demoted.ok.get('/alerts/unread'), {
+      seqs: kept.map(({ seq }) => seq),
+    })
+    for (const { id } of hidden)
+      assertHidden(await demoted.post(`/alerts/${id}/read`))
+    const origin = await app.listen({ host: '127.0.0.1', port: 0 })
+    const stream = await openEventStream(t, origin, demoted, {
+      lastEventId: '0',
+    })
+    const replayed = await stream.hear('alert', kept.length)
+    assert.deepEqual(
+      replayed.map(({ id }) => id),
+      kept.map(({ id }) => id).reverse()
+    )
+
+    const restored = await signInAs('supervisor')
+    assert.deepEqual((await restored.ok.get('/alerts')).items, alerts)
   })
 
   it("takes another's clientId as new, and never answers with their record", async (t) => {
