@@ -6,7 +6,7 @@ import {
   importColumns,
   numberStyles,
 } from '../imports.js'
-import { date, flag, text, time, timeInput } from './fields.js'
+import { flag, productionDate, text, time, timeInput } from './fields.js'
 
 const json = z.string().transform((source, context) => {
   try {
@@ -37,6 +37,7 @@ export function importOptions(kind) {
         .describe('JSON: for a field, one value that holds for every row.'),
       ...(kind === 'users' && { invite: flag }),
       ...(kind === 'stock' && { asOf: timeInput, addLocations: flag }),
+      ...(kind === 'cures' && { skipOverlaps: flag }),
     })
     .partial()
 }
@@ -45,6 +46,10 @@ export const importResultSchema = z.object({
   created: z.int(),
   updated: z.int(),
   unchanged: z.int(),
+  overlapping: z
+    .int()
+    .optional()
+    .describe('Rows of cures whose shifts already had cures from elsewhere.'),
 })
 
 const layoutSchema = z.object({
@@ -72,6 +77,16 @@ export const importPreviewSchema = importResultSchema
       .int()
       .describe('Levels that were set after `asOf`, and stay.'),
     asOf: time.nullable().describe('When stock levels hold; null for now.'),
+    overlaps: z.array(
+      z.object({
+        row: z.int().describe('The first of its rows.'),
+        pressCode: z.string(),
+        from: time,
+        to: time,
+        cures: z.int().describe('What the file would add in that time.'),
+        recorded: z.int().describe('What the press has there from elsewhere.'),
+      })
+    ),
     problems: z.array(
       z.object({
         row: z.int().nullable(),
@@ -88,9 +103,7 @@ export const fileQuery = z.object({
   format: z.enum(fileFormats).default('csv'),
 })
 
-const productionDate = date.regex(/^2/, 'not_a_date').optional()
-
 export const datedFileQuery = fileQuery.extend({
-  from: productionDate,
-  to: productionDate,
+  from: productionDate.optional(),
+  to: productionDate.optional(),
 })
