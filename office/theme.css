@@ -17,6 +17,11 @@ body {
   font: 22px var(--mantine-font-family-headings);
 }
 
+/* A field that takes the keyboard scrolls clear of the title and the buttons. */
+.mantine-Drawer-content {
+  scroll-padding-block: 100px;
+}
+
 .mantine-NavLink-root {
   border-radius: var(--mantine-radius-default);
   padding-block: 6px;

@@ -2,8 +2,6 @@ import { colorsTuple, createTheme } from '@mantine/core'
 import { colors, radii } from '#rules/theme.js'
 import { t } from './services/words.js'
 
-const closeButtonProps = { 'aria-label': t('common.close') }
-
 export const theme = createTheme({
   fontFamily: 'Inter, sans-serif',
   headings: { fontFamily: '"Fauna One", Inter, serif', fontWeight: '400' },
@@ -34,7 +32,9 @@ export const theme = createTheme({
   },
   components: {
     Card: { defaultProps: { radius: radii.card, padding: 'lg' } },
-    Drawer: { defaultProps: { closeButtonProps } },
+    Drawer: {
+      defaultProps: { closeButtonProps: { 'aria-label': t('common.close') } },
+    },
     // As a <header>, each would be the page's second banner.
     DrawerHeader: { defaultProps: { component: 'div' } },
     ModalHeader: { defaultProps: { component: 'div' } },
@@ -42,7 +42,7 @@ export const theme = createTheme({
       defaultProps: { centered: true, padding: 'lg', withCloseButton: false },
     },
     Notification: {
-      defaultProps: { closeButtonProps, bg: colors.raised, withBorder: true },
+      defaultProps: { bg: colors.raised, withBorder: true },
     },
     PasswordInput: {
       defaultProps: {

@@ -1,4 +1,4 @@
-import { isErrorCode, wordsIn } from './words.js'
+import { english, isErrorCode } from './english.js'
 
 // Each code is listed once, under `errors` in locales/. Those not named here answer 422.
 const statuses = {
@@ -20,8 +20,6 @@ const statuses = {
   database_unavailable: 503,
   storage_full: 507,
 }
-
-const english = wordsIn('en')
 
 export class Refusal extends Error {
   constructor({ status, ...body }) {

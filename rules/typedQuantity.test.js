@@ -4,7 +4,7 @@ import fc from '#test/properties.js'
 import { quantity } from './quantities.js'
 import { languages } from './translator.js'
 import { readTypedQuantity, typedQuantityOf } from './typedQuantity.js'
-import { isErrorCode } from './words.js'
+import { isErrorCode } from './english.js'
 
 const anyLanguage = fc.constantFrom(...languages)
 const anyQuantity = fc

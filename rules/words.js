@@ -7,5 +7,4 @@ const i18n = createTranslator(sharedLocales)
 export const wordsIn = (language) => (key, params) =>
   i18n.t(key, { ...params, locale: language })
 
-export const isErrorCode = (code) =>
-  Object.hasOwn(i18n.translations.en.errors, code)
+export { isErrorCode } from './english.js'

@@ -4,11 +4,11 @@ import { promisify } from 'node:util'
 import { brotliCompress, constants } from 'node:zlib'
 
 const COMPRESSIBLE = /\.(js|css|html|ttf|wasm|svg)$/
-// The top levels take twenty times as long to save a tenth more.
-const options = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
 
 // Writes a .br beside each file, which the server sends in its place.
-export async function precompress(folder) {
+// The top `quality`, 11, takes twenty times as long to save a tenth more.
+export async function precompress(folder, quality = 9) {
+  const options = { params: { [constants.BROTLI_PARAM_QUALITY]: quality } }
   for (const name of await readdir(folder, { recursive: true })) {
     if (!COMPRESSIBLE.test(name)) continue
     const path = join(folder, name)

@@ -1,4 +1,4 @@
-import { isErrorCode } from '#rules/words.js'
+import { isErrorCode } from '#rules/english.js'
 import { t } from '../contexts/language'
 
 export const errorText = (error) =>

@@ -3,6 +3,7 @@ import { DEMO_PASSWORD } from '../accounts.js'
 import { putAlertsInOrder } from './alerts.js'
 import { seedCounts } from './counts.js'
 import { seedIssues } from './issues.js'
+import { seedKeys } from './keys.js'
 import { seedLeave } from './leave.js'
 import { seedPeople } from './people.js'
 import { seedPresses } from './presses.js'
@@ -16,6 +17,7 @@ const steps = [
   seedLeave,
   seedStock,
   seedCounts,
+  seedKeys,
   putAlertsInOrder,
 ]
 

@@ -5,7 +5,7 @@ export default function EmailInput(props) {
   return (
     <TextInput
       type="email"
-      label={t('access.email')}
+      label={t('fields.email')}
       autoComplete="username"
       {...props}
     />

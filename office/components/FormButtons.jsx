@@ -1,4 +1,4 @@
-import { Button, Group } from '@mantine/core'
+import { Button, Checkbox, Group, Stack } from '@mantine/core'
 import { t } from '../services/words.js'
 import Notice from './Notice.jsx'
 
@@ -9,9 +9,16 @@ export default function FormButtons({
   onCancel,
 }) {
   return (
-    <>
+    <Stack w="100%">
       <Notice>{form.failure}</Notice>
       <Group justify="flex-end" gap="sm">
+        {form.addAnother && (
+          <Checkbox
+            label={t('common.addAnother')}
+            mr="auto"
+            {...form.addAnother}
+          />
+        )}
         {onCancel && (
           <Button variant="default" onClick={onCancel}>
             {t('common.cancel')}
@@ -21,6 +28,6 @@ export default function FormButtons({
           {saveLabel}
         </Button>
       </Group>
-    </>
+    </Stack>
   )
 }

@@ -1,5 +1,7 @@
 import { Drawer, Stack } from '@mantine/core'
+import { colors } from '#rules/theme.js'
 import FormButtons from './FormButtons.jsx'
+import StickyFoot from './StickyFoot.jsx'
 
 // A `useApiForm` in a drawer, shown for as long as it is mounted. `after` follows the form.
 export default function FormDrawer({
@@ -23,7 +25,9 @@ export default function FormDrawer({
       closeOnEscape={isUntouched}>
       <Stack component="form" noValidate onSubmit={form.submit}>
         {children}
-        <FormButtons form={form} saveLabel={saveLabel} onCancel={onClose} />
+        <StickyFoot bg={colors.bar} mt={-8}>
+          <FormButtons form={form} saveLabel={saveLabel} onCancel={onClose} />
+        </StickyFoot>
       </Stack>
       {after}
     </Drawer>

@@ -4,7 +4,7 @@ import { t } from '../services/words.js'
 export default function RetiredSwitch({ form, help }) {
   return (
     <Switch
-      label={t('common.retired')}
+      label={t('fields.retired')}
       description={help}
       {...form.field('retired', { type: 'checkbox' })}
     />

@@ -1,4 +1,4 @@
-import { formatTime } from '../services/format.js'
+import { formatTime } from '../utils/format.js'
 
 export default function Time({ at }) {
   return (

@@ -6,6 +6,6 @@ export default function TimeZoneSelect(props) {
     ...new Set([props.value, 'UTC', ...Intl.supportedValuesOf('timeZone')]),
   ].sort()
   return (
-    <Select label={t('common.timeZone')} data={zones} searchable {...props} />
+    <Select label={t('fields.timeZone')} data={zones} searchable {...props} />
   )
 }

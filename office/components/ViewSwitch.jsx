@@ -1,6 +1,6 @@
 import { SegmentedControl } from '@mantine/core'
 import { t } from '../services/words.js'
-import { optionsOf } from '../services/optionsOf.js'
+import { optionsOf } from '../utils/optionsOf.js'
 
 // Chooses between the records in use and one of `flags`, as a table's filters.
 export default function ViewSwitch({ flags, filters, onChange }) {

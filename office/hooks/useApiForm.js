@@ -3,8 +3,8 @@ import { isEqual, pickBy } from 'es-toolkit'
 import { get, set } from 'es-toolkit/compat'
 import { useState } from 'react'
 import { validate } from '#rules/validation.js'
-import { readNumber } from '../services/readNumber.js'
 import { pageLanguage, t } from '../services/words.js'
+import { readNumber } from '../utils/readNumber.js'
 
 // A Mantine form that is checked by the server's own `schema`. A refusal shows
 // beside its field, or as `failure` when it belongs to none.
@@ -16,6 +16,7 @@ export default function useApiForm({
   schema,
   toInput = (values) => values,
   save,
+  onSaved,
 }) {
   const form = useForm({ initialValues: defaults })
   const [failure, setFailure] = useState(null)
@@ -49,7 +50,10 @@ export default function useApiForm({
 
     const before = read(form.getInitialValues()).input
     const edited = pickBy(input, (value, name) => !isEqual(value, before[name]))
-    await save(input, edited).then(() => form.resetDirty(typed), show)
+    await save(input, edited).then(() => {
+      form.resetDirty(typed)
+      onSaved?.(typed)
+    }, show)
   })
 
   return { ...form, field: form.getInputProps, submit, failure }

@@ -2,8 +2,8 @@ import accounts from '#rules/locales/es/accounts.js'
 import common from '#rules/locales/es/common.js'
 
 const staffPages = {
+  fields: { email: 'Correo del trabajo' },
   access: {
-    email: 'Correo del trabajo',
     reveal: 'Mostrar lo escrito',
     newPassword: 'Contraseña nueva',
     savePassword: 'Guardar contraseña',

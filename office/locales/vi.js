@@ -2,8 +2,8 @@ import accounts from '#rules/locales/vi/accounts.js'
 import common from '#rules/locales/vi/common.js'
 
 const staffPages = {
+  fields: { email: 'E-mail công việc' },
   access: {
-    email: 'E-mail công việc',
     reveal: 'Hiện nội dung đã nhập',
     newPassword: 'Mật khẩu mới',
     savePassword: 'Lưu mật khẩu',

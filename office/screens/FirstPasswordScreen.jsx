@@ -29,7 +29,7 @@ export default function FirstPasswordScreen({ user }) {
       }>
       <AccountHint email={user.email} />
       <PasswordInput
-        label={t('users.startingPassword')}
+        label={t('access.startingPassword')}
         autoComplete="current-password"
         autoFocus
         {...form.field('currentPassword')}

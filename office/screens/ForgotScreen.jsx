@@ -5,11 +5,12 @@ import EmailInput from '../components/EmailInput.jsx'
 import TextLink from '../components/TextLink.jsx'
 import useApiForm from '../hooks/useApiForm.js'
 import { api } from '../services/api.js'
+import { queryClient } from '../services/queryClient.js'
 import { t } from '../services/words.js'
 import AccessCard from './AccessCard.jsx'
 
 export default function ForgotScreen() {
-  const health = useQuery({ queryKey: ['/health'] })
+  const health = useQuery({ queryKey: ['/health'] }, queryClient)
   const [isSent, setIsSent] = useState(false)
   const form = useApiForm({
     defaults: { email: '' },

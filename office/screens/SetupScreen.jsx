@@ -1,3 +1,4 @@
+import '@mantine/core/styles.layer.css'
 import { SimpleGrid, TextInput } from '@mantine/core'
 import { useLocation, useNavigate } from 'react-router'
 import { setupInput } from '#rules/schemas/accounts.js'
@@ -57,7 +58,7 @@ export default function SetupScreen() {
           {...form.field('displayName')}
         />
         <TextInput
-          label={t('users.employeeNo')}
+          label={t('fields.employeeNo')}
           {...form.field('employeeNo')}
         />
       </SimpleGrid>

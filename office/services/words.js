@@ -1,10 +1,13 @@
 import sharedWords from '#rules/locales/en/index.js'
 import { createTranslator, languages } from '#rules/translator.js'
-import officeWords from '../locales/en/index.js'
+import access from '../locales/en/access.js'
+import common from '../locales/en/common.js'
 import es from '../locales/es.js'
 import vi from '../locales/vi.js'
 
-const i18n = createTranslator({ en: [...sharedWords, ...officeWords], es, vi })
+const i18n = createTranslator({ en: [...sharedWords, common, access], es, vi })
+
+export const addWords = (files) => files.forEach((en) => i18n.store({ en }))
 
 const STAFF_PAGE = /^\/office\/(welcome|reset|forgot)\b/
 

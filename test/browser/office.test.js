@@ -30,6 +30,24 @@ test('an admin at the desk', async (t) => {
     assert.equal(items[0].cureLimit, 1200)
   })
 
+  await t.test('registers one press after another by keyboard', async () => {
+    await office.open('Presses')
+    await office.click('Register press')
+    await office.click('Then add another', 'checkbox')
+    await office.fill({ Code: 'Z-1', Line: 'North' })
+    await page.keyboard.press('Enter')
+    await hasFocus(office.input('Code'))
+    await office.find('button', 'Save').and(page.locator(':enabled')).waitFor()
+    await page.keyboard.type('Z-2\n')
+    await office.see('Z-2 saved')
+    await office.save('Cancel')
+    const { items } = await admin.ok.get('/presses/register?q=north')
+    assert.deepEqual(
+      items.map(({ code }) => code),
+      ['Z-1', 'Z-2']
+    )
+  })
+
   await t.test(
     "does not undo a colleague's change to the settings",
     async () => {

@@ -4,8 +4,8 @@ import Page from '../../components/Page.jsx'
 import RecordTable from '../../components/RecordTable.jsx'
 import Time from '../../components/Time.jsx'
 import TwoLines from '../../components/TwoLines.jsx'
-import { optionsOf } from '../../services/optionsOf.js'
 import { t } from '../../services/words.js'
+import { optionsOf } from '../../utils/optionsOf.js'
 import Changes from './Changes.jsx'
 
 const newestFirst = { sort: 'at', order: 'desc' }

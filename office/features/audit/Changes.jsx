@@ -1,7 +1,7 @@
 import { Group, Text } from '@mantine/core'
 import { languageNames } from '#rules/translator.js'
-import { formatNumber } from '../../services/format.js'
 import { t } from '../../services/words.js'
+import { formatFlag, formatNumber } from '../../utils/format.js'
 
 const inMinutes = (seconds) =>
   t('audit.minutes', { minutes: formatNumber(seconds / 60) })
@@ -16,8 +16,8 @@ const wordings = {
 }
 
 function valueText(field, value) {
-  if (value == null) return t('audit.none')
-  if (typeof value === 'boolean') return t(value ? 'audit.yes' : 'audit.no')
+  if (value == null) return t('common.none')
+  if (typeof value === 'boolean') return formatFlag(value)
   const plain = typeof value === 'number' ? formatNumber : String
   return [value]
     .flat()
@@ -34,7 +34,7 @@ export default function Changes({ action, changes }) {
       {changes.filter(isNews).map(({ field, from, to }) => (
         <Text key={field} size="sm" style={{ overflowWrap: 'anywhere' }}>
           <Text span inherit c="dimmed">
-            {t(`audit.fields.${field}`)}:{' '}
+            {t(`fields.${field}`)}:{' '}
           </Text>
           {(action === 'changed' || from != null) &&
             `${valueText(field, from)} → `}

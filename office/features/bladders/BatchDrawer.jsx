@@ -6,8 +6,8 @@ import Notice from '../../components/Notice.jsx'
 import useApiForm from '../../hooks/useApiForm.js'
 import { api } from '../../services/api.js'
 import { queryClient } from '../../services/queryClient.js'
-import { readNumber } from '../../services/readNumber.js'
 import { t } from '../../services/words.js'
+import { readNumber } from '../../utils/readNumber.js'
 import SizeAndLimit from './SizeAndLimit.jsx'
 
 const numbering = bladderBatchInput.pick({ firstCode: true, quantity: true })
@@ -48,7 +48,7 @@ export default function BatchDrawer({ onRegistered, onClose }) {
         {...form.field('firstCode')}
       />
       <TextInput
-        label={t('bladders.batch.quantity')}
+        label={t('fields.quantity')}
         inputMode="numeric"
         {...form.field('quantity')}
       />

@@ -16,7 +16,8 @@ export default function BladderDrawer({ record: bladder, onClose }) {
     defaults: { code, size, cureLimit, cureCount: 0 },
     numbers: ['cureLimit', 'cureCount'],
     schema: newBladderInput,
-    onSaved: onClose,
+    shared: ['size', 'cureLimit'],
+    onDone: onClose,
   })
   const [correction, setCorrection] = useState(null)
   if (correction) {
@@ -36,7 +37,7 @@ export default function BladderDrawer({ record: bladder, onClose }) {
       }
       onClose={onClose}>
       <TextInput
-        label={t('common.code')}
+        label={t('fields.code')}
         data-autofocus
         {...form.field('code')}
       />
@@ -44,7 +45,7 @@ export default function BladderDrawer({ record: bladder, onClose }) {
       {!bladder.id && (
         <TextInput
           inputMode="numeric"
-          label={t('bladders.curesSoFar')}
+          label={t('fields.cureCount')}
           {...form.field('cureCount')}
         />
       )}

@@ -6,9 +6,9 @@ import FilterSelect from '../../components/FilterSelect.jsx'
 import RecordPage from '../../components/RecordPage.jsx'
 import Tag from '../../components/Tag.jsx'
 import useOpened from '../../hooks/useOpened.js'
-import { formatNumber } from '../../services/format.js'
-import { optionsOf } from '../../services/optionsOf.js'
 import { t } from '../../services/words.js'
+import { formatNumber } from '../../utils/format.js'
+import { optionsOf } from '../../utils/optionsOf.js'
 import BatchDrawer from './BatchDrawer.jsx'
 import BatchNotice from './BatchNotice.jsx'
 import BladderDrawer from './BladderDrawer.jsx'
@@ -33,17 +33,17 @@ const wearCell = (bladder) => (
 )
 
 const columns = [
-  { title: t('common.code'), sort: 'code', cell: (bladder) => bladder.code },
-  { title: t('bladders.size'), sort: 'size', cell: (bladder) => bladder.size },
+  { title: t('fields.code'), sort: 'code', cell: (bladder) => bladder.code },
+  { title: t('fields.size'), sort: 'size', cell: (bladder) => bladder.size },
   {
-    title: t('bladders.state'),
+    title: t('fields.state'),
     sort: 'state',
     cell: ({ state }) => (
       <Tag color={stateColors[state]}>{t(`bladderStates.${state}`)}</Tag>
     ),
   },
-  { title: t('bladders.press'), cell: (bladder) => bladder.pressCode },
-  { title: t('bladders.cures'), sort: 'cureCount', cell: wearCell },
+  { title: t('fields.pressCode'), cell: (bladder) => bladder.pressCode },
+  { title: t('fields.cureCount'), sort: 'cureCount', cell: wearCell },
 ]
 
 export default function BladdersPage() {

@@ -1,8 +1,8 @@
 import { Button, Divider, Group, Stack, Text } from '@mantine/core'
 import { reasonText } from '#rules/presses.js'
 import Heading from '../../components/Heading.jsx'
-import { formatTime } from '../../services/format.js'
 import { t } from '../../services/words.js'
+import { formatTime } from '../../utils/format.js'
 
 export default function CorrectionButtons({ bladder, onChoose }) {
   const { cureCount, scrappedAt, scrapReasonCode, scrapReason } = bladder

@@ -2,7 +2,7 @@ import { Text, TextInput, Textarea } from '@mantine/core'
 import { countCorrectionInput, undoScrapInput } from '#rules/schemas/presses.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
 import useApiForm from '../../hooks/useApiForm.js'
-import { announceChange } from '../../services/announceChange.js'
+import { announceChange } from '../../services/announce.js'
 import { api } from '../../services/api.js'
 import { t } from '../../services/words.js'
 
@@ -43,7 +43,7 @@ export default function CorrectionDrawer({ bladder, kind, onClose }) {
         />
       )}
       <Textarea
-        label={t('bladders.reason')}
+        label={t('fields.reason')}
         description={t('bladders.reasonHelp')}
         rows={3}
         data-autofocus

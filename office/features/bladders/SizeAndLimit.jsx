@@ -7,13 +7,13 @@ export default function SizeAndLimit({ form }) {
   return (
     <>
       <Autocomplete
-        label={t('bladders.size')}
+        label={t('fields.size')}
         data={sizes}
         {...form.field('size')}
       />
       <TextInput
         inputMode="numeric"
-        label={t('bladders.cureLimit')}
+        label={t('fields.cureLimit')}
         {...form.field('cureLimit')}
       />
     </>

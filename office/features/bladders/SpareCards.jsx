@@ -1,6 +1,5 @@
 import { Text } from '@mantine/core'
 import { IconAlertTriangle } from '@tabler/icons-react'
-import { LOW_SPARE_DAYS } from '#rules/forecast.js'
 import { colors } from '#rules/theme.js'
 import FigureCards from '../../components/FigureCards.jsx'
 import { t } from '../../services/words.js'
@@ -9,7 +8,7 @@ import useSpares from './useSpares.js'
 function outlookOf({ spares, daysLeft, low }) {
   if (!low) return daysLeft !== null && t('bladders.lasts', { count: daysLeft })
   return spares > 0
-    ? t('bladders.low', { days: LOW_SPARE_DAYS, daysLeft })
+    ? t('bladders.low', { count: daysLeft })
     : t('bladders.noneLeft')
 }
 

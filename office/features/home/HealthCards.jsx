@@ -8,8 +8,8 @@ import relativeTime from 'dayjs/plugin/relativeTime'
 import { colors } from '#rules/theme.js'
 import { DAY, MINUTE } from '#rules/time.js'
 import FigureCards from '../../components/FigureCards.jsx'
-import { formatNumber, formatTime } from '../../services/format.js'
 import { t } from '../../services/words.js'
+import { formatNumber, formatTime } from '../../utils/format.js'
 
 dayjs.extend(relativeTime)
 

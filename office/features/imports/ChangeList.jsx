@@ -3,15 +3,19 @@ import { importColumns } from '#rules/imports.js'
 import { colors } from '#rules/theme.js'
 import Notice from '../../components/Notice.jsx'
 import Tag from '../../components/Tag.jsx'
-import { formatNumber, formatTime } from '../../services/format.js'
 import { t } from '../../services/words.js'
-import { counted } from './counted.js'
+import {
+  counted,
+  formatFlag,
+  formatNumber,
+  formatTime,
+} from '../../utils/format.js'
 import RowsTable from './RowsTable.jsx'
 
 const formats = {
   number: formatNumber,
   time: formatTime,
-  flag: (value) => t(value ? 'imports.yes' : 'imports.no'),
+  flag: formatFlag,
   choice: (role) => t(`roles.${role}`),
 }
 
@@ -21,7 +25,7 @@ function Value({ field, type, before, after }) {
   const shown = (record) =>
     record[field] == null ? null : (formats[type] ?? String)(record[field])
   if (!before || shown(before) === shown(after)) return shown(after)
-  const empty = t('imports.preview.empty')
+  const empty = t('common.none')
   return (
     <>
       <Text span inherit c="dimmed">
@@ -48,7 +52,7 @@ export default function ChangeList({ kind, preview }) {
   const headings = [
     { title: t('imports.preview.action'), w: 100 },
     ...fields.map(([field, { type }]) => ({
-      title: t(`imports.fields.${field}`),
+      title: t(`fields.${field}`),
       ta: alignmentOf(type),
     })),
   ]

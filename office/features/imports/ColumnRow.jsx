@@ -7,7 +7,7 @@ import { isColumnProblem } from './useImport.js'
 export default function ColumnRow({ job, field }) {
   const { kind, options, preview, setOptions } = job
   const { headings, examples, columns } = preview.layout
-  const label = t(`imports.fields.${field}`)
+  const label = t(`fields.${field}`)
   const number = { ...columns, ...options.columns }[field]
   const fixedValue = options.values?.[field]
   const isFixed = fixedValue !== undefined

@@ -1,12 +1,12 @@
 import { Button, Stack, Table } from '@mantine/core'
 import { importColumns } from '#rules/imports.js'
 import Notice from '../../components/Notice.jsx'
+import StickyFoot from '../../components/StickyFoot.jsx'
 import { t } from '../../services/words.js'
 import ColumnRow from './ColumnRow.jsx'
 import HeadRow from './HeadRow.jsx'
 import ProblemList from './ProblemList.jsx'
 import ReadingOptions from './ReadingOptions.jsx'
-import StepButtons from './StepButtons.jsx'
 
 const headings = [
   { title: t('imports.columns.field'), w: '24%' },
@@ -33,14 +33,14 @@ export default function ColumnsStep({ job }) {
       ) : (
         <ProblemList {...job.preview} />
       )}
-      <StepButtons>
+      <StickyFoot>
         <Button variant="default" onClick={job.startAgain}>
           {t('imports.file.another')}
         </Button>
         <Button ml="auto" onClick={() => job.setStep('preview')}>
           {t('imports.columns.next')}
         </Button>
-      </StepButtons>
+      </StickyFoot>
     </Stack>
   )
 }

@@ -1,7 +1,7 @@
 import { colors } from '#rules/theme.js'
 import FigureCards from '../../components/FigureCards.jsx'
-import { formatNumber } from '../../services/format.js'
 import { t } from '../../services/words.js'
+import { formatNumber } from '../../utils/format.js'
 
 const counterColors = {
   created: colors.good,
@@ -9,10 +9,10 @@ const counterColors = {
   unchanged: colors.muted,
 }
 
-// `stage` is "preview" or "done", and words the counts.
-export default function Counters({ counts, stage }) {
+// Each count has its title under the key `titles`.
+export default function Counters({ counts, titles }) {
   const cards = Object.entries(counterColors).map(([name, color]) => ({
-    title: t(`imports.${stage}.${name}`),
+    title: t(`${titles}.${name}`),
     figure: formatNumber(counts[name]),
     color: counts[name] ? color : colors.muted,
   }))

@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core'
-import { notifications } from '@mantine/notifications'
 import { IconDownload } from '@tabler/icons-react'
 import { useMutation } from '@tanstack/react-query'
+import { announceFailure } from '../../services/announce.js'
 import { api } from '../../services/api.js'
 
 // A refusal is JSON, also where a file was asked for.
@@ -24,7 +24,7 @@ async function download(path, params, name) {
 export default function DownloadButton({ path, params, name, ...props }) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => download(path, params, name),
-    onError: ({ message }) => notifications.show({ color: 'red', message }),
+    onError: announceFailure,
   })
   return (
     <Button

@@ -5,8 +5,8 @@ import { useDropzone } from 'react-dropzone'
 import { importLimits } from '#rules/imports.js'
 import { colors, radii } from '#rules/theme.js'
 import Notice from '../../components/Notice.jsx'
-import { formatNumber } from '../../services/format.js'
 import { t } from '../../services/words.js'
+import { formatNumber } from '../../utils/format.js'
 import ProgressBar from './ProgressBar.jsx'
 
 const megabytes = importLimits.bytes / 2 ** 20

@@ -5,10 +5,7 @@ export default function HeadRow({ headings }) {
     <Table.Thead>
       <Table.Tr>
         {headings.map(({ title, ...style }) => (
-          <Table.Th
-            key={title}
-
-            {...style}>
+          <Table.Th key={title} {...style}>
             {title}
           </Table.Th>
         ))}

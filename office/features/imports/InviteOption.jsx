@@ -1,7 +1,7 @@
 import { Checkbox } from '@mantine/core'
 import Notice from '../../components/Notice.jsx'
 import { t } from '../../services/words.js'
-import { counted } from './counted.js'
+import { counted } from '../../utils/format.js'
 
 export default function InviteOption({
   job: { options, preview, setOptions },

@@ -2,16 +2,17 @@ import { Button, Center, Stack } from '@mantine/core'
 import { colors } from '#rules/theme.js'
 import LoadState from '../../components/LoadState.jsx'
 import Notice from '../../components/Notice.jsx'
+import StickyFoot from '../../components/StickyFoot.jsx'
 import { t } from '../../services/words.js'
+import { counted } from '../../utils/format.js'
 import ChangeList from './ChangeList.jsx'
 import Counters from './Counters.jsx'
 import InviteOption from './InviteOption.jsx'
+import OverlapQuestion from './OverlapQuestion.jsx'
 import ProblemList from './ProblemList.jsx'
 import ProgressBar from './ProgressBar.jsx'
 import ReadingOptions from './ReadingOptions.jsx'
-import StepButtons from './StepButtons.jsx'
 import StockOptions from './StockOptions.jsx'
-import { counted } from './counted.js'
 
 function Findings({ job: { kind, preview, progress, reading, setOptions } }) {
   if (reading.isPending) {
@@ -28,7 +29,7 @@ function Findings({ job: { kind, preview, progress, reading, setOptions } }) {
   const { totalRow } = preview.layout
   return (
     <>
-      <Counters counts={preview} stage="preview" />
+      <Counters counts={preview} titles="imports.preview" />
       <Notice kind="info">
         {totalRow && t('imports.preview.totalRow', { row: totalRow })}
       </Notice>
@@ -42,16 +43,18 @@ function Findings({ job: { kind, preview, progress, reading, setOptions } }) {
 }
 
 export default function PreviewStep({ job }) {
-  const { problems, layout } = job.preview
+  const { problems, layout, overlapping } = job.preview
   const rowCount = layout?.rowCount ?? 0
-  const isReady = job.reading.isSuccess && problems.length === 0
+  const isSettled = !overlapping || 'skipOverlaps' in job.options
+  const isReady = job.reading.isSuccess && problems.length === 0 && isSettled
   return (
     <Stack gap="lg">
       <ReadingOptions job={job} />
       {job.kind === 'stock' && <StockOptions job={job} />}
       {job.kind === 'users' && <InviteOption job={job} />}
+      {overlapping && <OverlapQuestion job={job} />}
       <Findings job={job} />
-      <StepButtons>
+      <StickyFoot>
         {layout && (
           <Button variant="default" onClick={() => job.setStep('columns')}>
             {t('imports.columns.open')}
@@ -69,7 +72,7 @@ export default function PreviewStep({ job }) {
             {counted('imports.preview.submit', rowCount)}
           </Button>
         )}
-      </StepButtons>
+      </StickyFoot>
     </Stack>
   )
 }

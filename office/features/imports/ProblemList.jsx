@@ -2,7 +2,7 @@ import { Stack, Table } from '@mantine/core'
 import { columnLetters } from '#rules/imports.js'
 import Notice from '../../components/Notice.jsx'
 import { t } from '../../services/words.js'
-import { counted } from './counted.js'
+import { counted } from '../../utils/format.js'
 import RowsTable from './RowsTable.jsx'
 
 const headings = [
@@ -15,7 +15,7 @@ function columnName(field, layout) {
   const number = layout?.columns[field]
   return number
     ? `${columnLetters(number)} · ${layout.headings[number - 1]}`
-    : t(`imports.fields.${field}`, { defaultValue: '' })
+    : t(`fields.${field}`, { defaultValue: '' })
 }
 
 export default function ProblemList({ problems, hasMoreProblems, layout }) {

@@ -1,7 +1,7 @@
 import { Group, Progress, Stack, Text } from '@mantine/core'
 import { importPhases } from '#rules/imports.js'
-import { formatNumber } from '../../services/format.js'
 import { t } from '../../services/words.js'
+import { formatNumber } from '../../utils/format.js'
 
 const phases = ['sending', ...importPhases]
 

@@ -5,8 +5,8 @@ import {
   importColumns,
   numberStyles,
 } from '#rules/imports.js'
-import { optionsOf } from '../../services/optionsOf.js'
 import { t } from '../../services/words.js'
+import { optionsOf } from '../../utils/optionsOf.js'
 
 const rowNumbers = Array.from({ length: 50 }, (_, index) => String(index + 1))
 

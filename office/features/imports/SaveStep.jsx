@@ -4,10 +4,10 @@ import { Link } from 'react-router'
 import { colors } from '#rules/theme.js'
 import Notice from '../../components/Notice.jsx'
 import { t } from '../../services/words.js'
-import { counted } from './counted.js'
+import { counted } from '../../utils/format.js'
 import Counters from './Counters.jsx'
-import { kinds } from './kinds.js'
 import ProgressBar from './ProgressBar.jsx'
+import { kinds } from './kinds.js'
 
 function Failure({ job }) {
   const { code, message } = job.saving.error
@@ -36,6 +36,7 @@ export default function SaveStep({ job }) {
     )
   }
   const { page } = kinds[kind]
+  const leftOut = options.skipOverlaps !== false && saving.data.overlapping
   return (
     <Stack align="center" gap="lg" w="100%" maw={520} mx="auto" py="lg">
       <IconCircleCheck aria-hidden size={56} stroke={1.5} color={colors.good} />
@@ -48,7 +49,10 @@ export default function SaveStep({ job }) {
           {t('imports.done.title', { file: file.name })}
         </Title>
       </div>
-      <Counters counts={saving.data} stage="done" />
+      <Counters counts={saving.data} titles="fields" />
+      <Notice kind="info">
+        {leftOut && counted('imports.overlaps.skipped', leftOut)}
+      </Notice>
       {options.invite && preview.invitations > 0 && (
         <Text c="dimmed">
           {counted('imports.done.invited', preview.invitations)}

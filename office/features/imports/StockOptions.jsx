@@ -1,9 +1,8 @@
 import { Checkbox, Group, TextInput } from '@mantine/core'
 import { useDebouncedCallback } from '@mantine/hooks'
 import dayjs from 'dayjs'
-import { formatTime } from '../../services/format.js'
 import { t } from '../../services/words.js'
-import { counted } from './counted.js'
+import { counted, formatTime } from '../../utils/format.js'
 
 export default function StockOptions({ job }) {
   const { options, preview, reading, setOptions } = job

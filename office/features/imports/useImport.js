@@ -28,8 +28,13 @@ export default function useImport() {
       sendFile(`/imports/${sent.kind}/preview`, { ...sent, onProgress }),
   })
   const saving = useMutation({
-    mutationFn: () =>
-      sendFile(`/imports/${upload.kind}`, { ...upload, onProgress }),
+    mutationFn: ({ kind, file, options }) =>
+      sendFile(`/imports/${kind}`, {
+        file,
+        // Unless the admin said to add them, as an overlap can arise after the preview.
+        options: { skipOverlaps: true, ...options },
+        onProgress,
+      }),
     onSuccess: () => void queryClient.invalidateQueries(),
   })
 
@@ -63,7 +68,7 @@ export default function useImport() {
 
     save() {
       setStep('save')
-      saving.mutate()
+      saving.mutate(upload)
     },
 
     startAgain() {

@@ -10,7 +10,7 @@ import RevokeDialog from './RevokeDialog.jsx'
 
 const columns = [
   {
-    title: t('keys.name'),
+    title: t('fields.name'),
     sort: 'name',
     cell: ({ name }) => (
       <Text size="sm" fw={600}>
@@ -19,7 +19,7 @@ const columns = [
     ),
   },
   {
-    title: t('keys.may'),
+    title: t('fields.scopes'),
     cell: ({ scopes }) =>
       scopes.map((scope) => t(`keys.scopes.${scope}.label`)).join(', '),
   },

@@ -4,8 +4,8 @@ import { keyScopes } from '#rules/permissions.js'
 import { newApiKeyInput } from '#rules/schemas/accounts.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
 import useApiForm from '../../hooks/useApiForm.js'
+import { announceChange } from '../../services/announce.js'
 import { api } from '../../services/api.js'
-import { announceChange } from '../../services/announceChange.js'
 import { t } from '../../services/words.js'
 import SecretDialog from './SecretDialog.jsx'
 
@@ -28,12 +28,12 @@ export default function NewKeyDrawer({ onClose }) {
       saveLabel={t('keys.create')}
       onClose={onClose}>
       <TextInput
-        label={t('keys.name')}
+        label={t('fields.name')}
         description={t('keys.nameHelp')}
         data-autofocus
         {...form.field('name')}
       />
-      <Checkbox.Group label={t('keys.may')} {...form.field('scopes')}>
+      <Checkbox.Group label={t('fields.scopes')} {...form.field('scopes')}>
         <Stack gap="sm" my="xs">
           {Object.keys(keyScopes).map((scope) => (
             <Checkbox

@@ -2,8 +2,8 @@ import { Button, Group, Modal, Stack, Text } from '@mantine/core'
 import { useMutation } from '@tanstack/react-query'
 import { colors } from '#rules/theme.js'
 import Notice from '../../components/Notice.jsx'
+import { announceChange } from '../../services/announce.js'
 import { api } from '../../services/api.js'
-import { announceChange } from '../../services/announceChange.js'
 import { t } from '../../services/words.js'
 
 export default function RevokeDialog({ apiKey: { id, name }, onClose }) {

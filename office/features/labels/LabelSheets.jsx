@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit'
 import { colors } from '#rules/theme.js'
 import Barcode, { fitsInBars } from '../../components/Barcode.jsx'
-import { labelsPerSheet, papers } from './labelKinds.js'
+import { labelsPerSheet, papers } from './papers.js'
 import './labels.css'
 
 const LONG_CODE = 8

@@ -12,7 +12,7 @@ export default function LocationDrawer({ record, onClose }) {
     id,
     defaults: { code, name, retired },
     schema: newLocationInput,
-    onSaved: onClose,
+    onDone: onClose,
   })
   return (
     <FormDrawer
@@ -20,12 +20,12 @@ export default function LocationDrawer({ record, onClose }) {
       form={form}
       onClose={onClose}>
       <TextInput
-        label={t('common.code')}
+        label={t('fields.code')}
         description={t('locations.codeHelp')}
         data-autofocus
         {...form.field('code')}
       />
-      <TextInput label={t('locations.name')} {...form.field('name')} />
+      <TextInput label={t('fields.name')} {...form.field('name')} />
       {id && <RetiredSwitch form={form} help={t('locations.retiredHelp')} />}
     </FormDrawer>
   )

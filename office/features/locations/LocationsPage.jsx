@@ -5,8 +5,8 @@ import { t } from '../../services/words.js'
 import LocationDrawer from './LocationDrawer.jsx'
 
 const columns = [
-  { title: t('common.code'), sort: 'code', cell: ({ code }) => code },
-  { title: t('locations.name'), sort: 'name', cell: ({ name }) => name },
+  { title: t('fields.code'), sort: 'code', cell: ({ code }) => code },
+  { title: t('fields.name'), sort: 'name', cell: ({ name }) => name },
 ]
 
 export default function LocationsPage() {

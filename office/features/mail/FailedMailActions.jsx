@@ -1,14 +1,15 @@
 import { Button, Group, Menu } from '@mantine/core'
 import { useMutation } from '@tanstack/react-query'
 import { colors } from '#rules/theme.js'
+import { announceChange, announceFailure } from '../../services/announce.js'
 import { api } from '../../services/api.js'
-import { announceChange } from '../../services/announceChange.js'
 import { t } from '../../services/words.js'
 
 const useAction = (mutationFn, doneText) =>
   useMutation({
     mutationFn,
-    onSettled: (_data, error) => announceChange(error?.message ?? doneText),
+    onSuccess: () => announceChange(doneText),
+    onError: announceFailure,
   })
 
 export default function FailedMailActions({ mail }) {

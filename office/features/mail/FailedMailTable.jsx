@@ -2,8 +2,8 @@ import { colors } from '#rules/theme.js'
 import RecordTable from '../../components/RecordTable.jsx'
 import Tag from '../../components/Tag.jsx'
 import TwoLines from '../../components/TwoLines.jsx'
-import { formatTime } from '../../services/format.js'
 import { t } from '../../services/words.js'
+import { formatTime } from '../../utils/format.js'
 import FailedMailActions from './FailedMailActions.jsx'
 
 const twoLines = (first, second) => (

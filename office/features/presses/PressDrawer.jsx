@@ -12,7 +12,8 @@ export default function PressDrawer({ record, onClose }) {
     id,
     defaults: { code, line, retired },
     schema: newPressInput,
-    onSaved: onClose,
+    shared: ['line'],
+    onDone: onClose,
   })
   return (
     <FormDrawer
@@ -20,12 +21,12 @@ export default function PressDrawer({ record, onClose }) {
       form={form}
       onClose={onClose}>
       <TextInput
-        label={t('common.code')}
+        label={t('fields.code')}
         description={t('presses.codeHelp')}
         data-autofocus
         {...form.field('code')}
       />
-      <TextInput label={t('presses.line')} {...form.field('line')} />
+      <TextInput label={t('fields.line')} {...form.field('line')} />
       {id && <RetiredSwitch form={form} help={t('presses.retiredHelp')} />}
     </FormDrawer>
   )

@@ -7,14 +7,14 @@ import PressDrawer from './PressDrawer.jsx'
 
 const statusTag = ({ retired, status }) =>
   retired ? (
-    <Tag color={colors.muted}>{t('common.retired')}</Tag>
+    <Tag color={colors.muted}>{t('fields.retired')}</Tag>
   ) : (
     <Tag color={pressStatusColors[status]}>{t(`pressStatuses.${status}`)}</Tag>
   )
 
 const columns = [
-  { title: t('common.code'), sort: 'code', cell: (press) => press.code },
-  { title: t('presses.line'), sort: 'line', cell: (press) => press.line },
+  { title: t('fields.code'), sort: 'code', cell: (press) => press.code },
+  { title: t('fields.line'), sort: 'line', cell: (press) => press.line },
   { title: t('presses.status'), sort: 'status', cell: statusTag },
   {
     title: t('presses.since'),

@@ -3,7 +3,7 @@ import { adjustmentInput } from '#rules/schemas/stock.js'
 import { colors } from '#rules/theme.js'
 import FormButtons from '../../components/FormButtons.jsx'
 import useApiForm from '../../hooks/useApiForm.js'
-import { announceChange } from '../../services/announceChange.js'
+import { announceChange } from '../../services/announce.js'
 import { api } from '../../services/api.js'
 import { t } from '../../services/words.js'
 import LocationSelect from './LocationSelect.jsx'
@@ -14,7 +14,7 @@ const bringIntoView = (node) => void node?.scrollIntoView({ block: 'nearest' })
 export default function AdjustmentForm({ product, level, onClose }) {
   const { locationId = null, locationName, qty = '' } = level
   const form = useApiForm({
-    defaults: { locationId, qty, reason: '' },
+    defaults: { locationId, qty, reason: locationId ? '' : t('stock.opening') },
     numbers: ['qty'],
     schema: adjustmentInput,
     async save(input) {
@@ -44,7 +44,7 @@ export default function AdjustmentForm({ product, level, onClose }) {
           autoFocus={Boolean(locationId)}
           {...form.field('qty')}
         />
-        <TextInput label={t('stock.reason')} {...form.field('reason')} />
+        <TextInput label={t('fields.reason')} {...form.field('reason')} />
         <FormButtons
           form={form}
           saveLabel={t('stock.setLevel')}

@@ -1,8 +1,8 @@
 import { Group, Text } from '@mantine/core'
 import { colors } from '#rules/theme.js'
 import Tag from '../../components/Tag.jsx'
-import { formatNumber } from '../../services/format.js'
 import { t } from '../../services/words.js'
+import { formatNumber } from '../../utils/format.js'
 
 export default function Amount({ qty, unit, low }) {
   return (

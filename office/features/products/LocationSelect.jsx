@@ -17,7 +17,7 @@ export default function LocationSelect(props) {
   return (
     <Select
       searchable
-      label={t('stock.location')}
+      label={t('fields.locationCode')}
       maxLength={200}
       data={data?.items.map(({ id, code, name }) => ({
         value: id,
@@ -25,7 +25,7 @@ export default function LocationSelect(props) {
       }))}
       filter={({ options }) => options}
       onSearchChange={setSearch}
-      nothingFoundMessage={t('table.noMatch')}
+      nothingFoundMessage={t(q ? 'stock.noSuchLocation' : 'stock.noLocations')}
       {...props}
     />
   )

@@ -22,7 +22,8 @@ export default function ProductDrawer({ record: product, onClose }) {
     },
     numbers: ['minLevel'],
     schema: newProductInput,
-    onSaved: onClose,
+    shared: ['unit'],
+    onDone: onClose,
   })
   return (
     <FormDrawer
@@ -38,26 +39,26 @@ export default function ProductDrawer({ record: product, onClose }) {
         )
       }>
       <TextInput
-        label={t('common.code')}
+        label={t('fields.code')}
         data-autofocus
         {...form.field('code')}
       />
-      <TextInput label={t('products.name')} {...form.field('name')} />
+      <TextInput label={t('fields.name')} {...form.field('name')} />
       <Group grow align="flex-start">
         <TextInput
-          label={t('products.unit')}
+          label={t('fields.unit')}
           description={t('products.unitHelp')}
           {...form.field('unit')}
         />
         <TextInput
-          label={t('products.minLevel')}
+          label={t('fields.minLevel')}
           description={t('products.minLevelHelp')}
           inputMode="decimal"
           {...form.field('minLevel')}
         />
       </Group>
       <TextInput
-        label={t('products.barcode')}
+        label={t('fields.barcode')}
         description={t('products.barcodeHelp')}
         {...form.field('barcode')}
       />

@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query'
 import { movementName } from '#rules/stock.js'
 import Heading from '../../components/Heading.jsx'
 import TwoLines from '../../components/TwoLines.jsx'
-import { formatTime } from '../../services/format.js'
 import { t } from '../../services/words.js'
+import { formatTime } from '../../utils/format.js'
 import Amount from './Amount.jsx'
 
 const captionOf = ({ locationName, at, userName, reason, superseded }) =>

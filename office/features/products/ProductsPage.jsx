@@ -6,11 +6,11 @@ import Amount from './Amount.jsx'
 import ProductDrawer from './ProductDrawer.jsx'
 
 const columns = [
-  { title: t('common.code'), sort: 'code', cell: ({ code }) => code },
-  { title: t('products.name'), sort: 'name', cell: ({ name }) => name },
-  { title: t('products.barcode'), cell: ({ barcode }) => barcode },
+  { title: t('fields.code'), sort: 'code', cell: ({ code }) => code },
+  { title: t('fields.name'), sort: 'name', cell: ({ name }) => name },
+  { title: t('fields.barcode'), cell: ({ barcode }) => barcode },
   {
-    title: t('products.minLevel'),
+    title: t('fields.minLevel'),
     align: 'right',
     cell: ({ minLevel, unit }) => <Amount qty={minLevel} unit={unit} />,
   },

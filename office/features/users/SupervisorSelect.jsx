@@ -15,7 +15,7 @@ export default function SupervisorSelect({ userId, ...props }) {
     }))
   return (
     <Select
-      label={t('users.supervisor')}
+      label={t('fields.supervisorName')}
       description={t('users.supervisorHelp')}
       placeholder={t('users.noSupervisor')}
       nothingFoundMessage={t('users.noLeads')}

@@ -1,17 +1,15 @@
-import { Button, Select, Switch, TextInput } from '@mantine/core'
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { Group, Select, Switch, TextInput } from '@mantine/core'
+import { useQuery } from '@tanstack/react-query'
 import { canSupervise } from '#rules/permissions.js'
 import { newUserInput, userChangeInput } from '#rules/schemas/accounts.js'
 import { languageNames } from '#rules/translator.js'
 import EmailInput from '../../components/EmailInput.jsx'
 import FormDrawer from '../../components/FormDrawer.jsx'
 import NewPasswordInput from '../../components/NewPasswordInput.jsx'
-import Notice from '../../components/Notice.jsx'
 import useRecordForm from '../../hooks/useRecordForm.js'
-import { announceChange } from '../../services/announceChange.js'
-import { api } from '../../services/api.js'
-import { optionsOf } from '../../services/optionsOf.js'
 import { t } from '../../services/words.js'
+import { optionsOf } from '../../utils/optionsOf.js'
+import InviteButton from './InviteButton.jsx'
 import ReportsWarning from './ReportsWarning.jsx'
 import SupervisorSelect from './SupervisorSelect.jsx'
 
@@ -42,56 +40,61 @@ export default function UserDrawer({ record: user, onClose }) {
       ...values,
       password: values.password || undefined,
     }),
-    onSaved: onClose,
+    shared: ['role', 'supervisorId', 'language'],
+    onDone: onClose,
   })
-  const invitation = useMutation({
-    mutationFn: () => api.post(`/users/${user.id}/invitation`),
-    onSuccess: () => announceChange(t('users.invited', user)),
-  })
-  const newUserHelp = sendsMail ? 'invite' : 'noMail'
+  const firstPasswordHelp = sendsMail ? 'invite' : 'noMail'
 
   return (
     <FormDrawer
       title={user.displayName ?? t('users.add')}
       form={form}
       onClose={onClose}>
-      <TextInput
-        label={t('users.name')}
-        data-autofocus
-        {...form.field('displayName')}
-      />
-      <TextInput label={t('users.employeeNo')} {...form.field('employeeNo')} />
+      <Group align="flex-start">
+        <TextInput
+          label={t('fields.displayName')}
+          data-autofocus
+          flex={1}
+          {...form.field('displayName')}
+        />
+        <TextInput
+          label={t('fields.employeeNo')}
+          w={140}
+          {...form.field('employeeNo')}
+        />
+      </Group>
       <EmailInput autoComplete="off" {...form.field('email')} />
       <Select
-        label={t('users.role')}
+        label={t('fields.role')}
+        description={t(`users.roleHelp.${form.values.role ?? 'none'}`)}
         data={optionsOf('roles')}
         {...form.field('role')}
       />
-      <SupervisorSelect userId={user.id} {...form.field('supervisorId')} />
-      <Select
-        label={t('users.language')}
-        data={languageOptions}
-        {...form.field('language')}
-      />
+      <Group align="flex-start">
+        <SupervisorSelect
+          flex={1}
+          userId={user.id}
+          {...form.field('supervisorId')}
+        />
+        <Select
+          label={t('fields.language')}
+          description={t('users.languageHelp')}
+          w={140}
+          data={languageOptions}
+          {...form.field('language')}
+        />
+      </Group>
       <NewPasswordInput
-        label={t('users.startingPassword')}
+        label={t('access.startingPassword')}
         description={t(
-          `users.passwordHelp.${user.id ? 'replace' : newUserHelp}`
+          `users.passwordHelp.${user.hasPassword ? 'replace' : firstPasswordHelp}`
         )}
         {...form.field('password')}
       />
-      {user.active && sendsMail && (
-        <Button
-          variant="default"
-          loading={invitation.isPending}
-          onClick={() => invitation.mutate()}>
-          {t('users.invite')}
-        </Button>
-      )}
-      <Notice>{invitation.error?.message}</Notice>
+      {user.active && sendsMail && <InviteButton user={user} />}
       {user.id && (
         <Switch
-          label={t('users.states.active')}
+          label={t('fields.active')}
           description={t('users.activeHelp')}
           {...form.field('active', { type: 'checkbox' })}
         />

@@ -3,8 +3,8 @@ import { colors } from '#rules/theme.js'
 import FilterSelect from '../../components/FilterSelect.jsx'
 import RecordPage from '../../components/RecordPage.jsx'
 import Tag from '../../components/Tag.jsx'
-import { optionsOf } from '../../services/optionsOf.js'
 import { t } from '../../services/words.js'
+import { optionsOf } from '../../utils/optionsOf.js'
 import UserDrawer from './UserDrawer.jsx'
 
 function accessTag({ active, hasPassword, mustChangePassword }) {
@@ -20,7 +20,7 @@ function accessTag({ active, hasPassword, mustChangePassword }) {
 
 const columns = [
   {
-    title: t('users.name'),
+    title: t('fields.displayName'),
     sort: 'displayName',
     cell: (user) => user.displayName,
   },
@@ -29,13 +29,13 @@ const columns = [
     sort: 'employeeNo',
     cell: (user) => user.employeeNo,
   },
-  { title: t('access.email'), sort: 'email', cell: (user) => user.email },
+  { title: t('fields.email'), sort: 'email', cell: (user) => user.email },
   {
-    title: t('users.role'),
+    title: t('fields.role'),
     sort: 'role',
     cell: (user) => t(`roles.${user.role}`),
   },
-  { title: t('users.supervisor'), cell: (user) => user.supervisorName },
+  { title: t('fields.supervisorName'), cell: (user) => user.supervisorName },
   { title: t('users.access'), sort: 'active', cell: accessTag },
 ]
 

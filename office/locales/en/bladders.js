@@ -6,27 +6,20 @@ export default {
     search: 'Search code or size',
     empty:
       'No bladders yet. Register the first, or import them all from a file.',
-    size: 'Size',
-    state: 'State',
     byState: 'Filter by state',
     anyState: 'Any state',
-    press: 'Press',
-    cures: 'Cures',
-    cureLimit: 'Cure limit',
-    curesSoFar: 'Cures so far',
     sparesBySize: 'Spares by size',
     spares: { one: '1 spare', other: '%{count} spares' },
     lasts: { one: 'Lasts 1 day', other: 'Lasts %{count} days' },
     use: '%{usedPerDay} used a day',
     useUnknown: 'No recent use on record',
-    low: 'Under %{days} days: %{daysLeft}',
+    low: { one: 'Only 1 day left', other: 'Only %{count} days left' },
     noneLeft: 'None left',
     batch: {
       add: 'Register a batch',
       firstCode: 'First code',
       firstCodeHelp:
         'It ends in a number, such as B-1001. The others count up from it.',
-      quantity: 'How many',
       save: 'Register',
       preview: {
         one: 'Adds %{first} to stock.',
@@ -54,7 +47,6 @@ export default {
       },
     },
     rightCount: 'Right count',
-    reason: 'Reason',
     reasonHelp: 'It is kept in the audit log, with your name.',
   },
 }

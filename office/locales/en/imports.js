@@ -43,34 +43,7 @@ export default {
       cures:
         'An entry that is already recorded is skipped. A time with no zone is plant time.',
     },
-    fields: {
-      email: 'Work e-mail',
-      employeeNo: 'Employee number',
-      displayName: 'Name',
-      role: 'Role',
-      supervisorEmployeeNo: 'Supervisor’s number',
-      active: 'Active',
-      code: 'Code',
-      line: 'Line',
-      size: 'Size',
-      cureLimit: 'Cure limit',
-      cureCount: 'Cures so far',
-      pressCode: 'Press',
-      barcode: 'Barcode',
-      name: 'Name',
-      unit: 'Unit',
-      minLevel: 'Minimum level',
-      productCode: 'Product',
-      locationCode: 'Location',
-      qty: 'Quantity',
-      at: 'Time',
-      count: 'Cures',
-      defects: 'Defects',
-      clientId: 'Entry number',
-    },
     optional: 'optional',
-    yes: 'Yes',
-    no: 'No',
     file: {
       kind: 'What does the file hold?',
       choose: 'Choose the file',
@@ -135,7 +108,6 @@ export default {
       action: 'Action',
       add: 'Add',
       change: 'Change',
-      empty: 'empty',
       more: 'And %{number} more.',
       nothing: 'The plant already has everything in this file.',
       noRows: 'The file has headings, but no rows below them.',
@@ -167,6 +139,24 @@ export default {
         other: '%{number} locations will be added, named by their codes.',
       },
     },
+    overlaps: {
+      found: {
+        one: '1 row falls where its press already has other cures, and may count them again.',
+        other:
+          '%{number} rows fall where their presses already have other cures, and may count them again.',
+      },
+      question: 'Are they the same cures?',
+      skip: 'Yes, leave those rows out',
+      add: 'No, add them',
+      shifts: 'Shifts',
+      inFile: 'In the file',
+      recorded: 'Already recorded',
+      skipped: {
+        one: '1 row was left out, as its press already had other cures then.',
+        other:
+          '%{number} rows were left out, as their presses already had other cures then.',
+      },
+    },
     problems: {
       count: { one: '1 problem', other: '%{number} problems' },
       many: '%{number} problems or more',
@@ -185,9 +175,6 @@ export default {
     progress: '%{done} of %{total} rows',
     done: {
       title: '%{file} is imported',
-      created: 'Added',
-      updated: 'Changed',
-      unchanged: 'Unchanged',
       invited: {
         one: '1 invitation is on its way.',
         other: '%{number} invitations are on their way.',

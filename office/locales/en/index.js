@@ -1,4 +1,4 @@
-import common from './common.js'
+import navigation from './navigation.js'
 import home from './home.js'
 import users from './users.js'
 import presses from './presses.js'
@@ -12,8 +12,9 @@ import keys from './keys.js'
 import mail from './mail.js'
 import audit from './audit.js'
 
+// The words of the pages after sign-in.
 export default [
-  common,
+  navigation,
   home,
   users,
   presses,

@@ -7,9 +7,7 @@ export default {
     search: 'Search name',
     empty:
       'No keys yet. Create one for each system that will send cures or stock movements.',
-    name: 'Name',
     nameHelp: 'The system that will use it, such as "Line A controllers".',
-    may: 'Allowed to',
     created: 'Created',
     lastUsed: 'Last used',
     never: 'Never',

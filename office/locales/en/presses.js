@@ -7,7 +7,6 @@ export default {
     empty:
       'No presses yet. Register the first, or import them all from a file.',
     codeHelp: 'One cavity each. A twin press is two, such as P-12L and P-12R.',
-    line: 'Line',
     status: 'Status',
     since: 'Since',
     bladder: 'Bladder',

@@ -4,14 +4,19 @@ export default {
     add: 'Register user',
     search: 'Search name, number or e-mail',
     empty: 'Nobody is registered yet.',
-    name: 'Name',
     number: 'No.',
-    employeeNo: 'Employee number',
-    role: 'Role',
+    roleHelp: {
+      none: 'Decides what they may see and do.',
+      employee: 'Reports issues, and looks up and counts stock.',
+      technician: 'An employee who also edits presses and the cure sheet.',
+      supervisor: 'Gets the floor’s alerts, answers issues and closes counts.',
+      manager: 'As a supervisor, but alerted to low stock and escalations.',
+      executive: 'Only reads the dashboard and the reports.',
+      admin: 'Works in this back office, and not on the floor.',
+    },
     byRole: 'Filter by role',
     anyRole: 'Any role',
-    language: 'Language of their mail',
-    supervisor: 'Supervisor',
+    languageHelp: 'Of their mail.',
     supervisorHelp: 'Gets their leave messages.',
     noSupervisor: 'None',
     clearSupervisor: 'Remove the supervisor',
@@ -30,7 +35,6 @@ export default {
     },
     activeHelp:
       'A deactivated user is signed out at once. Their history stays.',
-    startingPassword: 'Starting password',
     passwordHelp: {
       invite: 'Leave it empty to mail them an invitation instead.',
       noMail:

@@ -1,4 +1,4 @@
-import { t } from './words.js'
+import { t } from '../services/words.js'
 
 // A select's options, labelled by the words under `key`. With no `values`, all of them.
 export const optionsOf = (key, values = Object.keys(t(key))) =>

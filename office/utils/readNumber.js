@@ -1,5 +1,5 @@
 import { readTypedQuantity } from '#rules/typedQuantity.js'
-import { t } from './words.js'
+import { t } from '../services/words.js'
 
 // The words are English, but many an admin writes 1200 as "1.200".
 const mayBeGrouped = /^\s*[1-9]\d{0,2}\.\d\d0\s*$/

@@ -1,8 +1,8 @@
 import { Group } from '@mantine/core'
 import { colors } from '#rules/theme.js'
 
-// Stays in view at the foot of a long step.
-export default function StepButtons({ children }) {
+// A row of buttons that stays in view at the foot of a long form.
+export default function StickyFoot(props) {
   return (
     <Group
       gap="sm"
@@ -11,8 +11,8 @@ export default function StepButtons({ children }) {
       bg={colors.card}
       py="md"
       my={-16}
-      style={{ zIndex: 4 }}>
-      {children}
-    </Group>
+      style={{ zIndex: 4 }}
+      {...props}
+    />
   )
 }

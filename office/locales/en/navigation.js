@@ -1,0 +1,27 @@
+export default {
+  menu: {
+    title: 'Menu',
+    groups: { plant: 'Plant', tools: 'Tools', system: 'System' },
+    home: 'Home',
+    users: 'Users',
+    presses: 'Presses',
+    bladders: 'Bladders',
+    products: 'Products',
+    locations: 'Locations',
+    imports: 'Import and export',
+    labels: 'Labels',
+    phones: 'Connect a phone',
+    plant: 'Plant settings',
+    keys: 'API keys',
+    mail: 'Mail',
+    audit: 'Audit log',
+  },
+  table: {
+    noMatch: 'Nothing matches. Try other words or filters.',
+    show: 'Show',
+    views: { current: 'In use', low: 'Low only', retired: 'Retired' },
+    page: 'Page %{number}',
+    previous: 'Previous',
+    next: 'Next',
+  },
+}
