@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import {
   MIN_PASSWORD_LENGTH,
@@ -21,8 +22,9 @@ export default function PasswordScreen({ navigation, route }) {
   const isFirst = route.name === 'FirstPassword'
   const words = isFirst ? 'password.first' : 'password.later'
   const email = useSession(({ user }) => user?.email)
+  const [justTyped] = useState(useSession.getState().startingPassword)
   const form = useForm({
-    defaults: { currentPassword: '', newPassword: '' },
+    defaults: { currentPassword: justTyped ?? '', newPassword: '' },
     schema: passwordChangeInput,
     async save(passwords) {
       await changePassword(passwords)
@@ -45,11 +47,13 @@ export default function PasswordScreen({ navigation, route }) {
       <View role="form" style={styles.fields}>
         {/* Tells a password manager whose password this is. */}
         <EmailField readOnly value={email} />
-        <PasswordField
-          label={t(`${words}.current`)}
-          autoComplete="current-password"
-          {...form.field('currentPassword')}
-        />
+        {!justTyped && (
+          <PasswordField
+            label={t(`${words}.current`)}
+            autoComplete="current-password"
+            {...form.field('currentPassword')}
+          />
+        )}
         <PasswordField
           label={t('password.new')}
           hint={t('errors.too_short', { limit: MIN_PASSWORD_LENGTH })}

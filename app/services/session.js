@@ -38,10 +38,11 @@ export async function restoreSession() {
   else if (token || user) wiping = wipeAll()
 }
 
-async function keepSession({ token, user }) {
+async function keepSession({ token, user }, password) {
   await tokenStore.write(token)
   await storeMakingRoom(USER_KEY, JSON.stringify(user))
-  useSession.setState({ token, user, endedBy: null })
+  const startingPassword = user.mustChangePassword ? password : null
+  useSession.setState({ token, user, startingPassword, endedBy: null })
 }
 
 export async function keepUser(latest) {
@@ -58,7 +59,7 @@ export async function signIn(credentials) {
   const session = await api.post('/auth/login', credentials)
   // Wiped again, in case the app was closed half way through a sign-out.
   await Promise.all([wiping, wipeAll()])
-  await keepSession(session)
+  await keepSession(session, credentials.password)
 }
 
 export async function changePassword(passwords) {

@@ -44,10 +44,14 @@ async function setUpPlant(office) {
   await office.see('3 of 8 done')
 }
 
-async function firstSignIn(page, role) {
+async function firstSignIn(page, role, { restarts } = {}) {
   const phone = asPhone(page)
   await phone.signIn(emailOf(role), STARTING)
-  await phone.type('Starting password', STARTING)
+  await phone.see('Choose a password')
+  if (restarts) {
+    await page.reload()
+    await phone.type('Starting password', STARTING)
+  }
   await phone.type('New password', `known only to the ${role}`)
   await phone.tap('Save password')
   await phone.find('tab', 'Me').waitFor()
@@ -88,7 +92,9 @@ test('the core job, from an empty data folder to a resolved issue', async (t) =>
   await technician.setOffline(false)
   await technician.find('button', /Pinhole leak.*Open/).waitFor()
 
-  const supervisor = await firstSignIn(await openPage(origin), 'supervisor')
+  const supervisor = await firstSignIn(await openPage(origin), 'supervisor', {
+    restarts: true,
+  })
   await supervisor.openTab('Alerts')
   await supervisor.see('Serious issue on P-12')
   assert.equal(await supervisor.text(/P-12/).count(), 1)
