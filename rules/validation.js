@@ -1,5 +1,5 @@
+import { english, isErrorCode } from './english.js'
 import { refusal } from './errors.js'
-import { isErrorCode, wordsIn } from './words.js'
 
 const MAX_REPORTED_FIELDS = 20
 
@@ -27,7 +27,7 @@ function problemOf(issue) {
 }
 
 // Gives `{ value }`, or `{ fields }` with a message for each wrong field.
-export function validate(schema, input, t = wordsIn('en')) {
+export function validate(schema, input, t = english) {
   const result = schema.safeParse(input)
   if (result.success) return { value: result.data }
   // This option slows every parse down, so only a wrong input pays for it.
