@@ -3,6 +3,10 @@ const { colors } = require('../rules/theme.js')
 const permissionTexts = require('./locales/permissions.json')
 
 const appId = process.env.TREADSHIFT_APP_ID ?? 'com.treadshift.app'
+// Device management hands out an update only if this has risen.
+const buildNumber = version
+  .split('.')
+  .reduce((sum, part) => sum * 1000 + parseInt(part), 0)
 
 module.exports = {
   name: 'Treadshift',
@@ -20,12 +24,14 @@ module.exports = {
   ),
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(buildNumber),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: permissionTexts.en,
   },
   android: {
     package: appId,
+    versionCode: buildNumber,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -49,6 +49,7 @@ describe('the native projects that expo prebuild writes', () => {
     for (const part of [
       'allowBackup="false"',
       'scheme="treadshift"',
+      'windowSoftInputMode="adjustResize"',
       '@drawable/notification_icon',
       '@xml/network_security_config',
     ]) {
@@ -57,6 +58,18 @@ describe('the native projects that expo prebuild writes', () => {
     assert.match(
       read('android/gradle.properties'),
       /AsyncStorage_db_size_in_MB=128/
+    )
+  })
+
+  it('carry a build number that rises with the version', () => {
+    const [, code, name] = read('android/app/build.gradle').match(
+      /versionCode (\d+)\s+versionName "(.+)"/
+    )
+    const [major, minor, patch] = name.split('.').map(Number)
+    assert.equal(Number(code), major * 1e6 + minor * 1e3 + patch)
+    assert.match(
+      read('ios/Treadshift/Info.plist'),
+      new RegExp(`CFBundleVersion</key>\\s*<string>${code}<`)
     )
   })
 

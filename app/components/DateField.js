@@ -7,11 +7,10 @@ import { Keyboard, Platform, StyleSheet } from 'react-native'
 import { currentLanguage, t } from '../contexts/language'
 import { plantNow } from '../services/clock'
 import { colors } from '../styles/theme'
+import { dateOf } from '../utils/dateOf'
 import Button from './Button'
 import DateBox from './DateBox'
 import Sheet from './Sheet'
-
-const dateOf = (time) => dayjs(time).format('YYYY-MM-DD')
 
 // `value`, `min` and `max` are YYYY-MM-DD. They are read and written by the
 // phone's own calendar, so no time zone can move them.

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Platform } from 'react-native'
 import Toast from 'react-native-toast-message'
+import { errorText } from '../utils/errorText'
 
 // `kind` is "success", "info" or "error".
 export function toast(text, kind = 'success') {
@@ -7,3 +8,5 @@ export function toast(text, kind = 'success') {
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text)
 }
+
+export const toastError = (error) => toast(errorText(error), 'error')

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import Button from '../../components/Button'
 import { t } from '../../contexts/language'
-import { toast } from '../../services/toast'
-import { errorText } from '../../utils/errorText'
+import { toastError } from '../../services/toast'
 import advanceIssue from '../issues/advanceIssue'
 import { markRead } from './readMarks'
 
@@ -10,7 +9,7 @@ export default function AcknowledgeButton({ alert, style }) {
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: () => advanceIssue(alert.refId, 'acknowledge'),
     onSuccess: () => markRead(alert),
-    onError: (error) => toast(errorText(error), 'error'),
+    onError: toastError,
   })
   if (isSuccess) return null
   return (

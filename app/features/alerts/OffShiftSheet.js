@@ -9,6 +9,7 @@ import { t } from '../../contexts/language'
 import useForm from '../../hooks/useForm'
 import useNow from '../../hooks/useNow'
 import { colors } from '../../styles/theme'
+import { dateOf } from '../../utils/dateOf'
 import { formatClock } from '../../utils/format'
 import { saveAlertSettings } from './useAlertSettings'
 import useRecentShifts from './useRecentShifts'
@@ -71,7 +72,7 @@ export default function OffShiftSheet({ onClose }) {
       <DateField
         label={t('alertSettings.backOn')}
         value={form.values.date}
-        min={dayjs(now).add(1, 'day').format('YYYY-MM-DD')}
+        min={dateOf(dayjs(now).add(1, 'day'))}
         onChange={(date) => form.set({ date, start: null })}
       />
     </Sheet>

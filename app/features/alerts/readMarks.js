@@ -3,8 +3,7 @@ import { t } from '../../contexts/language'
 import { outbox, useOutboxItems } from '../../services/outbox'
 import { dismissNotification } from '../../services/push/notifications'
 import { queryClient, refresh, storeAnswer } from '../../services/queryClient'
-import { toast } from '../../services/toast'
-import { errorText } from '../../utils/errorText'
+import { toastError } from '../../services/toast'
 import { clearAnnouncements } from './announce'
 
 // A mark goes through the outbox, so that an alert read offline stays read.
@@ -18,7 +17,7 @@ const queueMark = (path, body, details) =>
       body,
       details,
     })
-    .catch((error) => toast(errorText(error), 'error'))
+    .catch(toastError)
 
 const covers = ({ details }, seq) => seq >= details.from && seq <= details.to
 

@@ -3,8 +3,7 @@ import useAnswer from '../../hooks/useAnswer'
 import useNow from '../../hooks/useNow'
 import { api } from '../../services/api'
 import { queryClient, storeAnswer } from '../../services/queryClient'
-import { toast } from '../../services/toast'
-import { errorText } from '../../utils/errorText'
+import { toastError } from '../../services/toast'
 
 const PATH = '/me/alert-settings'
 
@@ -21,7 +20,7 @@ export default function useAlertSettings() {
   const now = useNow()
   const { mutate } = useMutation({
     mutationFn: saveAlertSettings,
-    onError: (error) => toast(errorText(error), 'error'),
+    onError: toastError,
   })
   return {
     query,

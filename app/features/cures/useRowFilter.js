@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { compareNaturally } from '#rules/text.js'
 import { t } from '../../contexts/language'
+import { linesOf } from '../presses/gridFilters'
 
 const TYPED = Symbol('typed')
 
@@ -10,9 +10,7 @@ export default function useRowFilter(rows) {
   const typed = rows.filter((row) => row.typed)
   if (value === TYPED && typed.length === 0) onChange(null)
 
-  const lines = [...new Set(rows.map(({ line }) => line))].sort(
-    compareNaturally
-  )
+  const lines = linesOf(rows)
   const options = [
     { value: null, label: t('presses.allLines') },
     typed.length > 0 && {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import dayjs from 'dayjs'
 import { randomUUID } from 'expo-crypto'
 import { useEffect, useState } from 'react'
 import { newLeaveInput } from '#rules/schemas/leave.js'
@@ -11,9 +10,10 @@ import { plantNow } from '../../services/clock'
 import { outbox, useOutbox } from '../../services/outbox'
 import { toast } from '../../services/toast'
 import { probeServer } from '../../services/watchConnection'
+import { dateOf } from '../../utils/dateOf'
 
 function firstDraft(outboxId) {
-  const today = dayjs(plantNow()).format('YYYY-MM-DD')
+  const today = dateOf(plantNow())
   const refused = useOutbox.getState().items.find(({ id }) => id === outboxId)
   return (
     refused?.body ?? {

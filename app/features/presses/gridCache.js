@@ -3,13 +3,14 @@ import { may } from '#rules/permissions.js'
 import { api } from '../../services/api'
 import { onLiveEvent } from '../../services/liveEvents'
 import { queryClient, refresh, storeAnswer } from '../../services/queryClient'
+import { stopAll } from '../../utils/stopAll'
 
 const queryKey = ['/presses']
 const reloadGrid = () =>
   queryClient.invalidateQueries({ queryKey, refetchType: 'all' })
 
 // Replaces these presses alone, so that only their tiles draw again.
-export function putInGrid(presses) {
+function putInGrid(presses) {
   const grid = queryClient.getQueryData(queryKey)
   if (!grid) return
   const changed = new Map(presses.map((press) => [press.id, press]))
@@ -54,13 +55,12 @@ export function keepGridCurrent(user) {
     30,
     { maxWait: 200 }
   )
-  const stops = [
+  return stopAll([
     apply.cancel,
     onLiveEvent('connected', reloadGrid),
     onLiveEvent('press', (press) => {
       arrived.push(press)
       apply()
     }),
-  ]
-  return () => stops.forEach((stop) => stop())
+  ])
 }
