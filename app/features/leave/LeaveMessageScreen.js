@@ -1,4 +1,5 @@
 import LoadState from '../../components/LoadState'
+import RefreshFailure from '../../components/RefreshFailure'
 import SaveButton from '../../components/SaveButton'
 import Screen from '../../components/Screen'
 import { t } from '../../contexts/language'
@@ -38,6 +39,7 @@ export default function LeaveMessageScreen({ route }) {
           />
         )
       }>
+      <RefreshFailure query={query} />
       {message ? (
         <LeaveDetails message={message} isReceived={isReceived} />
       ) : (
