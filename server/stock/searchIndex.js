@@ -1,9 +1,9 @@
-import { range, sortBy, uniq } from 'es-toolkit'
+import { partition, range, sortBy, uniq, zipObject } from 'es-toolkit'
+import { sql } from 'kysely'
 import { gramsToFind } from './searchGrams.js'
 
 // The index only proposes products, and may propose too many: rules/ decides.
 
-const LIKE_SLOTS = range(3).map((index) => `like${index}`)
 const MAX_GRAMS = 12
 
 const sqlite = {
@@ -29,21 +29,32 @@ const sqlite = {
   },
 }
 
+const LIKE_SLOTS = range(3).map((index) => `like${index}`)
+
+export const hasTrigrams = (word) => word.length >= 3
+
+// A short word is kept from the index, which would be read whole for it.
+function holdsWords(valueOf) {
+  const ifGiven = (name, test) =>
+    sql`(cast(${valueOf(name)} as text) is null or ${test(valueOf(name))})`
+  const tests = [
+    ...LIKE_SLOTS.map((name) =>
+      ifGiven(name, (pattern) => sql`"searchText" like ${pattern}`)
+    ),
+    ifGiven('shortWord', (word) => sql`strpos("searchText", ${word}) > 0`),
+  ]
+  return sql`(${sql.join(tests, sql` and `)})`
+}
+
 const postgres = {
   order: 'seq',
-  select: (db, slot) =>
-    LIKE_SLOTS.reduce(
-      (query, name) => query.where('searchText', 'like', slot(name)),
-      db.selectFrom('products')
-    ),
-  proposes: (eb, values) =>
-    eb.and(LIKE_SLOTS.map((name) => eb('searchText', 'like', values[name]))),
+  select: (db, slot) => db.selectFrom('products').where(holdsWords(slot)),
+  proposes: (_eb, values) => holdsWords((name) => values[name] ?? null),
   values(words) {
     const longestFirst = sortBy(words, [(word) => -word.length])
-    const containing = (word = '') => `%${word.replace(/[\\%_]/g, '\\$&')}%`
-    return Object.fromEntries(
-      LIKE_SLOTS.map((name, index) => [name, containing(longestFirst[index])])
-    )
+    const [long, [shortWord]] = partition(longestFirst, hasTrigrams)
+    const patterns = long.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
+    return { shortWord, ...zipObject(LIKE_SLOTS, patterns) }
   },
 }
 

@@ -4,7 +4,7 @@ import { tierOf } from '#rules/productSearch.js'
 import { readPage } from '../db/paging.js'
 import { runTask } from '../tasks/runTask.js'
 import { toProduct } from './records.js'
-import { searchIndexOf } from './searchIndex.js'
+import { hasTrigrams, searchIndexOf } from './searchIndex.js'
 import { selectScope } from './searchTiers.js'
 
 export const productSorts = { code: 'sortKey', name: 'nameKey' }
@@ -26,8 +26,7 @@ function selectMatches(db, { search, scope, sort }) {
   const all = selectScope(db, scope).clearSelect().select('seq')
   if (!search) return all
   const matches = all.where(mayMatch(db, search))
-  const hasTrigrams = search.words.some((word) => word.length >= 3)
-  if (db.engine === 'sqlite' || !hasTrigrams) return matches
+  if (db.engine === 'sqlite' || !search.words.some(hasTrigrams)) return matches
   // The offset makes PostgreSQL find the matches first. Else it walks all products
   // in order, expecting matches to be spread evenly, though alike names sort together.
   const unsorted = matches.select(productSorts[sort]).offset(sql.lit(0))
