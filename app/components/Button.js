@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   },
   main: { backgroundColor: colors.action },
   danger: { backgroundColor: colors.danger },
-  outline: { borderWidth: 1, borderColor: colors.outline },
+  outline: { minWidth: 88, borderWidth: 1, borderColor: colors.outline },
   link: { minWidth: sizes.touch, paddingHorizontal: 0 },
   compact: { minHeight: sizes.touch },
   disabled: { opacity: 0.5 },

@@ -16,7 +16,11 @@ export default function Choices({
   fill = Boolean(columns),
   optional,
 }) {
-  const width = [fill && styles.fill, columns && evenShare(`${90 / columns}%`)]
+  // With the gaps, that is just too wide for one more.
+  const width = [
+    fill && styles.fill,
+    columns && evenShare(`${100 / (columns + 1)}%`),
+  ]
   return (
     <View style={layout.stack}>
       <View role="radiogroup" aria-label={label} style={layout.wrap}>

@@ -20,20 +20,20 @@ export const formatSigned = (value) =>
 
 export const formatClock = (time) => dayjs(time).format('HH:mm')
 
+export const formatDate = (time, pattern) =>
+  dayjs(time).locale(currentLanguage()).format(pattern)
+
 // Takes a time, or a date as YYYY-MM-DD.
 export function formatDay(time) {
-  const day = dayjs(time).locale(currentLanguage())
-  return day.format(
-    t(
-      day.isSame(plantNow(), 'year')
-        ? 'time.dayPattern'
-        : 'time.dayAndYearPattern'
-    )
+  const isThisYear = dayjs(time).isSame(plantNow(), 'year')
+  return formatDate(
+    time,
+    t(isThisYear ? 'time.dayPattern' : 'time.dayAndYearPattern')
   )
 }
 
 export const formatDayOfWeek = (date) =>
-  `${dayjs(date).locale(currentLanguage()).format('ddd')} ${formatDay(date)}`
+  `${formatDate(date, 'ddd')} ${formatDay(date)}`
 
 // "today 09:12", "yesterday 22:30" or "4 Jan 09:12".
 export function formatMoment(time) {

@@ -49,7 +49,7 @@ export default function MyLinesSheet({ saved, onClose }) {
           <Chip
             key={line}
             role="checkbox"
-            label={t('alertSettings.line', { line })}
+            label={t('presses.line', { line })}
             selected={lines.includes(line)}
             onPress={() => toggle(line)}
             style={styles.line}

@@ -1,18 +1,17 @@
-import dayjs from 'dayjs'
 import { View } from 'react-native'
 import Card from '../../components/Card'
 import Row from '../../components/Row'
 import Section from '../../components/Section'
 import Status from '../../components/Status'
 import Text from '../../components/Text'
-import { currentLanguage, t } from '../../contexts/language'
+import { t } from '../../contexts/language'
 import { colors, layout } from '../../styles/theme'
-import { formatMoment } from '../../utils/format'
+import { formatDate, formatMoment } from '../../utils/format'
 import { datesText, daysText, messageLook } from './looks'
 
 const weekdaysText = ({ fromDate, toDate }) =>
   [...new Set([fromDate, toDate])]
-    .map((date) => dayjs(date).locale(currentLanguage()).format('dddd'))
+    .map((date) => formatDate(date, 'dddd'))
     .join(' – ')
 
 export default function LeaveDetails({ message, isReceived }) {

@@ -56,7 +56,6 @@ export default {
     turnOn: 'Turn on',
     myLines: 'My lines',
     allLines: 'All lines',
-    line: 'Line %{line}',
     myLinesHelp:
       'You get notifications and mail for the lines that you choose. Other lines’ alerts are still listed, and an escalation always reaches you.',
     offShift: 'Off shift',

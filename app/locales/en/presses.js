@@ -87,7 +87,7 @@ export default {
     noneOfSize: 'No %{size} bladders are in stock.',
     otherSizeTitle: 'Install another size?',
     otherSizeMessage:
-      '%{code} is size %{size}. The last bladder in %{press} was size %{usualSize}.',
+      '%{code} is size %{size}.\nThe last bladder in %{press} was size %{usualSize}.',
     chooseAnother: 'Choose another',
     installAnyway: 'Install the %{size}',
     when: 'When was it done?',

@@ -57,7 +57,6 @@ export default {
     turnOn: 'Activar',
     myLines: 'Mis líneas',
     allLines: 'Todas las líneas',
-    line: 'Línea %{line}',
     myLinesHelp:
       'Recibirá notificaciones y correos de las líneas que elija. Las alertas de las demás siguen en la lista, y una incidencia escalada siempre le llega.',
     offShift: 'Fuera de turno',

@@ -20,7 +20,7 @@ export default {
     deviceError:
       'Este teléfono no pudo hacerlo. Compruebe que tiene espacio libre y inténtelo de nuevo.',
     chooseOne: 'Elija una opción.',
-    checkFields: 'Sin guardar. Revise el campo marcado.',
+    checkFields: 'Sin guardar. Revise lo marcado.',
     showTyping: 'Mostrar lo escrito',
     hideTyping: 'Ocultar lo escrito',
     leaveTitle: '¿Salir sin guardar?',

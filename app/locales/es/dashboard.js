@@ -19,7 +19,7 @@ export default {
       lastDays: '%{days} días',
       from: 'Desde',
       to: 'Hasta',
-      show: 'Ver estas fechas',
+      show: 'Aplicar',
       notStored:
         'Esa selección necesita conexión. Estas son las últimas cifras.',
       shifts: 'Turno',

@@ -12,7 +12,7 @@ export default {
     counters: {
       running: 'En marcha',
       down: 'Averiadas',
-      stopped: 'Otras paradas',
+      stopped: 'Otra parada',
       due: 'Desgaste',
     },
     noBladder: 'Sin vejiga',
@@ -88,7 +88,7 @@ export default {
     noneOfSize: 'No hay vejigas %{size} en almacén.',
     otherSizeTitle: '¿Instalar otra medida?',
     otherSizeMessage:
-      '%{code} es una %{size}. La última vejiga de %{press} era una %{usualSize}.',
+      '%{code} es una %{size}.\nLa última vejiga de %{press} era una %{usualSize}.',
     chooseAnother: 'Elegir otra',
     installAnyway: 'Instalar la %{size}',
     when: '¿Cuándo se hizo?',

@@ -62,7 +62,7 @@ export default {
     search: 'Tên, mã số hoặc e-mail',
     readOnly: 'Đăng ký và sửa người dùng trong trang quản trị.',
     noMatch: 'Không có ai phù hợp',
-    inactive: 'Vô hiệu hóa',
+    inactive: 'Đã khóa',
   },
   me: {
     settings: 'Cài đặt',

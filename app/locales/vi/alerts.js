@@ -27,7 +27,7 @@ export default {
       idle: '%{name} đã chuyển sang chờ',
       bladder_change: '%{name} đã bắt đầu thay màng',
       maintenance: '%{name} đã bắt đầu bảo trì',
-      down: '%{name} đã báo dừng do hỏng',
+      down: '%{name} đã báo máy hỏng',
       removed: '%{name} đã tháo màng',
       closed: '%{name} đã chốt',
     },
@@ -56,7 +56,6 @@ export default {
     turnOn: 'Bật',
     myLines: 'Chuyền của tôi',
     allLines: 'Mọi chuyền',
-    line: 'Chuyền %{line}',
     myLinesHelp:
       'Bạn nhận thông báo và thư của các chuyền đã chọn. Cảnh báo của chuyền khác vẫn có trong danh sách, và sự cố chuyển cấp luôn đến với bạn.',
     offShift: 'Ngoài ca',

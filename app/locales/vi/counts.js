@@ -59,7 +59,7 @@ export default {
         'Tồn kho không đổi. Muốn ghi sổ, hãy đếm các sản phẩm đó trong một đợt mới.',
     },
     clash: {
-      title: 'Cộng thêm hay thay thế?',
+      title: 'Cộng hay thay thế?',
       counted: '%{name} đã được đếm: %{entries}.',
       yours: 'Bạn đếm được %{amount}.',
       add: 'Cộng thêm, thành %{amount}',

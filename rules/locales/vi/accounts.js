@@ -16,7 +16,7 @@ export default {
     last_admin: 'Đây là quản trị viên cuối cùng. Hãy đăng ký người khác trước.',
     mail_not_set:
       'Chưa có máy chủ thư nên không gửi được lời mời. Hãy cấp mật khẩu ban đầu.',
-    user_inactive: 'Người dùng này đã bị vô hiệu hóa.',
+    user_inactive: 'Người dùng này đã bị khóa.',
   },
   roles: {
     technician: 'Kỹ thuật viên',

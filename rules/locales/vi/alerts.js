@@ -25,7 +25,7 @@ export default {
     resolvedOnPress: 'Sự cố bạn báo ở %{pressCode} đã được giải quyết',
     rejected: 'Sự cố bạn báo đã bị từ chối',
     rejectedOnPress: 'Sự cố bạn báo ở %{pressCode} đã bị từ chối',
-    down: '%{pressCode} dừng do hỏng',
+    down: '%{pressCode} đang hỏng',
     maintenance: '%{pressCode} đang bảo trì',
     bladder: {
       due: '%{bladderCode} sắp tới hạn',
@@ -44,7 +44,7 @@ export default {
   },
   alertMail: {
     issues: 'Chưa ai tiếp nhận sự cố do %{reporterName} báo. Mở tại:',
-    presses: 'Máy vẫn dừng do hỏng và chưa ai đọc cảnh báo. Mở tại:',
+    presses: 'Máy vẫn đang hỏng và chưa ai đọc cảnh báo. Mở tại:',
   },
   testMail: {
     subject: 'Thư thử của Treadshift',

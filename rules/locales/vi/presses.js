@@ -19,7 +19,7 @@ export default {
   pressStatuses: {
     running: 'Đang chạy',
     idle: 'Đang chờ',
-    down: 'Dừng do hỏng',
+    down: 'Đang hỏng',
     bladder_change: 'Thay màng',
     maintenance: 'Bảo trì',
   },

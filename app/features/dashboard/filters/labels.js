@@ -1,12 +1,10 @@
 import dayjs from 'dayjs'
-import { currentLanguage, t } from '../../../contexts/language'
+import { t } from '../../../contexts/language'
 import { plantNow } from '../../../services/clock'
-import { formatDayOfWeek } from '../../../utils/format'
+import { formatDate, formatDayOfWeek } from '../../../utils/format'
 
 export const dateLabel = (date, pattern) =>
-  dayjs(date)
-    .locale(currentLanguage())
-    .format(t(`time.${pattern}Pattern`))
+  formatDate(date, t(`time.${pattern}Pattern`))
 
 // A narrow chip wraps between two dates, not inside one.
 const wholeDay = (date, withYear) =>
