@@ -1,26 +1,30 @@
 import { FlashList } from '@shopify/flash-list'
-import { useState } from 'react'
+import { memo, useDeferredValue, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import useIsOnScreen from '../hooks/useIsOnScreen'
 import useNextPage from '../hooks/useNextPage'
 import { forgetLaterPages } from '../hooks/usePages'
 import { layout, space } from '../styles/theme'
 import EmptyState from './EmptyState'
 import ListCell from './ListCell'
 import LoadState from './LoadState'
+import RefreshFailure, { hasRefreshFailed } from './RefreshFailure'
 
 // As on phones. The web's default draws twice as much that is out of sight.
 const DRAW_AHEAD = 250
+const FIRST_ROWS = 2
+const NO_ROWS = []
 
 const Gap = () => <View style={styles.gap} />
 const byId = (item) => item.id
 // New rows arrive at the top, and must come into view there.
 const followTop = { disabled: true }
 
-// A list with its loading, error and empty states. It pulls to refresh, and
-// pages as it scrolls when `query` comes from usePages.
-export default function List({
+// It opens in three steps: its top, the rest of the screen, and the rows below that.
+function Rows({
+  isOnScreen,
   query,
-  items = query.data,
+  items = query.data ?? NO_ROWS,
   header,
   empty,
   wide,
@@ -28,6 +32,7 @@ export default function List({
 }) {
   const [isPulled, setIsPulled] = useState(false)
   const askForNextPage = useNextPage(query)
+  const drawsAhead = useDeferredValue(isOnScreen)
 
   async function pull() {
     setIsPulled(true)
@@ -38,13 +43,18 @@ export default function List({
   return (
     <View style={[layout.fill, !wide && layout.column]}>
       <FlashList
-        data={items ?? []}
+        data={isOnScreen ? items : items.slice(0, FIRST_ROWS)}
         keyExtractor={byId}
         CellRendererComponent={ListCell}
-        drawDistance={DRAW_AHEAD}
+        drawDistance={drawsAhead ? DRAW_AHEAD : 0}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={
-          header ? <View style={styles.header}>{header}</View> : null
+          header || hasRefreshFailed(query) ? (
+            <View style={styles.header}>
+              <RefreshFailure query={query} />
+              {header}
+            </View>
+          ) : null
         }
         ListEmptyComponent={
           query.data ? <EmptyState {...empty} /> : <LoadState query={query} />
@@ -52,7 +62,7 @@ export default function List({
         ListFooterComponent={
           query.hasNextPage ? <LoadState query={query} /> : null
         }
-        onEndReached={askForNextPage}
+        onEndReached={isOnScreen ? askForNextPage : null}
         onStartReached={() => forgetLaterPages()}
         onEndReachedThreshold={1}
         refreshing={isPulled}
@@ -64,6 +74,16 @@ export default function List({
       />
     </View>
   )
+}
+
+// Out of view it stands still. That saves work, and in a hidden pane FlashList
+// has shut down: it would throw if its rows changed.
+const StillRows = memo(Rows, (_before, { isOnScreen }) => !isOnScreen)
+
+// A list with its loading, error and empty states. It pulls to refresh, and
+// pages as it scrolls when `query` comes from usePages.
+export default function List(props) {
+  return <StillRows isOnScreen={useIsOnScreen()} {...props} />
 }
 
 const styles = StyleSheet.create({

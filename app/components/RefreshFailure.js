@@ -3,10 +3,13 @@ import { errorText } from '../utils/errorText'
 import { formatMoment } from '../utils/format'
 import Notice from './Notice'
 
+export const hasRefreshFailed = (query, since = query.dataUpdatedAt) =>
+  Boolean(since && query.error?.status)
+
 // Old figures must not pass for new ones when the server answers with a fault.
 // `since` is when they were read, if not by `query`.
 export default function RefreshFailure({ query, since = query.dataUpdatedAt }) {
-  if (!since || !query.error?.status) return null
+  if (!hasRefreshFailed(query, since)) return null
   return (
     <Notice
       kind="warning"

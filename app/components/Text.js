@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Text as NativeText } from 'react-native'
 import { currentLanguage } from '../contexts/language'
 import { fonts, type } from '../styles/theme'
@@ -5,7 +6,7 @@ import { fonts, type } from '../styles/theme'
 // Fauna One has no Vietnamese letters. The product's name needs none.
 const vietnameseTitle = { fontFamily: fonts.regular }
 
-export default function Text({ variant = 'body', color, style, ...props }) {
+function Text({ variant = 'body', color, style, ...props }) {
   const lacksLetters =
     currentLanguage() === 'vi' &&
     variant !== 'brand' &&
@@ -23,3 +24,5 @@ export default function Text({ variant = 'body', color, style, ...props }) {
     />
   )
 }
+
+export default memo(Text)

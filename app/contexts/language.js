@@ -4,7 +4,11 @@ import sharedLocales from '#rules/locales/index.js'
 import { createTranslator, languages } from '#rules/translator.js'
 import appLocales from '../locales'
 
-const i18n = createTranslator(sharedLocales, appLocales)
+const translators = {}
+const translatorOf = (language) =>
+  (translators[language] ??= createTranslator({
+    [language]: [...sharedLocales[language], ...appLocales[language]],
+  }))
 
 const deviceLanguage = getLocales()
   .map(({ languageCode }) => languageCode)
@@ -15,5 +19,7 @@ export const useLanguage = create(() => ({ language: deviceLanguage ?? 'en' }))
 export const currentLanguage = () => useLanguage.getState().language
 
 // The navigator draws every screen anew when the language changes.
-export const t = (key, params) =>
-  i18n.t(key, { ...params, locale: currentLanguage() })
+export function t(key, params) {
+  const locale = currentLanguage()
+  return translatorOf(locale).t(key, { ...params, locale })
+}

@@ -1,8 +1,25 @@
-import { useRef, useState } from 'react'
-import { useForm as useFormState } from 'react-hook-form'
+import { useLayoutEffect, useRef, useState } from 'react'
+import { createFormControl } from 'react-hook-form'
 import { validate } from '#rules/validation.js'
 import { t } from '../contexts/language'
 import { errorText } from '../utils/errorText'
+
+const followed = { values: true, errors: true, isDirty: true }
+
+// The library's own useForm draws the whole form twice before its first frame.
+function useFormState(defaultValues) {
+  const [state] = useState(() => createFormControl({ defaultValues }))
+  const [shown, setShown] = useState({
+    values: defaultValues,
+    errors: {},
+    isDirty: false,
+  })
+  useLayoutEffect(
+    () => state.subscribe({ formState: followed, callback: setShown }),
+    [state]
+  )
+  return [state, shown]
+}
 
 // `schema` is the server's own, so both sides refuse the same things.
 //   toInput: turns the values into what `schema` checks and `save` gets.
@@ -15,8 +32,7 @@ export default function useForm({
   check,
   save,
 }) {
-  const state = useFormState({ defaultValues: defaults })
-  const { errors, isDirty } = state.formState
+  const [state, { values, errors, isDirty }] = useFormState(defaults)
   const [failure, setFailure] = useState(null)
   const [isSaving, setIsSaving] = useState(false)
   const [tries, setTries] = useState(0)
@@ -68,7 +84,6 @@ export default function useForm({
     }
   }
 
-  const values = state.watch()
   const errorOf = (name) => errors[name]?.message
   return {
     values,

@@ -1,4 +1,4 @@
-import { Activity, useDeferredValue, useMemo, useState } from 'react'
+import { Activity, useMemo, useState } from 'react'
 import { View } from 'react-native'
 import Screen from '../components/Screen'
 import Segments from '../components/Segments'
@@ -13,12 +13,10 @@ import useBackToFirstPane from './useBackToFirstPane'
 // Keeps its state while hidden, and is then not drawn again as other screens come and go.
 function Pane({ component: Content, isCurrent }) {
   const isHomeInView = useIsInView()
-  // The tab answers the tap first, and the pane follows.
-  const isDue = useDeferredValue(true, false)
   const content = useMemo(() => <Content />, [Content])
   return (
     <Activity mode={isCurrent ? 'visible' : 'hidden'}>
-      <InView value={isCurrent && isHomeInView}>{isDue && content}</InView>
+      <InView value={isCurrent && isHomeInView}>{content}</InView>
     </Activity>
   )
 }

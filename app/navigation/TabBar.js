@@ -51,6 +51,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'center',
     paddingHorizontal: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
     backgroundColor: colors.bar,
   },
   tab: {

@@ -12,13 +12,30 @@ import { usePollInterval } from './useUnreadAlerts'
 const passes = (alert, filter) =>
   filter === 'unread' ? !alert.read : alertTypes[alert.type]?.topic === filter
 
+// An alert's heading, and how far back that heading holds.
 function periodOf({ createdAt }, now, shift) {
   if (shift && createdAt >= shift.from && now < Date.parse(shift.to))
-    return t('alerts.thisShift')
+    return { heading: t('alerts.thisShift'), from: shift.from }
   const today = dayjs(now).startOf('day')
-  if (!today.isAfter(createdAt)) return t('alerts.earlierToday')
-  if (!today.subtract(1, 'day').isAfter(createdAt)) return t('alerts.yesterday')
-  return formatDay(createdAt)
+  const day = today.isAfter(createdAt) ? dayjs(createdAt).startOf('day') : today
+  const name = ['earlierToday', 'yesterday'][today.diff(day, 'day')]
+  return {
+    heading: name ? t(`alerts.${name}`) : formatDay(day),
+    from: day.toISOString(),
+  }
+}
+
+// Dates are slow to work out, so that is done once for each period.
+function withHeadings(alerts, now, shift) {
+  let period = {}
+  return alerts.flatMap((alert) => {
+    const { id, createdAt } = alert
+    if (createdAt >= period.from && createdAt <= period.to) return alert
+    const { heading, from } = periodOf(alert, now, shift)
+    const isNew = heading !== period.heading
+    period = { heading, from, to: createdAt }
+    return isNew ? [{ id: `before ${id}`, heading }, alert] : alert
+  })
 }
 
 // The rows of the list: alerts, with a `{ id, heading }` before each period.
@@ -42,16 +59,10 @@ export default function useAlerts() {
   const [shift] = useRecentShifts()
   const isMarked = useIsMarked()
   const rows = useMemo(() => {
-    let lastHeading
-    return alerts
+    const shown = alerts
       ?.map((alert) => (isMarked(alert.seq) ? { ...alert, read: true } : alert))
       .filter((alert) => !filter || passes(alert, filter))
-      .flatMap((alert) => {
-        const heading = periodOf(alert, now, shift)
-        if (heading === lastHeading) return [alert]
-        lastHeading = heading
-        return [{ id: `before ${alert.id}`, heading }, alert]
-      })
+    return shown && withHeadings(shown, now, shift)
   }, [alerts, filter, now, shift, isMarked])
 
   return { query, rows, now, filter, setFilter }

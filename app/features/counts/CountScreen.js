@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native'
 import { useState } from 'react'
 import LoadState from '../../components/LoadState'
 import Screen from '../../components/Screen'
@@ -7,6 +8,12 @@ import CountingView from './scanning/CountingView'
 import SummaryView from './summary/SummaryView'
 import useCount from './useCount'
 import useCountPlace from './useCountPlace'
+
+// Apart from the count, as the hook draws its component again for each scan.
+function BackGuard({ place }) {
+  usePreventRemove(place.hasStepBack, place.stepBack)
+  return null
+}
 
 function Count({ id, from }) {
   const { query, count } = useCount(id)
@@ -26,7 +33,12 @@ function Count({ id, from }) {
     )
   }
   const View = isScanning ? CountingView : SummaryView
-  return <View query={query} count={count} place={place} />
+  return (
+    <>
+      <BackGuard place={place} />
+      <View query={query} count={count} place={place} />
+    </>
+  )
 }
 
 export default function CountScreen({ route: { params } }) {

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
 import { isRunning } from '#rules/counts.js'
 import { useMay } from '../../contexts/session'
@@ -23,9 +22,8 @@ export default function useCountPlace(count) {
   )
 
   // "Back" takes one step: from the keypad, then from the review.
-  usePreventRemove(Boolean(draft) || (isOpen && view === 'summary'), () =>
-    show(draft ? view : 'scanner')
-  )
+  const hasStepBack = Boolean(draft) || (isOpen && view === 'summary')
+  const stepBack = () => show(draft ? view : 'scanner')
 
-  return { view, show, canCount, draft, setDraft }
+  return { view, show, canCount, draft, setDraft, hasStepBack, stepBack }
 }

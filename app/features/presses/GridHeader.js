@@ -1,5 +1,4 @@
 import { View } from 'react-native'
-import RefreshFailure from '../../components/RefreshFailure'
 import SearchField from '../../components/SearchField'
 import { t } from '../../contexts/language'
 import { layout } from '../../styles/theme'
@@ -11,12 +10,7 @@ export default function GridHeader({ grid, onOpen }) {
   const { filters, filter, lines, onLine, shown } = grid
   return (
     <>
-      <RefreshFailure query={grid.query} />
-      <PressCounters
-        presses={onLine}
-        value={filters.counter}
-        onChange={(counter) => filter({ counter })}
-      />
+      <PressCounters presses={onLine} value={filters.counter} filter={filter} />
       <LineChips lines={lines} value={filters.line} filter={filter} />
       <View style={layout.row}>
         <View style={layout.fill}>

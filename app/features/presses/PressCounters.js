@@ -1,8 +1,9 @@
+import { memo } from 'react'
 import Counters from '../../components/Counters'
 import { t } from '../../contexts/language'
 import { counters } from './gridFilters'
 
-export default function PressCounters({ presses, ...choice }) {
+function PressCounters({ presses, value, filter }) {
   const options = Object.entries(counters).map(
     ([value, { color, counts }]) => ({
       value,
@@ -11,5 +12,13 @@ export default function PressCounters({ presses, ...choice }) {
       label: t(`presses.counters.${value}`),
     })
   )
-  return <Counters options={options} {...choice} />
+  return (
+    <Counters
+      options={options}
+      value={value}
+      onChange={(counter) => filter({ counter })}
+    />
+  )
 }
+
+export default memo(PressCounters)

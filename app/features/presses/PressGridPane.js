@@ -18,10 +18,16 @@ export default function PressGridPane() {
     [navigation]
   )
 
-  function drawRow({ item: { line, presses } }) {
-    if (!presses) return <Section title={t('presses.line', { line })} />
-    return <PressRow presses={presses} columns={grid.columns} onOpen={open} />
-  }
+  const { columns } = grid
+  const drawRow = useCallback(
+    ({ item: { line, presses } }) =>
+      presses ? (
+        <PressRow presses={presses} columns={columns} onOpen={open} />
+      ) : (
+        <Section title={t('presses.line', { line })} />
+      ),
+    [columns, open]
+  )
 
   return (
     <>

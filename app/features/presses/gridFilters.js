@@ -28,8 +28,9 @@ export const pressMatches = (press, search) =>
 
 // A heading for each line, then its presses in rows of `columns`.
 export function gridRows(presses, columns) {
-  return linesOf(presses).flatMap((line) => {
-    const onLine = presses.filter((press) => press.line === line)
+  const byLine = new Map(linesOf(presses).map((line) => [line, []]))
+  for (const press of presses) byLine.get(press.line).push(press)
+  return [...byLine].flatMap(([line, onLine]) => {
     const rows = [{ id: `line ${line}`, line }]
     for (let start = 0; start < onLine.length; start += columns) {
       rows.push({

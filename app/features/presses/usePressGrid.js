@@ -14,22 +14,21 @@ export default function usePressGrid() {
     Math.floor(useWindowDimensions().width / TILE_WIDTH)
   )
 
+  const { data: presses } = query
+  const { line, counter, search } = filters
+  const lines = useMemo(() => linesOf(presses ?? []), [presses])
+  const onLine = useMemo(
+    () => presses?.filter((press) => !line || press.line === line) ?? [],
+    [presses, line]
+  )
   const view = useMemo(() => {
-    const presses = query.data ?? []
-    const { line, counter, search } = filters
-    const onLine = presses.filter((press) => !line || press.line === line)
     const shown = onLine.filter(
       (press) =>
         (!counter || counters[counter].counts(press)) &&
         pressMatches(press, search)
     )
-    return {
-      lines: linesOf(presses),
-      onLine,
-      shown,
-      rows: gridRows(shown, columns),
-    }
-  }, [query.data, filters, columns])
+    return { shown, rows: gridRows(shown, columns) }
+  }, [onLine, counter, search, columns])
 
   const filter = useCallback(
     (changes) => setFilters((before) => ({ ...before, ...changes })),
@@ -38,6 +37,8 @@ export default function usePressGrid() {
 
   return {
     ...view,
+    lines,
+    onLine,
     query,
     columns,
     filters,

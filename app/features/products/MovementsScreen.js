@@ -1,7 +1,6 @@
 import Card from '../../components/Card'
 import List from '../../components/List'
 import LoadState from '../../components/LoadState'
-import RefreshFailure from '../../components/RefreshFailure'
 import Screen from '../../components/Screen'
 import { t } from '../../contexts/language'
 import usePages from '../../hooks/usePages'
@@ -20,12 +19,7 @@ export default function MovementsScreen({ route }) {
           // No row takes the focus, so a keyboard scrolls the list itself.
           tabIndex={0}
           keyExtractor={({ seq }) => String(seq)}
-          header={
-            <>
-              <ProductName product={product} />
-              <RefreshFailure query={movements} />
-            </>
-          }
+          header={<ProductName product={product} />}
           renderItem={({ item }) => (
             <Card>
               <MovementRow movement={item} product={product} />

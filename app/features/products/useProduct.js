@@ -20,7 +20,10 @@ export default function useProduct(id) {
   // In the catalogue, an old answer would pass for as fresh as the last sync.
   const mayKeep = isStored || !isOutdated
   useEffect(() => {
-    if (mayKeep) catalogue().noteUse(product)
+    if (!mayKeep) return
+    // The search underneath then lists it as recent, which need not hold up this screen.
+    const timer = setTimeout(() => catalogue().noteUse(product))
+    return () => clearTimeout(timer)
   }, [mayKeep, product])
 
   return { query, product, readAt: isStored ? syncedAt : query.dataUpdatedAt }

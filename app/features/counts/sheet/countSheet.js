@@ -64,20 +64,26 @@ function withUnsent(line, item, userName) {
 // The lines as this phone's user sees them, newest first: the server's, with
 // the outbox's `items` on top. Such a line carries its item as `unsent`.
 export function linesInView(sheet, items, userName) {
-  const lines = new Map(sheet.lines)
+  const own = new Map()
   for (const item of isRunning(sheet.session) ? items : []) {
     const { productId } = item.body
-    const line = withUnsent(lines.get(productId), item, userName)
-    lines.delete(productId)
-    lines.set(productId, line)
+    const line = own.get(productId) ?? sheet.lines.get(productId)
+    own.delete(productId)
+    own.set(productId, withUnsent(line, item, userName))
   }
-  return [...lines.values()].filter((line) => line.entries.length > 0).reverse()
+  return [...sheet.lines.values()]
+    .filter(({ productId }) => !own.has(productId))
+    .concat([...own.values()])
+    .filter((line) => line.entries.length > 0)
+    .reverse()
 }
 
 // What the books hold and nobody has counted. A line that was taken out is among it again.
 export function uncountedOf({ sheet, lines }) {
   const counted = new Set(lines.map(({ productId }) => productId))
-  return [...new Map([...sheet.books, ...sheet.lines]).values()].filter(
-    (row) => row.expectedQty !== 0 && !counted.has(row.productId)
-  )
+  const left = new Map()
+  const note = (row, id) => counted.has(id) || left.set(id, row)
+  sheet.books.forEach(note)
+  sheet.lines.forEach(note)
+  return [...left.values()].filter((row) => row.expectedQty !== 0)
 }
