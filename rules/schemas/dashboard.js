@@ -1,12 +1,11 @@
 import * as z from 'zod'
 import { MAX_RANGE_DAYS } from '../reports/period.js'
-import { date, time } from './fields.js'
+import { date, productionDate, time } from './fields.js'
 
-export const productionDate = date.regex(/^2/, 'date_out_of_reach')
 export const shiftNumber = z.coerce.number().int().min(1).max(4)
 
 // A filter that is left blank, as in `?from=&to=&shift=`, is no filter.
-export const unlessBlank = (field) =>
+const unlessBlank = (field) =>
   z.preprocess((value) => value || undefined, field.optional()).optional()
 
 export const rangeInput = z.object({ from: productionDate, to: productionDate })

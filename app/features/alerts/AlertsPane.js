@@ -1,5 +1,4 @@
 import CardList from '../../components/CardList'
-import RefreshFailure from '../../components/RefreshFailure'
 import Section from '../../components/Section'
 import { t } from '../../contexts/language'
 import AlertCard from './AlertCard'
@@ -42,7 +41,6 @@ export default function AlertsPane() {
       header={
         <>
           <AlertFilters value={filter} onChange={setFilter} />
-          <RefreshFailure query={query} />
           <SilenceNotice />
         </>
       }

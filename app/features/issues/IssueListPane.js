@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import CardList from '../../components/CardList'
 import FloatingButton from '../../components/FloatingButton'
-import RefreshFailure from '../../components/RefreshFailure'
 import { t } from '../../contexts/language'
 import IssueCard from './IssueCard'
 import IssueFilters from './IssueFilters'
@@ -18,12 +17,7 @@ export default function IssueListPane() {
         items={issues}
         keyExtractor={(issue) => issue.id ?? issue.clientId}
         renderItem={({ item }) => <IssueCard issue={item} />}
-        header={
-          <>
-            <IssueFilters filters={filters} filter={filter} />
-            <RefreshFailure query={query} />
-          </>
-        }
+        header={<IssueFilters filters={filters} filter={filter} />}
         empty={
           isFiltered
             ? {

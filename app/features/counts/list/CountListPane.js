@@ -2,7 +2,6 @@ import { useState } from 'react'
 import CardList from '../../../components/CardList'
 import FilterChips from '../../../components/FilterChips'
 import FloatingButton from '../../../components/FloatingButton'
-import RefreshFailure from '../../../components/RefreshFailure'
 import { t } from '../../../contexts/language'
 import { useMay } from '../../../contexts/session'
 import useCountEvents from '../useCountEvents'
@@ -24,18 +23,15 @@ export default function CountListPane() {
         query={query}
         renderItem={({ item }) => <CountCard session={item} />}
         header={
-          <>
-            <FilterChips
-              label={t('panes.counts')}
-              value={filter}
-              onChange={setFilter}
-              options={Object.keys(sessionFilters).map((value) => ({
-                value,
-                label: t(`counts.filters.${value}`),
-              }))}
-            />
-            <RefreshFailure query={query} />
-          </>
+          <FilterChips
+            label={t('panes.counts')}
+            value={filter}
+            onChange={setFilter}
+            options={Object.keys(sessionFilters).map((value) => ({
+              value,
+              label: t(`counts.filters.${value}`),
+            }))}
+          />
         }
         empty={{
           icon: 'clipboard-outline',

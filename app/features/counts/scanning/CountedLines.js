@@ -2,7 +2,6 @@ import { useEffect, useMemo, useRef } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { differs } from '#rules/counts.js'
 import CardList from '../../../components/CardList'
-import RefreshFailure from '../../../components/RefreshFailure'
 import Section from '../../../components/Section'
 import Text from '../../../components/Text'
 import { t } from '../../../contexts/language'
@@ -65,7 +64,6 @@ export default function CountedLines({ query, count, isBusy, onPress }) {
       renderItem={({ item }) => <LineCard line={item} onPress={onPress} />}
       header={
         <>
-          <RefreshFailure query={query} />
           <CountNotice count={count} stages={['submitted', 'recount']} />
           <Section
             title={t('counts.countedHeading')}

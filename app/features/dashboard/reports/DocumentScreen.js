@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import FigureCards from '../../../components/FigureCards'
 import List from '../../../components/List'
-import RefreshFailure from '../../../components/RefreshFailure'
 import Screen from '../../../components/Screen'
 import { cellText, columnLabel } from '../documents/cells'
 import DocumentLine, { linesOf } from './DocumentLine'
@@ -39,7 +38,6 @@ export default function DocumentScreen({
         header={
           <>
             {controls}
-            <RefreshFailure query={query} />
             {figures && <FigureCards figures={figures} />}
           </>
         }
