@@ -8,18 +8,21 @@ onEachEngine('cures from several sources', (engine) => {
   async function setUp(t, bladderFields) {
     const floor = await openCuringFloor(t, engine)
     const press = await floor.addRunningPress(bladderFields)
-    const { load } = importerOf(floor.admin)
+    const { load, preview } = importerOf(floor.admin)
+    const fileOf = (...rows) =>
+      lines(
+        'pressCode,at,count',
+        ...rows.map((row) => [press.code, ...row].join())
+      )
     const row = { pressId: press.id, bladderId: press.bladder.id, defects: 0 }
     floor.setClock(at('14:30'))
     return {
       ...floor,
       press,
       load,
-      importCures: (time, count) =>
-        load(
-          'cures',
-          lines('pressCode,at,count', `${press.code},${time},${count}`)
-        ),
+      preview,
+      fileOf,
+      importCures: (time, count) => load('cures', fileOf([time, count])),
       saveTotal: (count) =>
         floor.technician.ok.put(MORNING_SHEET, { items: [{ ...row, count }] }),
     }
@@ -35,6 +38,48 @@ onEachEngine('cures from several sources', (engine) => {
     })
     assert.deepEqual(await floor.countsOf(press.bladder), [7])
     assert.deepEqual(await floor.outputOf(press), [['2026-03-10', 1, 7, 0]])
+  })
+
+  it("names the rows that may sum a controller's entries or date them differently", async (t) => {
+    const { press, feed, setClock, preview, fileOf } = await setUp(t)
+    setClock(at('23:00', 11))
+    for (const time of ['07:00', '07:11']) await feed(press, at(time), 1)
+    const overlapsOf = async (...rows) =>
+      (await preview('cures', fileOf(...rows))).overlaps.map(Object.values)
+    const morning = [2, press.code, at('06:00'), at('14:00')]
+
+    assert.deepEqual(await overlapsOf([at('08:00'), 1], [at('08:11'), 1]), [
+      [...morning, 2, 2],
+    ])
+    assert.deepEqual(await overlapsOf([at('13:59'), 36], [at('21:59'), 35]), [
+      [...morning, 36, 2],
+    ])
+    assert.deepEqual(await overlapsOf([at('14:00'), 36], [at('22:00'), 35]), [
+      [2, press.code, at('06:00'), at('22:00'), 36, 2],
+    ])
+    assert.deepEqual(
+      await overlapsOf([at('23:59'), 99], [at('22:59', 11), 98]),
+      [[2, press.code, at('06:00'), at('06:00', 11), 99, 2]]
+    )
+    assert.deepEqual(
+      await overlapsOf([at('07:00'), 1], [at('07:11'), 1], [at('07:22'), 1]),
+      []
+    )
+  })
+
+  it('leaves such rows out if asked, and otherwise says that it added them', async (t) => {
+    const { press, feed, setClock, load, fileOf, outputOf } = await setUp(t)
+    setClock(at('23:00'))
+    await feed(press, at('07:00'), 30)
+    const file = fileOf([at('13:59'), 36], [at('21:59'), 35])
+    const curesByShift = async () =>
+      (await outputOf(press)).map(([, , cures]) => cures)
+    const answer = { created: 1, updated: 0, unchanged: 1, overlapping: 1 }
+
+    assert.deepEqual(await load('cures', file, { skipOverlaps: true }), answer)
+    assert.deepEqual(await curesByShift(), [30, 35])
+    assert.deepEqual(await load('cures', file), answer)
+    assert.deepEqual(await curesByShift(), [66, 35])
   })
 
   it('takes back unchanged an export of cures that were imported under a sheet', async (t) => {

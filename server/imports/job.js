@@ -22,5 +22,5 @@ export async function planJob(db, records, job) {
   job.problems.refuseIfAny()
   const [created, updated] = [plan.created.length, plan.updated.length]
   const unchanged = records.length - created - updated
-  return { ...plan, counts: { created, updated, unchanged } }
+  return { ...plan, counts: { created, updated, unchanged, ...plan.counts } }
 }

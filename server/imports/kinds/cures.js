@@ -3,6 +3,7 @@ import { refusal } from '#rules/errors.js'
 import { cureProblem } from '#rules/cures.js'
 import { cureEntryInput } from '#rules/schemas/cures.js'
 import { isoTime } from '#rules/time.js'
+import { findOverlaps } from '../../cures/findOverlaps.js'
 import { ledgerRowsAt, momentOf } from '../../cures/ledgerRowsAt.js'
 import { recordCures } from '../../cures/recordCures.js'
 import { entryNumberOf, outputKinds } from '../exports/cureRows.js'
@@ -59,7 +60,7 @@ export default async function planCures(db, records, job) {
   const recordedAs = await recordedLookUp(db, placed)
   const entries = withoutRepeats(placed, recordedAs, problems)
 
-  const created = entries.flatMap((entry, index) => {
+  const fresh = entries.flatMap((entry, index) => {
     progress('comparing', index, entries.length)
     const { row, count, defects } = entry
     const recorded = recordedAs(entry)
@@ -78,8 +79,15 @@ export default async function planCures(db, records, job) {
     return after ? { row, after } : []
   })
 
+  problems.refuseIfAny()
+  const { rows, overlaps } = await findOverlaps(db, entries, fresh)
+  const created = job.options.skipOverlaps
+    ? fresh.filter(({ row }) => !rows.has(row))
+    : fresh
+  const counts = rows.size > 0 && { overlapping: rows.size }
+
   const inTimeOrder = aftersOf(created).sort((a, b) => a.at - b.at)
   const save = (trx) =>
     saveInParts(inTimeOrder, job, (part) => recordCures(trx, part))
-  return { created, updated: [], save }
+  return { created, updated: [], counts, notes: { overlaps }, save }
 }

@@ -1,3 +1,4 @@
+import { HOUR, isoTime } from '#rules/time.js'
 import { lines } from '#test/imports.js'
 
 const filled = ['filled']
@@ -38,8 +39,8 @@ const drawer = (name, path, buttons, more) =>
     ...more,
   })
 
-const importing = (name, ...rows) =>
-  at(name, 'imports?kind=products', {
+const importing = (name, kind, rows, more) =>
+  at(name, `imports?kind=${kind}`, {
     states: filled,
     async reach(office) {
       await office.page.locator('input[type=file]').setInputFiles({
@@ -49,7 +50,11 @@ const importing = (name, ...rows) =>
       })
       await office.see('Choose another file')
     },
+    ...more,
   })
+
+const lately = isoTime(Date.now() - 9 * HOUR)
+const totals = ['pressCode,at,count', `P-01,${lately},41`, `P-02,${lately},39`]
 
 export default [
   signedOut('sign-in', ''),
@@ -60,6 +65,7 @@ export default [
   at('home', ''),
   table('users'),
   drawer('user', 'users', ['Sofia Reyes']),
+  drawer('user-new', 'users', ['Register user', 'Save']),
   table('presses'),
   drawer('press', 'presses', ['P-12'], {
     states: ['filled', 'offline'],
@@ -75,19 +81,25 @@ export default [
   table('locations'),
   drawer('location', 'locations', ['CUR']),
   at('import', 'imports', { states: filled }),
-  importing('import-columns', 'Ref.;Name;Unit', 'CH-9;Talc;kg'),
-  importing(
-    'import-preview',
+  importing('import-columns', 'products', ['Ref.;Name;Unit', 'CH-9;Talc;kg']),
+  importing('import-preview', 'products', [
     'code;name;unit;minLevel',
     'CH-9;Talc;kg;2,5',
-    'CH-1042;Release agent;L;60'
-  ),
-  importing(
-    'import-problems',
+    'CH-1042;Release agent;L;60',
+  ]),
+  importing('import-problems', 'products', [
     'code;name;unit;barcode',
     'CH-9;Talc;kg;4.01E+12',
-    'CH-10;;kg;'
-  ),
+    'CH-10;;kg;',
+  ]),
+  importing('import-overlap', 'cures', totals),
+  importing('import-done', 'cures', totals, {
+    async act(office) {
+      await office.click('Yes, leave those rows out', 'radio')
+      await office.click('Import 2 rows')
+      await office.see('2 rows were left out')
+    },
+  }),
   at('export', 'imports', {
     states: filled,
     reach: (office) => office.click('Export', 'tab'),
@@ -102,6 +114,7 @@ export default [
   at('plant', 'plant', { states: ['filled', 'failing'] }),
   table('keys'),
   drawer('key', 'keys', ['New key']),
+  drawer('key-revoke', 'keys', ['Revoke ERP']),
   table('mail'),
   table('audit'),
 ]
