@@ -1,7 +1,7 @@
 import { isoTime } from '#rules/time.js'
 import { matching } from '../db/filters.js'
 import { readPage } from '../db/paging.js'
-import { holdingIndexedWords } from '../db/textIndex.js'
+import { rowsHolding } from '../db/textIndex.js'
 
 const toEntry = (row) => ({
   ...row,
@@ -11,11 +11,10 @@ const toEntry = (row) => ({
 
 export async function listAuditLog(db, { q, kind, ...page }) {
   const query = db
-    .selectFrom('auditLog')
+    .selectFrom(await rowsHolding(db, 'auditLog', q))
     .leftJoin('users', 'users.id', 'auditLog.userId')
     .selectAll('auditLog')
     .select('displayName as userName')
-    .$call(await holdingIndexedWords(db, 'auditLog', q))
     .$call(matching({ kind }))
   return readPage(query, { ...page, by: ['seq'], toItem: toEntry })
 }

@@ -42,11 +42,14 @@ async function insertBatches(trx, batches) {
 }
 
 async function rebuildSearchIndex(trx) {
-  const { entryOf, add } = indexerOf(trx)
-  const products = trx.selectFrom('products').select(['seq', 'searchText'])
-  const toEntry = ({ seq, searchText }) => ({ seq, entry: entryOf(searchText) })
-  for (const part of chunk(await products.execute(), ROWS_PER_STATEMENT))
-    await add(trx, part.map(toEntry))
+  const { entriesOf, add } = indexerOf(trx)
+  const products = await trx
+    .selectFrom('products')
+    .select(['id', 'searchText'])
+    .orderBy('seq')
+    .execute()
+  for (const part of chunk(products, ROWS_PER_STATEMENT))
+    await add(trx, entriesOf(trx, part))
 }
 
 async function writeTlsFiles(settings, files) {

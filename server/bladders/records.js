@@ -4,7 +4,7 @@ import { isoTime } from '#rules/time.js'
 import { matching } from '../db/filters.js'
 import { readPage } from '../db/paging.js'
 import { prepared } from '../db/prepared.js'
-import { holdingIndexedWords } from '../db/textIndex.js'
+import { rowsHolding } from '../db/textIndex.js'
 
 const byCode = ['bladders.sortKey', 'bladders.id']
 
@@ -15,9 +15,9 @@ export const bladderSorts = {
   cureCount: ['cureCount', ...byCode],
 }
 
-const selectBladders = (db) =>
+const selectBladders = (db, source = 'bladders') =>
   db
-    .selectFrom('bladders')
+    .selectFrom(source)
     .leftJoin('presses', 'presses.installedBladderId', 'bladders.id')
     .selectAll('bladders')
     .select(['presses.id as pressId', 'presses.code as pressCode'])
@@ -47,8 +47,7 @@ export async function listBladders(
   db,
   { q, state, size, installable, firstCode, lastCode, sort, ...page }
 ) {
-  const query = selectBladders(db)
-    .$call(await holdingIndexedWords(db, 'bladders', q))
+  const query = selectBladders(db, await rowsHolding(db, 'bladders', q))
     .$call(matching({ state, size }))
     .$if(Boolean(installable), onlyInstallable)
     .$if(Boolean(firstCode), withCode('>=', firstCode))

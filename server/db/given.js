@@ -8,24 +8,29 @@ const unpack = {
   postgres: (json, count) => sql`jsonb_array_elements(${json}) limit ${count}`,
 }
 
-// Runs `build(given)` over the rows, some thousands at a time, and joins the
-// answers. `given` is a table of that name, with the columns and SQL types of
-// `types`. The rows travel as one JSON value, so the SQL is short and always the same.
-export async function overRows(db, types, rows, build) {
+// Tables named "given" that hold the rows, some thousands each, with the columns and SQL
+// types of `types`. Each travels as one JSON value, so the SQL is short and always the same.
+export function givenTables(db, types, rows) {
   const names = Object.keys(types)
   const columns = sql.raw(
     names
       .map((name, at) => `cast(value ->> ${at} as ${types[name]}) as "${name}"`)
       .join(', ')
   )
-  const answers = []
-  for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
+  return chunk(rows, ROWS_PER_STATEMENT).map((part) => {
     const json = JSON.stringify(
       part.map((row) => names.map((name) => row[name]))
     )
-    const given = sql`(select ${columns} from ${unpack[db.engine](json, part.length)})`
-    answers.push(await build(given.as('given')).execute())
-  }
+    const source = unpack[db.engine](json, part.length)
+    return sql`(select ${columns} from ${source})`.as('given')
+  })
+}
+
+// Runs `build(given)` over each such table, and joins the answers.
+export async function overRows(db, types, rows, build) {
+  const answers = []
+  for (const given of givenTables(db, types, rows))
+    answers.push(await build(given).execute())
   return answers.flat()
 }
 

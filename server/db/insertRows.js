@@ -2,30 +2,41 @@ import { chunk, difference, pick, uniq } from 'es-toolkit'
 import { sql } from 'kysely'
 import { ROWS_PER_STATEMENT } from './given.js'
 
-const selectFromJson = {
-  // Without a "where", SQLite reads "on conflict" as part of a join.
-  sqlite(_table, columns, rows) {
-    const values = sql.raw(columns.map((_name, at) => `value ->> ${at}`).join())
-    const lists = rows.map((row) => columns.map((name) => row[name]))
-    return sql`select ${values} from jsonb_each(${JSON.stringify(lists)}) where true`
+const jsonForms = {
+  sqlite: {
+    pack: (columns, row) => columns.map((name) => row[name]),
+    value: (_name, at) => sql.raw(`value ->> ${at}`),
+    // Without a "where", SQLite reads "on conflict" as part of a join.
+    source: (_table, json) => sql`jsonb_each(${json}) where true`,
   },
-  postgres(table, columns, rows) {
-    const json = JSON.stringify(rows.map((row) => pick(row, columns)))
-    return sql`select ${sql.join(columns.map((name) => sql.id(name)))}
-      from json_populate_recordset(null::${sql.id(table)}, ${json})`
+  postgres: {
+    pack: (columns, row) => pick(row, columns),
+    value: (name) => sql.id(name),
+    source: (table, json) =>
+      sql`json_populate_recordset(null::${sql.id(table)}, ${json})`,
   },
 }
 
-// Inserts any number of rows: their `columns`, or else all their fields. A stored
-// row with the same values in the `unique` columns is overwritten, or gets
-// `merge(stored, given)` in each other column. Gives the columns in `returning`.
-export async function insertRows(trx, table, rows, options = {}) {
+// Rows as they travel to the database: their `columns`, or else all their fields.
+export function packRows(db, rows, columns = uniq(rows.flatMap(Object.keys))) {
+  const packed = rows.map((row) => jsonForms[db.engine].pack(columns, row))
+  const parts = chunk(packed, ROWS_PER_STATEMENT)
+  return { columns, parts: parts.map((part) => JSON.stringify(part)) }
+}
+
+// Each row also gets the values in `shared`. A stored row with the same values in
+// the `unique` columns is overwritten, or gets `merge(stored, given)` in each other
+// column. Gives the columns in `returning`.
+export async function insertPacked(trx, table, packed, options) {
   const {
-    columns = uniq(rows.flatMap(Object.keys)),
+    shared = {},
     unique,
     merge = (_stored, given) => given,
     returning,
   } = options
+  const { value, source } = jsonForms[trx.engine]
+  const columns = [...packed.columns, ...Object.keys(shared)]
+  const values = [...packed.columns.map(value), ...Object.values(shared)]
   let insert = trx.insertInto(table).columns(columns)
   if (returning) insert = insert.returning(returning)
   if (unique) {
@@ -38,9 +49,13 @@ export async function insertRows(trx, table, rows, options = {}) {
     )
   }
   const answers = []
-  for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
-    const source = selectFromJson[trx.engine](table, columns, part)
-    answers.push(await insert.expression(source).execute())
+  for (const json of packed.parts) {
+    const rows = sql`select ${sql.join(values)} from ${source(table, json)}`
+    answers.push(await insert.expression(rows).execute())
   }
   return answers.flat()
 }
+
+// Inserts any number of rows. It takes the options of both of the above.
+export const insertRows = (trx, table, rows, options = {}) =>
+  insertPacked(trx, table, packRows(trx, rows, options.columns), options)

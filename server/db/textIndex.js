@@ -20,13 +20,16 @@ async function proposedKeys(db, table, q) {
   return tooMany ? null : keys
 }
 
-// As `holdingWords`, for a table that is too long to read through.
-export async function holdingIndexedWords(db, table, q) {
+// To select from, in place of a table too long to read through: its rows that hold every word of `q`.
+export async function rowsHolding(db, table, q) {
   const keys = await proposedKeys(db, table, q)
-  return (query) =>
-    query
-      .$call(holdingWords(`${table}.searchText`, q))
-      .$if(Boolean(keys), (all) =>
-        all.where(`${table}.${keyOfTable[table]}`, 'in', keys)
-      )
+  // The limit cuts nothing. It makes SQLite start from these rows, whatever the other filters.
+  const onlyProposed = (rows) =>
+    rows.where(keyOfTable[table], 'in', keys).limit(Number.MAX_SAFE_INTEGER)
+  return db
+    .selectFrom(table)
+    .selectAll()
+    .$call(holdingWords('searchText', q))
+    .$if(Boolean(keys), onlyProposed)
+    .as(table)
 }

@@ -1,12 +1,10 @@
 import { isNil, omitBy } from 'es-toolkit'
+import { english } from '#rules/english.js'
 import { refusal } from '#rules/errors.js'
 import { excerptOf } from '#rules/text.js'
 import { validate } from '#rules/validation.js'
-import { wordsIn } from '#rules/words.js'
 
 const MAX_PROBLEMS = 200
-
-const english = wordsIn('en')
 
 // What is wrong with one cell, before it is known where the cell stands.
 export class Fault {

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { sortBy } from 'es-toolkit'
 import { sql } from 'kysely'
-import { overRows } from '../db/given.js'
+import { fromGiven, givenTables } from '../db/given.js'
 import { gramsToStore } from './searchGrams.js'
 
 const USUAL_AUTOMERGE = 4
@@ -23,18 +22,28 @@ async function mergeSome(trx) {
 }
 
 const sqlite = {
-  entryOf: gramsToStore,
-  add: (trx, entries) =>
-    overRows(
-      trx,
-      { seq: 'bigint', entry: 'text' },
-      sortBy(entries, ['seq']),
-      (given) =>
-        trx
-          .replaceInto('productSearch')
-          .columns(['rowid', 'text'])
-          .expression(trx.selectFrom(given).selectAll())
+  entriesOf: (db, products) =>
+    givenTables(
+      db,
+      { id: 'text', grams: 'text' },
+      products.map(({ id, searchText }) => ({
+        id,
+        grams: gramsToStore(searchText),
+      }))
     ),
+  async add(trx, entries) {
+    for (const given of entries) {
+      const rows = fromGiven(trx, given, 'products')
+        .whereRef('products.id', '=', 'given.id')
+        .select(['seq', 'grams'])
+        .orderBy('seq')
+      await trx
+        .replaceInto('productSearch')
+        .columns(['rowid', 'text'])
+        .expression(rows)
+        .execute()
+    }
+  },
   async untidily(trx, work) {
     await command(trx, 'automerge', 0)
     await work()
@@ -46,7 +55,7 @@ const sqlite = {
 }
 
 const postgres = {
-  entryOf: () => null,
+  entriesOf: () => [],
   async add() {},
   async untidily(trx, work) {
     await sql`set local gin_pending_list_limit = '1GB'`.execute(trx)
@@ -57,7 +66,7 @@ const postgres = {
     sql`select gin_clean_pending_list('products_by_text')`.execute(db),
 }
 
-// How products get into the search index. `add` takes `{ seq, entry }`, with the
-// `entryOf` a search text. Many go in quicker `untidily`: they are found at once,
-// but slowly until `tidy` has run, which holds up no write.
+// How saved products get into the search index: `add` takes their `entriesOf`.
+// Many go in quicker `untidily`. They are then found at once, but slowly until
+// `tidy` has run, which holds up no write.
 export const indexerOf = ({ engine }) => ({ sqlite, postgres })[engine]

@@ -1,3 +1,4 @@
+import { chunk, noop } from 'es-toolkit'
 import { found, refusal } from '#rules/errors.js'
 import { barcodeKey } from '#rules/barcodes.js'
 import { searchKeys } from '#rules/productSearch.js'
@@ -7,10 +8,12 @@ import { recordChange } from '../audit/recordChange.js'
 import { refuseTakenCode } from '../db/codes.js'
 import { overTexts } from '../db/given.js'
 import { newId } from '../db/ids.js'
-import { insertRows } from '../db/insertRows.js'
+import { insertPacked, packRows } from '../db/insertRows.js'
 import { indexerOf } from './indexProducts.js'
 import { findProduct } from './records.js'
 import { nextVersion, summariseProducts } from './summarise.js'
+
+const PRODUCTS_PER_DRAFT = 1000
 
 // Gives `{ index, error }` for each product whose barcode would be another's once
 // all were saved. Two products may swap theirs.
@@ -55,50 +58,58 @@ const rowOf = (product) => ({
   ...searchKeys(product),
 })
 
-// The part of saving that needs no write. It holds until a product changes.
-export async function draftProducts(db, products) {
-  const ids = products.map(({ id }) => id).filter(Boolean)
-  const stored = await overTexts(db, ids, (wanted) =>
+async function draftOf(db, products) {
+  const storedIds = products.map(({ id }) => id).filter(Boolean)
+  const stored = await overTexts(db, storedIds, (ids) =>
     db
       .selectFrom('products')
-      .select(['id', 'barcodeKey', 'searchText'])
-      .where('id', 'in', wanted)
+      .select(['id', 'searchText'])
+      .where('id', 'in', ids)
   )
-  const storedById = new Map(stored.map((row) => [row.id, row]))
-  return products.map(rowOf).map((row) => {
-    const before = storedById.get(row.id)
-    const isIndexed = before?.searchText === row.searchText
-    return {
-      row,
-      isStored: Boolean(before),
-      freesBarcode: Boolean(before) && before.barcodeKey !== row.barcodeKey,
-      entry: isIndexed ? null : indexerOf(db).entryOf(row.searchText),
-    }
-  })
+  const indexedText = new Map(stored.map((row) => [row.id, row.searchText]))
+  const rows = products.map(rowOf)
+  const unindexed = rows.filter(
+    ({ id, searchText }) => searchText !== indexedText.get(id)
+  )
+  return {
+    ids: rows.map(({ id }) => id),
+    storedIds,
+    packed: packRows(db, rows),
+    entries: indexerOf(db).entriesOf(db, unindexed),
+  }
 }
 
-export async function saveDrafts(trx, drafts) {
-  const idsWhere = (flag) =>
-    drafts.filter((draft) => draft[flag]).map(({ row }) => row.id)
-  await overTexts(trx, idsWhere('freesBarcode'), (ids) =>
-    trx.updateTable('products').set({ barcodeKey: null }).where('id', 'in', ids)
-  )
-  const version = await nextVersion(trx)
-  const saved = await insertRows(
+// The part of saving that needs no write. The drafts hold until a product is changed.
+export async function draftProducts(db, products) {
+  const drafts = []
+  for (const part of chunk(products, PRODUCTS_PER_DRAFT))
+    drafts.push(await draftOf(db, part))
+  return drafts
+}
+
+export async function saveDrafts(trx, drafts, onSaved = noop) {
+  // All give up their barcodes first, as they may swap them.
+  await overTexts(
     trx,
-    'products',
-    drafts.map(({ row }) => ({ version, ...row })),
-    { unique: ['id'], returning: ['id', 'seq'] }
+    drafts.flatMap(({ storedIds }) => storedIds),
+    (ids) =>
+      trx
+        .updateTable('products')
+        .set({ barcodeKey: null })
+        .where('id', 'in', ids)
   )
-  const seqById = new Map(saved.map(({ id, seq }) => [id, seq]))
-  await indexerOf(trx).add(
-    trx,
-    drafts
-      .filter(({ entry }) => entry)
-      .map(({ row, entry }) => ({ seq: seqById.get(row.id), entry }))
-  )
-  await summariseProducts(trx, idsWhere('isStored'))
-  return drafts.map(({ row }) => row.id)
+  const options = {
+    shared: { version: await nextVersion(trx) },
+    unique: ['id'],
+  }
+  const savedIds = []
+  for (const { ids, storedIds, packed, entries } of drafts) {
+    await insertPacked(trx, 'products', packed, options)
+    await indexerOf(trx).add(trx, entries)
+    await summariseProducts(trx, storedIds)
+    onSaved(savedIds.push(...ids))
+  }
+  return savedIds
 }
 
 // Adds the products that have no `id`, and overwrites the others. Each is whole,

@@ -1,9 +1,12 @@
 import { Refusal } from '#rules/errors.js'
 import { openDatabase } from '../db/database.js'
 
+// Connecting to PostgreSQL takes as long as a short task. Its pool lets go of idle connections by itself.
+const keptOpen = new Map()
+
 export default async function perform({ location, url, input }) {
   const { default: task } = await import(url)
-  const db = await openDatabase(location)
+  const db = keptOpen.get(location) ?? (await openDatabase(location))
   try {
     return { result: await task(db, input) }
   } catch (error) {
@@ -13,6 +16,7 @@ export default async function perform({ location, url, input }) {
       ? { refused: { ...body, status } }
       : { failed: { message, stack, code } }
   } finally {
-    await db.close()
+    if (db.engine === 'postgres') keptOpen.set(location, db)
+    else await db.close()
   }
 }

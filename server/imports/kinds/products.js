@@ -14,7 +14,6 @@ import {
   compareRecords,
   valuesIn,
 } from '../planning/compareRecords.js'
-import { saveInParts } from '../planning/saveInParts.js'
 
 const asProduct = (row) =>
   row && { ...row, minLevel: fromThousandths(row.minLevel) }
@@ -34,15 +33,10 @@ export default async function planProducts(db, records, job) {
   const indexer = indexerOf(db)
   const prepare = once(() => draftProducts(db, aftersOf(changes)))
 
-  // The changed ones go first and together, as they may give up or swap barcodes.
   async function save(trx) {
     const drafts = await prepare()
-    await indexer.untidily(trx, async () => {
-      await saveDrafts(trx, drafts.slice(0, updated.length))
-      await saveInParts(drafts.slice(updated.length), job, (part) =>
-        saveDrafts(trx, part)
-      )
-    })
+    const onSaved = (done) => job.progress('saving', done, changes.length)
+    await indexer.untidily(trx, () => saveDrafts(trx, drafts, onSaved))
     await auditUpdates(trx, job, 'product', updated)
   }
   return { created, updated, prepare, save, tidy: indexer.tidy }
