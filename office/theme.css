@@ -12,6 +12,10 @@ body {
   border-color: var(--outline);
 }
 
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background: var(--outline);
+}
+
 .mantine-Drawer-title,
 .mantine-Modal-title {
   font: 22px var(--mantine-font-family-headings);
@@ -31,6 +35,7 @@ body {
   background: var(--card);
   color: var(--heading);
   font-weight: 600;
+  white-space: nowrap;
 }
 .record-table tr > :first-child {
   padding-left: var(--mantine-spacing-md);

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs'
 import { t } from '../services/words.js'
 
-export const formatNumber = new Intl.NumberFormat('en', {
-  maximumFractionDigits: 3,
-}).format
+const numbers = new Intl.NumberFormat('en', { maximumFractionDigits: 3 })
+
+export const formatNumber = (value) => numbers.format(value).replace('-', '−')
 
 export const formatTime = (time) => dayjs(time).format('D MMM YYYY, HH:mm')
 

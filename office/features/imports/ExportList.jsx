@@ -22,6 +22,7 @@ export default function ExportList() {
       aria-label={t(`imports.export.${end}`)}
       leftSection={<Text size="xs">{t(`imports.export.${end}`)}</Text>}
       leftSectionWidth={48}
+      w={180}
       value={dates[end] ?? ''}
       onChange={(event) =>
         setDates({ ...dates, [end]: event.target.value || undefined })
@@ -36,11 +37,10 @@ export default function ExportList() {
       </Text>
       {importKinds.map((kind) => (
         <Fragment key={kind}>
-          <Divider my="md" />
+          <Divider my="sm" />
           <Group justify="space-between">
             <KindLabel kind={kind} />
-            <Group gap="sm" ml="auto">
-              {kind === 'cures' && dateInputs}
+            <Group gap="sm">
               {fileFormats.map((format) => (
                 <DownloadButton
                   key={format}
@@ -56,6 +56,11 @@ export default function ExportList() {
               ))}
             </Group>
           </Group>
+          {kind === 'cures' && (
+            <Group gap="sm" justify="flex-end" mt="xs">
+              {dateInputs}
+            </Group>
+          )}
         </Fragment>
       ))}
     </Card>

@@ -22,7 +22,8 @@ export default function ReadingOptions({ job }) {
       data={data}
       value={value}
       onChange={(chosen) => setOptions(changesFor(chosen))}
-      w={width}
+      flex="1 1 130px"
+      maw={width}
     />
   )
   const styleChoice = (name, styles) =>

@@ -44,7 +44,7 @@ const revokeColumn = (onRevoke) => ({
     ) : (
       <Button
         variant="default"
-        size="xs"
+        size="compact-xs"
         aria-label={t('keys.revokeNamed', { name: key.name })}
         onClick={() => onRevoke(key)}>
         {t('keys.revoke')}

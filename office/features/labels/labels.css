@@ -79,7 +79,11 @@
   display: flex;
   flex-wrap: wrap;
   gap: 24px;
-  zoom: 0.515;
+  zoom: 0.58;
+  /* Two sheets side by side. */
+  @media (min-width: 90em) {
+    zoom: 0.515;
+  }
 }
 .label-preview .label-sheet {
   border-radius: 6px;

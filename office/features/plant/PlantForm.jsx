@@ -70,7 +70,6 @@ export default function PlantForm({ plant }) {
                   </Text>
                 }
                 rightSectionWidth={48}
-                maw={200}
                 {...form.field(path)}
               />
             ))}

@@ -1,7 +1,10 @@
+import { Text } from '@mantine/core'
+import { useState } from 'react'
 import { colors, pressStatusColors } from '#rules/theme.js'
 import RecordPage from '../../components/RecordPage.jsx'
 import Tag from '../../components/Tag.jsx'
 import Time from '../../components/Time.jsx'
+import ViewSwitch from '../../components/ViewSwitch.jsx'
 import { t } from '../../services/words.js'
 import PressDrawer from './PressDrawer.jsx'
 
@@ -10,6 +13,15 @@ const statusTag = ({ retired, status }) =>
     <Tag color={colors.muted}>{t('fields.retired')}</Tag>
   ) : (
     <Tag color={pressStatusColors[status]}>{t(`pressStatuses.${status}`)}</Tag>
+  )
+
+const bladderCell = ({ bladder }) =>
+  bladder ? (
+    `${bladder.code} · ${bladder.size}`
+  ) : (
+    <Text span inherit c="dimmed">
+      {t('common.none')}
+    </Text>
   )
 
 const columns = [
@@ -22,17 +34,20 @@ const columns = [
   },
   {
     title: t('presses.bladder'),
-    cell: ({ bladder }) => bladder && `${bladder.code} · ${bladder.size}`,
+    cell: bladderCell,
   },
 ]
 
 export default function PressesPage() {
+  const [filters, setFilters] = useState({})
   return (
     <RecordPage
       name="presses"
       path="/presses/register"
+      filters={{ retired: false, ...filters }}
       columns={columns}
-      Editor={PressDrawer}
-    />
+      Editor={PressDrawer}>
+      <ViewSwitch flags={['retired']} filters={filters} onChange={setFilters} />
+    </RecordPage>
   )
 }

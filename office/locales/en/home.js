@@ -38,7 +38,7 @@ export default {
       },
       cures: {
         title: 'Record the first cures',
-        help: 'From press controllers with an API key, or on the cure sheet in the app.',
+        help: 'From press controllers, or the cure sheet in the app.',
       },
     },
     ways: {

@@ -109,7 +109,7 @@ export default {
       add: 'Add',
       change: 'Change',
       more: 'And %{number} more.',
-      nothing: 'The plant already has everything in this file.',
+      nothing: 'This file would change nothing.',
       noRows: 'The file has headings, but no rows below them.',
       totalRow: 'Row %{row} is a total, and is left out.',
       submit: { one: 'Import 1 row', other: 'Import %{number} rows' },

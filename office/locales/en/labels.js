@@ -25,7 +25,7 @@ export default {
       other: 'Label %{number} of a used sheet',
     },
     line: 'Line %{line}',
-    bladder: '%{size} · %{cureLimit} cures',
+    bladder: '%{size} · limit\u00a0%{cureLimit}',
     more: 'There are more. Print these, then go to the next page.',
     empty: 'Nothing of this kind is registered yet.',
   },

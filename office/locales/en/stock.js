@@ -1,7 +1,7 @@
 export default {
   products: {
     intro:
-      'Levels follow from the ERP, imports and counts. Open a product to set one by hand.',
+      'Low means that one location is under the minimum. Open a product for its levels.',
     add: 'Add product',
     named: 'Product %{code}',
     search: 'Search code, name or barcode',
