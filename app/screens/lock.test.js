@@ -60,7 +60,10 @@ test('locks at 5:00 away but not at 4:59, and on a cold start, unless the phone 
   await tap('Unlock')
   await screen.findByText('New password')
   expect(authenticateAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({ disableDeviceFallback: false })
+    expect.objectContaining({
+      cancelLabel: 'Cancel',
+      disableDeviceFallback: false,
+    })
   )
 
   // As iOS does for a background task.

@@ -41,7 +41,7 @@ const textOf = (blob) =>
 const errorBodyOf = async ({ data } = {}) =>
   (data instanceof Blob ? JSON.parse(await textOf(data)) : data)?.error
 
-export async function request(config) {
+async function request(config) {
   const { serverUrl, token } = useSession.getState()
   const isSameSession = () => useSession.getState().token === token
   const readAddress = !config.method && axios.getUri(config)

@@ -18,6 +18,10 @@ const pauseAfter = (failures) =>
 
 const setLive = (isLive) => useConnection.setState({ isLive })
 
+// On iOS, a stream that breaks before its first read neither ends nor heeds an abort.
+const untilAborted = (signal) =>
+  new Promise((resolve) => signal.addEventListener('abort', resolve))
+
 async function readEvents({ serverUrl, token }, signal, onHeard) {
   const cursor = await readAlertCursor()
   const response = await fetch(`${serverUrl}/api/events`, {
@@ -67,9 +71,13 @@ export function runEventStream() {
   async function connect() {
     if (connection || isStopped) return
     connection = new AbortController()
+    const { signal } = connection
     expectWord()
     // Whatever the cause, the answer is to ask the server and to try again.
-    await readEvents(session, connection.signal, expectWord).catch(() => {})
+    await Promise.race([
+      readEvents(session, signal, expectWord).catch(() => {}),
+      untilAborted(signal),
+    ])
     connection.abort()
     connection = null
     clearTimeout(timer)

@@ -8,6 +8,8 @@ const a4 = {
   width: 595,
   height: 842,
   margins: { top: 40, right: 40, bottom: 40, left: 40 },
+  // Android would print in the phone's own text size.
+  textZoom: 100,
 }
 
 // The receiving app may read a file long after the share sheet has closed.
