@@ -32,6 +32,11 @@ const keepsToItself = (part) => ({
   },
 })
 
+const themeColours = {
+  selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+  message: 'Colours come from rules/theme.js.',
+}
+
 // A phone has only these of a browser's globals.
 const onPhones = [
   ...['AbortController', 'Blob', 'FileReader', 'FormData', 'URL'],
@@ -42,28 +47,42 @@ const onPhones = [
 ]
 const message = 'Browsers and Jest have this, but on phones it fails.'
 
+// Such as `map.values().filter(…)`.
+const iteratorHelper =
+  'MemberExpression[property.name!="next"] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]'
+
 const runsOnPhones = {
   files: ['{app,rules}/**/*.js'],
   ignores: [
     '**/*.{web,test,config}.js',
     'app/{public,plugins}/*',
+    'rules/theme.js',
     // Only the server and the back office check a time zone.
     'rules/schemas/plant.js',
   ],
   rules: {
     'no-restricted-globals': [
       'error',
-      ...Object.keys(globals.browser)
+      ...[...Object.keys(globals.browser), 'Iterator', 'FinalizationRegistry']
         .filter((name) => !onPhones.includes(name))
         .map((name) => ({ name, message })),
     ],
     'no-restricted-properties': [
       'error',
       { property: 'toSorted', message },
+      { property: 'formatToParts', message },
+      { object: 'RegExp', property: 'escape', message },
       { object: 'Array', property: 'fromAsync', message },
       { object: 'Map', property: 'groupBy', message },
       { object: 'Object', property: 'groupBy', message },
       { object: 'Intl', allowProperties: ['NumberFormat'], message },
+    ],
+    'no-restricted-syntax': [
+      'error',
+      themeColours,
+      { selector: iteratorHelper, message },
+      { selector: 'Literal[regex.flags=/v/]', message },
+      { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message },
     ],
   },
 }
@@ -104,13 +123,7 @@ export default [
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
-          message: 'Colours come from rules/theme.js.',
-        },
-      ],
+      'no-restricted-syntax': ['error', themeColours],
     },
   },
   {

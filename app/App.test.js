@@ -7,7 +7,9 @@ import { BackHandler, Platform } from 'react-native'
 import { tap, type, withDemoPlant } from '#jest/phone'
 import { HOUR, MINUTE, isoTime } from '#rules/time.js'
 import { useSession } from './contexts/session'
+import navigationRef from './navigation/navigationRef'
 import { plantNow, setClock } from './services/clock'
+import { useOutbox } from './services/outbox'
 import photoStore from './services/outbox/photoStore'
 import {
   changePassword,
@@ -69,6 +71,28 @@ test('a 403 wipes the token and the cache, but not an unsent report', async () =
   await waitFor(async () => expect(await storedKeys('cache.')).toEqual([]))
   expect(await SecureStore.getItemAsync('session.token')).toBeNull()
   expect(await storedKeys('outbox.')).toHaveLength(1)
+})
+
+test('an unsent report outlives a screen that crashes', async () => {
+  await plant.openAppAs('technician')
+  await screen.findByText('P-01')
+  await plant.setFaults({ offline: true })
+  await tap('Report issue')
+  await tap('Burst', 'radio')
+  await tap(/Send report|Save and send/)
+  await screen.findByText('pending')
+
+  const log = jest.spyOn(console, 'error').mockImplementation()
+  // That screen cannot be drawn without the id of a press.
+  await act(async () => navigationRef.navigate('Press'))
+  await screen.findByText('This screen stopped working')
+  log.mockRestore()
+  expect(useOutbox.getState().items).toHaveLength(1)
+  await plant.setFaults({ offline: false })
+  await waitFor(() => expect(useOutbox.getState().items).toEqual([]))
+  await tap('Retry')
+  await tap(/Issues/, 'tab')
+  await screen.findByText(/has burst/)
 })
 
 test('a report waits for the photos that the picker is still copying', async () => {

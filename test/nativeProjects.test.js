@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict'
 import { execSync } from 'node:child_process'
-import { cpSync, readFileSync, rmSync } from 'node:fs'
+import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
 import { after, before, describe, it } from 'node:test'
+import { difference, uniq } from 'es-toolkit'
 import { expoEnv } from '../scripts/builds.js'
 import { root } from '../scripts/steps.js'
+
+const MANIFEST = 'android/app/src/main/AndroidManifest.xml'
+const LIBRARY_MANIFEST = 'android/src/main/AndroidManifest.xml'
+const INFO = 'ios/Treadshift/Info.plist'
 
 // A copy, so that a developer's own android/ and ios/ stay untouched.
 const copy = join(root, '.cache/prebuild')
@@ -38,7 +43,7 @@ describe('the native projects that expo prebuild writes', () => {
   after(removeCopy)
 
   it('ask Android only for what the app uses, with no backup', () => {
-    const manifest = read('android/app/src/main/AndroidManifest.xml')
+    const manifest = read(MANIFEST)
     assert.deepEqual(allOf(/permission\.(\w+)"\/>/g, manifest), [
       'CAMERA',
       'INTERNET',
@@ -61,6 +66,46 @@ describe('the native projects that expo prebuild writes', () => {
     )
   })
 
+  it('gain no other permission from the manifests of the libraries', () => {
+    const manifests = Object.keys(JSON.parse(read('package.json')).dependencies)
+      .map((name) => join(root, 'node_modules', name, LIBRARY_MANIFEST))
+      .filter(existsSync)
+      .map((path) => readFileSync(path, 'utf8'))
+    const named = (text) =>
+      uniq(allOf(/<uses-permission[^>]*permission\.(\w+)/g, text))
+    assert.deepEqual(
+      difference(named(manifests.join()), named(read(MANIFEST))),
+      [
+        'ACCESS_NETWORK_STATE',
+        'ACCESS_WIFI_STATE',
+        'POST_NOTIFICATIONS',
+        'RECEIVE_BOOT_COMPLETED',
+      ]
+    )
+  })
+
+  it('have their identifier, icons, splash screen, link scheme and background task', () => {
+    const resources = 'android/app/src/main/res'
+    for (const [path, part] of [
+      ['android/app/build.gradle', /applicationId 'com.treadshift.app'/],
+      [`${resources}/mipmap-anydpi-v26/ic_launcher.xml`, /<monochrome/],
+      [`${resources}/values/styles.xml`, /@drawable\/splashscreen_logo/],
+      [
+        'ios/Treadshift.xcodeproj/project.pbxproj',
+        /PRODUCT_BUNDLE_IDENTIFIER = "?com.treadshift.app/,
+      ],
+      [
+        'ios/Treadshift/Images.xcassets/AppIcon.appiconset/Contents.json',
+        /\.png/,
+      ],
+      ['ios/Treadshift/SplashScreen.storyboard', /image="SplashScreenLogo"/],
+      [INFO, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>treadshift</],
+      [INFO, /UIBackgroundModes<\/key>.*<string>processing</s],
+      [INFO, /BGTaskSchedulerPermittedIdentifiers/],
+    ])
+      assert.match(read(path), part)
+  })
+
   it('carry a build number that rises with the version', () => {
     const [, code, name] = read('android/app/build.gradle').match(
       /versionCode (\d+)\s+versionName "(.+)"/
@@ -68,7 +113,7 @@ describe('the native projects that expo prebuild writes', () => {
     const [major, minor, patch] = name.split('.').map(Number)
     assert.equal(Number(code), major * 1e6 + minor * 1e3 + patch)
     assert.match(
-      read('ios/Treadshift/Info.plist'),
+      read(INFO),
       new RegExp(`CFBundleVersion</key>\\s*<string>${code}<`)
     )
   })
@@ -82,7 +127,7 @@ describe('the native projects that expo prebuild writes', () => {
   })
 
   it('ask iOS only for what the app uses, each with its reason', () => {
-    const info = read('ios/Treadshift/Info.plist')
+    const info = read(INFO)
     const explained = allOf(
       /NS(\w+)UsageDescription<\/key>\s*<string>Treadshift /g,
       info
