@@ -2,6 +2,7 @@ import { leaveDates } from './leave.js'
 import { may } from './permissions.js'
 import { reasonText } from './presses.js'
 import { identityKey } from './text.js'
+import { numberText } from './text.js'
 import { SECOND } from './time.js'
 
 // The badge counts no further.
@@ -12,9 +13,6 @@ export const HEARTBEAT_EVERY = 10 * SECOND
 const supervisors = () => ['supervisor']
 const onPress = (key, { pressCode }) => (pressCode ? `${key}OnPress` : key)
 const urgentIf = (isUrgent) => (isUrgent ? 'urgent' : 'normal')
-
-const figure = (value, language) =>
-  value.toLocaleString(language, { maximumFractionDigits: 3 }).replace('-', '−')
 
 // One row for each type of alert.
 //   topic: the filter that lists it.
@@ -88,8 +86,8 @@ export const alertTypes = {
       title: t('alertText.lowStock.title', params),
       body: t('alertText.lowStock.body', {
         ...params,
-        qty: figure(params.qty, language),
-        minLevel: figure(params.minLevel, language),
+        qty: numberText(params.qty, language),
+        minLevel: numberText(params.minLevel, language),
       }),
     }),
   },

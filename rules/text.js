@@ -31,6 +31,15 @@ export function compareNaturally(left, right) {
   return Number(a > b) - Number(a < b)
 }
 
+const numberFormats = {}
+
+export function numberText(value, language) {
+  numberFormats[language] ??= new Intl.NumberFormat(language, {
+    maximumFractionDigits: 3,
+  })
+  return numberFormats[language].format(value).replace('-', '−')
+}
+
 const EXCERPT_LENGTH = 140
 
 export function excerptOf(text) {

@@ -1,19 +1,12 @@
 import dayjs from 'dayjs'
 import 'dayjs/locale/es'
 import 'dayjs/locale/vi'
+import { numberText } from '#rules/text.js'
 import { DAY, HOUR, MINUTE } from '#rules/time.js'
 import { currentLanguage, t } from '../contexts/language'
 import { plantNow } from '../services/clock'
 
-const numberFormats = {}
-
-export function formatNumber(value) {
-  const language = currentLanguage()
-  numberFormats[language] ??= new Intl.NumberFormat(language, {
-    maximumFractionDigits: 3,
-  })
-  return numberFormats[language].format(value).replace('-', '−')
-}
+export const formatNumber = (value) => numberText(value, currentLanguage())
 
 export const formatSigned = (value) =>
   (value > 0 ? '+' : '') + formatNumber(value)
