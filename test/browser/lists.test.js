@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { isEqual, range } from 'es-toolkit'
+import { moveTo } from '#test/browser.js'
 import { openDemo } from '#test/demo.js'
 import { eventually } from '#test/eventually.js'
 
@@ -40,4 +41,48 @@ test('a keyboard and a screen reader meet the rows of a long list in their order
   await page.mouse.wheel(0, -3000)
   await phone.type('Press or bladder', 'P-7')
   await eventually(() => readsInOrder('P-70'))
+})
+
+test('a list or a record whose refresh meets a server error says so once, until it is read again', async (t) => {
+  const demo = await openDemo(t)
+  const { ok } = await demo.clientOf('supervisor')
+  const idAt = async (path) => (await ok.get(path)).items[0].id
+  const phone = await demo.phoneOf('supervisor')
+  const { page } = phone
+  const notice = /^Not refreshed, stale since/
+  const fault = { status: 500, json: { error: { code: 'server_error' } } }
+
+  async function noticesOnReturn() {
+    await phone.setHidden(true)
+    await phone.setHidden(false)
+    return phone.text(notice).count()
+  }
+
+  for (const [path, content, failing] of [
+    ['/?pane=dashboard', 'Cures per shift', /dashboard/],
+    ['/?pane=issues', 'Steam leak at', /issues/],
+    ['/?pane=search', /\d+ on this phone/, /products/],
+    [`/products/${await idAt('/products')}`, 'By location', /products/],
+    [`/issues/${await idAt('/issues')}`, 'Timeline', /issues/],
+    [`/presses/${demo.presses['P-12'].id}`, 'Press P-12', /presses/],
+    [
+      `/bladders/${await idAt('/bladders?q=B-204')}`,
+      'Bladder B-204',
+      /bladders\/[^/]+$/,
+    ],
+    [
+      `/counts/${await idAt('/count-sessions?status=submitted')}`,
+      'Close count',
+      /count-sessions/,
+    ],
+  ]) {
+    await moveTo(page, path)
+    await phone.see(content)
+    await page.route(failing, (route) => route.fulfill(fault))
+    await eventually(noticesOnReturn)
+    await phone.see(content)
+    assert.equal(await phone.text(notice).count(), 1, path)
+    await page.unrouteAll({ behavior: 'wait' })
+    await eventually(async () => (await noticesOnReturn()) === 0)
+  }
 })

@@ -1,5 +1,6 @@
 import sharedLocales from '#rules/locales/index.js'
 import { createTranslator, languages } from '#rules/translator.js'
+import { moveTo } from '#test/browser.js'
 import { asOffice } from '#test/office.js'
 import { asPhone } from '#test/phone.js'
 import appLocales from '../../app/locales/index.js'
@@ -9,12 +10,6 @@ const i18n = createTranslator(sharedLocales, appLocales)
 export const wordsIn = (locale) => (key, params) =>
   i18n.t(key, { ...params, locale })
 
-// Runs in the page. Much cheaper than loading it again.
-function moveTo(path) {
-  history.pushState(null, '', path)
-  dispatchEvent(new PopStateEvent('popstate'))
-}
-
 // By way of another screen, so that this one starts afresh.
 async function movePhoneOn(phone, path, { t, settle }) {
   async function answer(word) {
@@ -22,20 +17,20 @@ async function movePhoneOn(phone, path, { t, settle }) {
     if (await button.isVisible()) await button.dispatchEvent('click')
   }
   await answer('common.close')
-  await phone.page.evaluate(moveTo, '/outbox')
+  await moveTo(phone.page, '/outbox')
   await settle()
   if (await phone.text(t('common.leaveTitle')).isVisible())
     await answer('common.discard')
   await phone.find('heading', t('outbox.title')).waitFor()
   await settle()
-  await phone.page.evaluate(moveTo, path)
+  await moveTo(phone.page, path)
 }
 
 // By way of a page outside the menu, which closes any drawer.
 async function moveDeskOn({ page }, path, { settle }) {
-  await page.evaluate(moveTo, '/office/forgot')
+  await moveTo(page, '/office/forgot')
   await settle()
-  await page.evaluate(moveTo, path)
+  await moveTo(page, path)
 }
 
 // The first size is the one at which a screen is opened and checked.

@@ -54,3 +54,10 @@ export async function launchBrowser(t, args = []) {
   // `blank` leaves it to the caller to go there.
   return Object.assign(openPage, { blank: newPage })
 }
+
+// Much cheaper than loading the page again.
+export const moveTo = (page, path) =>
+  page.evaluate((address) => {
+    history.pushState(null, '', address)
+    dispatchEvent(new PopStateEvent('popstate'))
+  }, path)

@@ -17,6 +17,13 @@ export function asPhone(page) {
     see: (words) => text(words).first().waitFor(),
     stopSeeing: (words) => text(words).first().waitFor({ state: 'detached' }),
     setOffline: (isOffline) => page.context().setOffline(isOffline),
+    setHidden: (isHidden) =>
+      page.evaluate((hidden) => {
+        const visibilityState = hidden ? 'hidden' : 'visible'
+        for (const [name, value] of Object.entries({ hidden, visibilityState }))
+          Object.defineProperty(document, name, { value, configurable: true })
+        document.dispatchEvent(new Event('visibilitychange'))
+      }, isHidden),
 
     async signIn(email, password) {
       await phone.type('Work e-mail', email)

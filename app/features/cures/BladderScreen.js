@@ -2,6 +2,7 @@ import { View } from 'react-native'
 import Button from '../../components/Button'
 import List from '../../components/List'
 import LoadState from '../../components/LoadState'
+import { withFailureOf } from '../../components/RefreshFailure'
 import Screen from '../../components/Screen'
 import { REFRESH_EVERY } from '../../config/settings'
 import { t } from '../../contexts/language'
@@ -58,7 +59,10 @@ export default function BladderScreen({ navigation, route }) {
       title={t('bladder.named', { code: bladder.code })}
       footer={mayReport && pressId && actions}>
       <List
-        query={{ ...issues, refetch: () => refresh(path) }}
+        query={{
+          ...withFailureOf(record, issues),
+          refetch: () => refresh(path),
+        }}
         keyExtractor={(_issue, index) => String(index)}
         ItemSeparatorComponent={null}
         renderItem={({ item, index }) => (

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import Button from '../../components/Button'
 import List from '../../components/List'
 import LoadState from '../../components/LoadState'
+import { withFailureOf } from '../../components/RefreshFailure'
 import Screen from '../../components/Screen'
 import { REFRESH_EVERY } from '../../config/settings'
 import { t } from '../../contexts/language'
@@ -65,7 +66,7 @@ export default function PressScreen({
       title={t('presses.named', { code: press.code })}
       footer={mayReport && !press.retired && actions}>
       <List
-        query={timeline}
+        query={withFailureOf(query, timeline)}
         keyExtractor={(_entry, index) => String(index)}
         ItemSeparatorComponent={null}
         renderItem={({ item, index }) => (
