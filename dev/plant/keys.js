@@ -7,5 +7,6 @@ export async function seedKeys({ db, users: { admin } }) {
   await revokeApiKey(db, admin, trial.id)
   await add('ERP', 'stock')
   const controllers = await add('Press controllers', 'cures')
+  // Looking a key up is what marks it as used.
   await apiKeyOf(db, controllers.key)
 }

@@ -25,7 +25,6 @@ export default async function exportRoutes(app, { db }) {
         'content-disposition',
         `attachment; filename="${name}.${input.format}"`
       )
-      .header('cache-control', 'no-store')
       .send(bytes)
   }
 
