@@ -5,6 +5,7 @@ import { join } from 'node:path'
 import { test } from 'node:test'
 import { promisify } from 'node:util'
 import { startCommand } from '#test/command.js'
+import { newKey } from '#test/plant.js'
 import { findProgram } from '#test/programs.js'
 
 const skip = !findProgram(['curl']) && 'curl is not installed'
@@ -34,10 +35,8 @@ test(
       name: 'Release agent',
       unit: 'L',
     })
-    const keyFor = async (scope) =>
-      (await admin.ok.post('/api-keys', { name: scope, scopes: [scope] })).key
-    const controller = { KEY: await keyFor('cures') }
-    const erp = { KEY: await keyFor('stock') }
+    const controller = { KEY: await newKey(admin, 'cures') }
+    const erp = { KEY: await newKey(admin, 'stock') }
 
     const cwd = join(server.storage.dataDir, 'sender')
     await mkdir(cwd)

@@ -4,7 +4,7 @@ import { it } from 'node:test'
 import { DAY, HOUR, isoTime } from '#rules/time.js'
 import { assertRefused } from '#test/client.js'
 import { onEachEngine } from '#test/engines.js'
-import { anIssue, openPlant, sendPressEdit } from '#test/plant.js'
+import { anIssue, newKey, openPlant, sendPressEdit } from '#test/plant.js'
 
 const SETTINGS = '/me/alert-settings'
 
@@ -102,10 +102,7 @@ onEachEngine('alerts', (engine) => {
       status: 'running',
       bladderInId: (await addBladder({ cureCount: 449 })).id,
     })
-    const { key } = await admin.ok.post('/api-keys', {
-      name: 'Line A',
-      scopes: ['cures'],
-    })
+    const key = await newKey(admin, 'cures')
     await as(key).ok.post('/cures', {
       items: [
         {

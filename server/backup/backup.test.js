@@ -52,7 +52,7 @@ onEachEngine('A backup', (engine) => {
       const copy = await openRestored(t, target, file)
       assert.deepEqual(await readTables(copy.db), await readTables(source.db))
       const after = copy.as(token)
-      for (const path of [...searches, url.replace('/api', '')]) {
+      for (const path of [...searches, url]) {
         assert.deepEqual(await after.ok.get(path), await before.ok.get(path))
       }
       assert.equal((await after.post('/issues', anIssue())).status, 201)

@@ -6,8 +6,7 @@ import { assertRefused } from '#test/client.js'
 import { onEachEngine } from '#test/engines.js'
 import { openEventStream } from '#test/eventStream.js'
 import { eventually } from '#test/eventually.js'
-import { anIssue, openPlant, sendPressEdit } from '#test/plant.js'
-import { startSession } from '../accounts/sessions.js'
+import { anIssue, openPlant, sendPressEdit, signedInAs } from '#test/plant.js'
 import { buildApp } from '../app.js'
 import { openDatabase } from '../db/database.js'
 import { reportIssue } from '../issues/reportIssue.js'
@@ -116,10 +115,8 @@ onEachEngine('the event stream', (engine) => {
   })
 
   it('ends at a sign-out or a deactivation, and follows a change of language', async (t) => {
-    const { db, admin, supervisor, as, listen, reportMany } = await setUp(t)
-    const tablet = as(
-      (await db.write((trx) => startSession(trx, supervisor.id))).token
-    )
+    const { db, admin, supervisor, app, listen, reportMany } = await setUp(t)
+    const tablet = await signedInAs({ app, db }, supervisor)
     const [onPhone, onTablet] = [await listen(supervisor), await listen(tablet)]
 
     await tablet.ok.patch('/me', { language: 'es' })

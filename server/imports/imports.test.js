@@ -6,7 +6,7 @@ import { assertRefused } from '#test/client.js'
 import { onEachEngine } from '#test/engines.js'
 import { freePort } from '#test/freePort.js'
 import { importerOf, lines } from '#test/imports.js'
-import { openPlant } from '#test/plant.js'
+import { newKey, openPlant } from '#test/plant.js'
 
 const counts = (created, updated, unchanged) => ({
   created,
@@ -198,10 +198,7 @@ onEachEngine('imports', (engine) => {
       await load('stock', file, { addLocations: true, asOf: hoursAgo(3) }),
       counts(1, 0, 0)
     )
-    const { key } = await admin.ok.post('/api-keys', {
-      name: 'ERP',
-      scopes: ['stock'],
-    })
+    const key = await newKey(admin, 'stock')
     const issued = {
       clientId: '1',
       productCode: 'SE-1',

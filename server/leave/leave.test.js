@@ -4,8 +4,7 @@ import { countBy, range } from 'es-toolkit'
 import { assertRefused } from '#test/client.js'
 import { onEachEngine } from '#test/engines.js'
 import { aLeaveMessage } from '#test/leave.js'
-import { openPlant } from '#test/plant.js'
-import { startSession } from '../accounts/sessions.js'
+import { openPlant, signedInAs } from '#test/plant.js'
 
 const PATH = '/leave-messages'
 
@@ -109,7 +108,7 @@ onEachEngine('leave messages', (engine) => {
   })
 
   it('counts a missing, inactive or demoted supervisor as none, but still answers a repeat', async (t) => {
-    const { db, as, admin, manager, supervisor, employee } = await setUp(t)
+    const { db, app, admin, manager, supervisor, employee } = await setUp(t)
     const assertNone = async (sender) =>
       assertRefused(
         await sender.post(PATH, aLeaveMessage()),
@@ -126,9 +125,7 @@ onEachEngine('leave messages', (engine) => {
     await assertNone(employee)
     assert.equal((await employee.post(PATH, earlier)).status, 200)
 
-    const demoted = as(
-      (await db.write((trx) => startSession(trx, supervisor.id))).token
-    )
+    const demoted = await signedInAs({ app, db }, supervisor)
     assert.deepEqual((await demoted.ok.get(`${PATH}?box=received`)).items, [])
   })
 })

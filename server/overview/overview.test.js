@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { it } from 'node:test'
 import { onEachEngine } from '#test/engines.js'
-import { openPlant } from '#test/plant.js'
+import { newKey, openPlant } from '#test/plant.js'
 
 onEachEngine("the plant's overview", (engine) => {
   it('ticks off what is set up, and keeps the newest cure when old ones follow', async (t) => {
@@ -13,10 +13,7 @@ onEachEngine("the plant's overview", (engine) => {
     assert.deepEqual(await overview(), [[], null])
 
     const [first, second] = [await addPress(), await addPress()]
-    const { key } = await admin.ok.post('/api-keys', {
-      name: 'Line A',
-      scopes: ['cures'],
-    })
+    const key = await newKey(admin, 'cures')
     const newest = '2025-03-04T09:00:00.000Z'
     for (const [{ code }, at] of [
       [first, newest],

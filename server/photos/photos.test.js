@@ -8,7 +8,6 @@ import { drawnPhoto, photoForm } from '#test/photos.js'
 import { anIssue, openPlant } from '#test/plant.js'
 
 const small = await drawnPhoto(80, 60).toBuffer()
-const fetchPhoto = (user, url) => user.get(url.replace('/api', ''))
 
 onEachEngine('photos', (engine) => {
   async function setUp(t) {
@@ -24,7 +23,7 @@ onEachEngine('photos', (engine) => {
     const sideways = await drawnPhoto(1800, 1200)
       .withMetadata({ orientation: 6 })
       .toBuffer()
-    const { body } = await fetchPhoto(technician, await upload(sideways))
+    const { body } = await technician.get(await upload(sideways))
     const { width, height, exif } = await sharp(body).metadata()
     assert.deepEqual([width, height, exif], [1067, 1600, undefined])
     const [red] = await sharp(body)
@@ -41,16 +40,16 @@ onEachEngine('photos', (engine) => {
       await addUser('technician'),
     ]
     const url = await upload()
-    assertRefused(await fetchPhoto(supervisor, url), 404, 'not_found')
+    assertRefused(await supervisor.get(url), 404, 'not_found')
     assertRefused(
       await colleague.post('/issues', anIssue({ photoUrls: [url] })),
       422,
       'unknown_photo'
     )
     await technician.ok.post('/issues', anIssue({ photoUrls: [url] }))
-    assert.equal((await fetchPhoto(supervisor, url)).status, 200)
-    assertRefused(await fetchPhoto(colleague, url), 404, 'not_found')
-    assertRefused(await fetchPhoto(guest, url), 401, 'sign_in_needed')
+    assert.equal((await supervisor.get(url)).status, 200)
+    assertRefused(await colleague.get(url), 404, 'not_found')
+    assertRefused(await guest.get(url), 401, 'sign_in_needed')
   })
 
   it('takes three photos after the report, each once, also when it is closed', async (t) => {

@@ -13,9 +13,7 @@ onEachEngine('unattached photos', (engine) => {
     const bytes = await drawnPhoto(40, 30).toBuffer()
     const upload = async (form) => (await ok.post('/photos', form)).url
     const statusesOf = (urls) =>
-      Promise.all(
-        urls.map(async (url) => (await get(url.replace('/api', ''))).status)
-      )
+      Promise.all(urls.map(async (url) => (await get(url)).status))
 
     const [early, late] = [photoForm(bytes), photoForm(bytes)]
     const urls = [

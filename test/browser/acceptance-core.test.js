@@ -45,7 +45,7 @@ test('Acceptance check 2: offline issue report', async (t) => {
     [issue.pressCode, issue.photoUrls.length, copies],
     ['P-12', 1, []]
   )
-  const photo = await supervisor.ok.get(issue.photoUrls[0].replace('/api', ''))
+  const photo = await supervisor.ok.get(issue.photoUrls[0])
   assert.equal((await sharp(photo).metadata()).height, 1200)
   const alerts = (await supervisor.ok.get('/alerts')).items.filter(
     ({ refId }) => refId === issue.id

@@ -9,13 +9,8 @@ import { startFlakyMailServer } from '#test/flakyMailServer.js'
 import { aLeaveMessage } from '#test/leave.js'
 import { watchNotifications, withNotifications } from '#test/notifications.js'
 import { asPhone } from '#test/phone.js'
-import { anIssue, sendPressEdit } from '#test/plant.js'
+import { anIssue, savePressEdit } from '#test/plant.js'
 import { DEMO_PASSWORD } from '../../dev/accounts.js'
-
-async function waitUntilLive(phone) {
-  await phone.openTab('Work')
-  await phone.see(/^Live$/)
-}
 
 // Runs in the page. A list draws only the rows near the view, so it is read half a
 // screen at a time, and again from its top once it has no more pages.
@@ -44,7 +39,7 @@ test('ends with each of 200 alerts exactly once, through a cut stream and a kill
     )(server.origin, withNotifications)
   )
   await phone.signIn(supervisor.email, supervisor.password)
-  await waitUntilLive(phone)
+  await phone.waitUntilLive()
   const tray = await watchNotifications(phone.page)
   await phone.openTab('Alerts')
 
@@ -91,10 +86,10 @@ test('with notifications denied, lists alerts as they come, says who dealt with 
   ]
   await supervisor.ok.post('/alerts/read')
   const phone = await demo.phoneOf('supervisor', { permissions: [] })
-  await waitUntilLive(phone)
+  await phone.waitUntilLive()
 
   const press = demo.presses['P-01']
-  await sendPressEdit(technician, press, {
+  await savePressEdit(technician, press, {
     status: 'down',
     reasonCode: 'vacuum_fault',
   })
@@ -115,7 +110,7 @@ test('with notifications denied, lists alerts as they come, says who dealt with 
   await phone
     .find('button', /Hose has burst.*Acknowledged by Sofia Reyes/)
     .waitFor()
-  await sendPressEdit(technician, press, { status: 'running' })
+  await savePressEdit(technician, press, { status: 'running' })
   await phone
     .find('button', /^P-01 is down Vacuum fault.*Set running by Tomas/)
     .waitFor()
@@ -139,9 +134,9 @@ test('My lines and Off shift silence notifications, but not the list', async (t)
   const technician = await demo.clientOf('technician')
   const phone = await demo.phoneOf('supervisor', withNotifications)
   const tray = await watchNotifications(phone.page)
-  await waitUntilLive(phone)
+  await phone.waitUntilLive()
   async function stop(code) {
-    await sendPressEdit(technician, demo.presses[code], {
+    await savePressEdit(technician, demo.presses[code], {
       status: 'down',
       statusReason: `Jam in ${code}`,
     })
@@ -173,7 +168,7 @@ test('a phone’s browser gets its notification through a service worker, whose 
     ...withNotifications,
     serviceWorkers: 'allow',
   })
-  await waitUntilLive(phone)
+  await phone.waitUntilLive()
   await phone.page.evaluate(() => {
     window.Notification = new Proxy(Notification, {
       construct() {

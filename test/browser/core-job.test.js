@@ -10,14 +10,7 @@ const STARTING = 'a starting password'
 const emailOf = (role) => `${role}@works.example`
 
 async function setUpPlant(office) {
-  await office.fill({
-    'Plant name': 'North works',
-    'Your name': firstAdmin.displayName,
-    'Employee number': firstAdmin.employeeNo,
-    'Work e-mail': firstAdmin.email,
-    Password: firstAdmin.password,
-  })
-  await office.click('Create the plant')
+  await office.createPlant(firstAdmin)
   await office.see('0 of 8 done')
 
   await office.open('Users')

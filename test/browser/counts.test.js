@@ -43,10 +43,6 @@ async function setUp(t, options) {
   }
 }
 
-async function tapEach(phone, ...names) {
-  for (const name of names) await phone.tap(name)
-}
-
 test('Acceptance check 7: duplicate scan', async (t) => {
   const label = await drawnBarcode('ean13', '2001042000018')
   const { join, enter, countedAfter } = await setUp(t, {
@@ -58,7 +54,7 @@ test('Acceptance check 7: duplicate scan', async (t) => {
   await phone.page.locator('video').evaluate((video) => {
     video.srcObject = null
   })
-  await tapEach(phone, '3', '0', 'Save')
+  await phone.tapEach('3', '0', 'Save')
   await scanAndType(phone, '2001042000018', '12,5')
   await phone.see('Add or replace?')
   await phone.tap(/^Add, making 42.5/)
@@ -109,7 +105,7 @@ test('a count goes on offline after a restart, and asks about a line that a coll
   await phone.setOffline(true)
   await scanAndType(phone, 'SP-2210', 41)
   await phone.tap(/Counted 41/)
-  await tapEach(phone, '1', '4', 'Save')
+  await phone.tapEach('1', '4', 'Save')
   await phone.see('Counted 14')
 
   await phone.page.reload()
@@ -120,16 +116,16 @@ test('a count goes on offline after a restart, and asks about a line that a coll
   await phone.tap('Save')
   await phone.see('Expected 500 · Counted 1,500')
   await scanAndType(phone, 'SP-4015', 8)
-  await tapEach(phone, /Counted 8/, 'Take the line out')
+  await phone.tapEach(/Counted 8/, 'Take the line out')
   await phone.see('Take this line out?')
-  await tapEach(phone, 'Take the line out', 'Review and submit', 'Submit count')
+  await phone.tapEach('Take the line out', 'Review and submit', 'Submit count')
   await phone.see('3 lines on this phone must be sent first')
 
   await enter('SP-2210', 10)
   await phone.setOffline(false)
   await countedAfter(4)
   await phone.see('1 line needs your attention first')
-  await tapEach(phone, /Counted twice/, /^Add, making 24/)
+  await phone.tapEach(/Counted twice/, /^Add, making 24/)
   await phone.see('Submitted. A supervisor will close it.')
   assert.deepEqual(await countedAfter(5), { 'SP-2210': 24, 'SP-1180': 1500 })
 })
@@ -175,10 +171,9 @@ test('in Spanish, 1234,5 saved untouched stays, and the comma key marks decimals
   await phone.page.keyboard.press('Enter')
   await phone.openTab('Inventario')
   await phone.openTab('Recuentos')
-  await tapEach(phone, /^Curing store/, /Contado 1234,5/)
+  await phone.tapEach(/^Curing store/, /Contado 1234,5/)
   assert.equal(await phone.find('textbox', 'Cantidad').inputValue(), '1234,5')
-  await tapEach(
-    phone,
+  await phone.tapEach(
     'Guardar',
     /Contado 2/,
     '1',

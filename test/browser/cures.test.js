@@ -13,13 +13,10 @@ test('a cure sheet outlasts a restart, a lost signal and a colleague who saves f
   const recorded = async (index) => (await supervisor.ok.get(path)).items[index]
 
   const phone = await demo.phoneOf('technician')
-  const press = async (...keys) => {
-    for (const key of keys) await phone.tap(key)
-  }
   await phone.page.goto(`${demo.origin}/cure-sheet?date=${date}&shift=${shift}`)
-  await press(new RegExp(first.bladderCode), '5', '1')
+  await phone.tapEach(new RegExp(first.bladderCode), '5', '1')
   await phone.choose(/^Defects/)
-  await press('3', /^Next/, '5', '2')
+  await phone.tapEach('3', /^Next/, '5', '2')
   await phone.find('radio', 'Cures: 52').waitFor()
 
   await phone.page.reload()

@@ -39,14 +39,7 @@ test('a plant goes from an empty data folder to its first shift by imports alone
   const office = asOffice(
     await openPage(`${origin}/office/setup#${setupCode}`, deskSize)
   )
-  await office.fill({
-    'Plant name': 'River Works',
-    'Your name': firstAdmin.displayName,
-    'Employee number': firstAdmin.employeeNo,
-    'Work e-mail': firstAdmin.email,
-    Password: firstAdmin.password,
-  })
-  await office.click('Create the plant')
+  await office.createPlant(firstAdmin)
   await office.open('Import and export')
 
   const staff = lines(

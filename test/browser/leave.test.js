@@ -19,8 +19,7 @@ test('Acceptance check 6: leave alert', async (t) => {
   const demo = await openDemo(t)
   const supervisor = await demo.phoneOf('supervisor', withNotifications)
   const tray = await watchNotifications(supervisor.page)
-  await supervisor.openTab('Work')
-  await supervisor.see(/^Live$/)
+  await supervisor.waitUntilLive()
 
   const employee = await demo.phoneOf('employee')
   await writeMessage(employee, '2031-03-10', '2031-03-09', ' ')

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import { openDemo } from '#test/demo.js'
+import { eventually } from '#test/eventually.js'
 import { fakeCamera } from '#test/fakeCamera.js'
 import { drawnPhoto } from '#test/photos.js'
 import { DEMO_PASSWORD } from '../../dev/accounts.js'
@@ -19,12 +20,12 @@ const issuesSaying = async (demo, words) =>
   )
 
 // Playwright counts what has scrolled out of its box as visible.
-const untilInSight = (locator) =>
+const isInSight = (locator) =>
   locator.evaluate(
     (element) =>
       new Promise((resolve) =>
-        new IntersectionObserver(
-          (entries) => entries.at(-1).isIntersecting && resolve()
+        new IntersectionObserver(([entry]) =>
+          resolve(entry.isIntersecting)
         ).observe(element)
       )
   )
@@ -46,7 +47,7 @@ test('a report takes three photos, and a supervisor finds it by filter and rejec
   assert.equal(await phone.find('button', 'Camera').count(), 0)
 
   await phone.tap('Send report')
-  await untilInSight(phone.find('radio', 'Mould'))
+  await eventually(() => isInSight(phone.find('radio', 'Mould')))
   await phone.choose('Burst')
   await phone.tap('Send report')
   await phone.find('button', /has burst.*Open/).waitFor()

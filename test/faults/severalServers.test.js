@@ -41,10 +41,9 @@ it(
     const photo = photoForm(await drawnPhoto(320, 240).toBuffer())
     const { url } = await technician.ok.post('/photos', photo)
     const issues = [await report({ photoUrls: [url] }), await report()]
-    const path = url.replace('/api', '')
     assert.deepEqual(
-      await supervisor.onSecond.ok.get(path),
-      await technician.ok.get(path)
+      await supervisor.onSecond.ok.get(url),
+      await technician.ok.get(url)
     )
     await manager.stream.hear('alert', 2)
 

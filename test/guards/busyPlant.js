@@ -2,7 +2,7 @@ import { isoTime } from '#rules/time.js'
 import { anEntry } from '#test/counts.js'
 import { aLeaveMessage } from '#test/leave.js'
 import { drawnPhoto, photoForm } from '#test/photos.js'
-import { anIssue, sendPressEdit } from '#test/plant.js'
+import { anIssue, newKey, savePressEdit } from '#test/plant.js'
 import { openStore } from '#test/stock.js'
 
 // A plant with a caller of each kind and a record of each kind. The issue, the
@@ -13,10 +13,7 @@ export async function openBusyPlant(t, engine) {
   const supervisor = await addUser('supervisor')
   const inTeam = { supervisorId: supervisor.id }
   const technician = await addUser('technician', inTeam)
-  const { key } = await admin.ok.post('/api-keys', {
-    name: 'Presses',
-    scopes: ['cures'],
-  })
+  const key = await newKey(admin, 'cures')
   const callers = {
     technician,
     employee: await addUser('employee', inTeam),
@@ -31,7 +28,7 @@ export async function openBusyPlant(t, engine) {
   const press = await plant.addPress()
   const bladder = await plant.addBladder()
   const spare = await plant.addBladder()
-  await sendPressEdit(manager, press, {
+  await savePressEdit(manager, press, {
     status: 'running',
     bladderInId: bladder.id,
   })

@@ -2,14 +2,18 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { it } from 'node:test'
 import { partition, pick } from 'es-toolkit'
-import { startSession } from '#server/accounts/sessions.js'
 import { assertRefused } from '#test/client.js'
 import { anEntry } from '#test/counts.js'
 import { onEachEngine } from '#test/engines.js'
 import { openEventStream } from '#test/eventStream.js'
 import { aLeaveMessage } from '#test/leave.js'
 import { photoForm } from '#test/photos.js'
-import { anIssue, sendPressEdit } from '#test/plant.js'
+import {
+  anIssue,
+  savePressEdit,
+  sendPressEdit,
+  signedInAs,
+} from '#test/plant.js'
 import { openBusyPlant } from './busyPlant.js'
 import { PUBLIC, expectedAccess } from './expectedAccess.js'
 
@@ -100,7 +104,7 @@ onEachEngine("other people's records", (engine) => {
 
     const loose = await upload(technician)
     for (const user of [employee, supervisor]) {
-      assertHidden(await user.get(loose.url.replace('/api', '')))
+      assertHidden(await user.get(loose.url))
       assertHidden(
         await user.post(
           `/issues/${records.issue.id}/photos`,
@@ -145,10 +149,10 @@ onEachEngine("other people's records", (engine) => {
   })
 
   it('hides from a demoted supervisor the alerts that quote what they may no longer read', async (t) => {
-    const { app, as, db, callers, records } = await openBusyPlant(t, engine)
+    const { app, db, callers, records } = await openBusyPlant(t, engine)
     const { admin, supervisor, technician } = callers
     const { issue, message, press } = records
-    await sendPressEdit(technician, press, {
+    await savePressEdit(technician, press, {
       status: 'down',
       reasonCode: 'steam_leak',
     })
@@ -159,10 +163,7 @@ onEachEngine("other people's records", (engine) => {
     assert.equal(hidden.length, 2)
     async function signInAs(role) {
       await admin.ok.patch(`/users/${supervisor.id}`, { role })
-      const { token } = await db.write((trx) =>
-        startSession(trx, supervisor.id)
-      )
-      return { role, ...as(token) }
+      return signedInAs({ app, db }, supervisor)
     }
 
     const demoted = await signInAs('technician')
@@ -210,7 +211,7 @@ onEachEngine("other people's records", (engine) => {
       assert.deepEqual(statuses, [201, 201, 200], path)
     }
 
-    await sendPressEdit(technician, records.press, { clientId, status: 'idle' })
+    await savePressEdit(technician, records.press, { clientId, status: 'idle' })
     const { body } = await sendPressEdit(supervisor, records.press, {
       clientId,
       status: 'running',

@@ -12,7 +12,7 @@ import { firstAdmin, startCommand } from '#test/command.js'
 import { asOffice, deskSize } from '#test/office.js'
 import { asPhone } from '#test/phone.js'
 import { drawnPhoto, photoForm } from '#test/photos.js'
-import { anIssue, sendPressEdit } from '#test/plant.js'
+import { anIssue, savePressEdit } from '#test/plant.js'
 
 const checkout = new URL('../..', import.meta.url)
 
@@ -40,14 +40,14 @@ async function runCoreJob(server) {
     cureLimit: 450,
   })
   const edit = { status: 'running', bladderInId: bladder.id }
-  assert.equal((await sendPressEdit(technician, press, edit)).status, 200)
+  await savePressEdit(technician, press, edit)
 
   const photo = photoForm(await drawnPhoto().toBuffer())
   const { url } = await technician.ok.post('/photos', photo)
   const report = anIssue({ pressId: press.id, photoUrls: [url] })
   const { id } = await technician.ok.post('/issues', report)
   assert.equal((await supervisor.ok.get('/alerts')).items[0].refId, id)
-  await supervisor.ok.get(url.replace('/api', ''))
+  await supervisor.ok.get(url)
   await supervisor.ok.post(`/issues/${id}/acknowledge`)
   await supervisor.ok.post(`/issues/${id}/resolve`, { note: 'Clamp changed.' })
   await supervisor.ok.get('/dashboard')

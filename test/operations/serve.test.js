@@ -8,6 +8,7 @@ import { firstAdmin, runCommand, startCommand } from '#test/command.js'
 import { emptyStorage } from '#test/engines.js'
 import { eventually } from '#test/eventually.js'
 import { freePort } from '#test/freePort.js'
+import { newKey } from '#test/plant.js'
 import { startMailCatcher } from '../../dev/mailCatcher.js'
 
 describe('treadshift serve', () => {
@@ -102,10 +103,7 @@ describe('treadshift serve', () => {
     const { guest } = server
     const { email } = firstAdmin
     const admin = await server.setUp()
-    const { key } = await admin.ok.post('/api-keys', {
-      name: 'ERP',
-      scopes: ['cures'],
-    })
+    const key = await newKey(admin, 'cures')
     await server.as(key).get('/users')
     await guest.get(`/me?token=${admin.token}`)
     await guest.get(`/${admin.token}`)

@@ -77,11 +77,7 @@ it('Through Caddy', { skip }, async (t) => {
     const { url } = await technician.ok.post('/photos', photo)
     await technician.ok.post('/issues', anIssue({ photoUrls: [url] }))
     await hear('issue_new')
-    const path = url.replace('/api', '')
-    assert.deepEqual(
-      await technician.ok.get(path),
-      await supervisor.ok.get(path)
-    )
+    assert.deepEqual(await technician.ok.get(url), await supervisor.ok.get(url))
   })
 
   await t.test(

@@ -7,7 +7,8 @@ export function clientOf(app, token) {
     const headers = token ? { authorization: `Bearer ${token}` } : {}
     const answer = await app.inject({
       method,
-      url: `/api${path}`,
+      // A photo's address already has the prefix.
+      url: path.startsWith('/api/') ? path : `/api${path}`,
       payload,
       headers,
     })

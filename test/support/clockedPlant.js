@@ -1,7 +1,6 @@
-import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { isoTime } from '#rules/time.js'
-import { openPlant, sendPressEdit } from './plant.js'
+import { newKey, openPlant, savePressEdit } from './plant.js'
 
 // A plant in Berlin whose clock stands where `at(time)` puts it, so that a test
 // can live through days of work by the API.
@@ -9,10 +8,7 @@ export async function openClockedPlant(t, engine, start) {
   let now = Date.parse(start)
   t.mock.method(Date, 'now', () => now)
   const plant = await openPlant(t, engine)
-  const { key } = await plant.admin.ok.post('/api-keys', {
-    name: 'Presses',
-    scopes: ['cures', 'stock'],
-  })
+  const key = await newKey(plant.admin, 'cures', 'stock')
   const feed = plant.as(key)
   const technician = await plant.addUser('technician')
   return {
@@ -21,11 +17,7 @@ export async function openClockedPlant(t, engine, start) {
     technician,
     manager: await plant.addUser('manager'),
     at: (time) => void (now = new Date(time).getTime()),
-
-    async edit(press, edit) {
-      const { status, body } = await sendPressEdit(technician, press, edit)
-      assert.equal(status, 200, JSON.stringify(body))
-    },
+    edit: (press, changes) => savePressEdit(technician, press, changes),
 
     cure: ({ code }, count, defects = 0, at = isoTime(now)) =>
       feed.ok.post('/cures', {

@@ -1,5 +1,4 @@
-import assert from 'node:assert/strict'
-import { openPlant, sendPressEdit } from './plant.js'
+import { newKey, openPlant, savePressEdit } from './plant.js'
 
 // A time of day in Berlin in March 2026, which is winter time until the 29th.
 export const at = (clock, day = 10) =>
@@ -15,18 +14,11 @@ export async function openCuringFloor(t, engine) {
   t.mock.timers.enable({ apis: ['Date'], now: Date.parse(at('05:00')) })
   const plant = await openPlant(t, engine)
   const technician = await plant.addUser('technician')
-  const { key } = await plant.admin.ok.post('/api-keys', {
-    name: 'Controllers',
-    scopes: ['cures'],
-  })
+  const key = await newKey(plant.admin, 'cures')
   const controller = plant.as(key)
   let serial = 0
 
-  async function edit(press, changes) {
-    const { status, body } = await sendPressEdit(technician, press, changes)
-    assert.equal(status, 200, JSON.stringify(body))
-    return body
-  }
+  const edit = (press, changes) => savePressEdit(technician, press, changes)
 
   const entry = (press, time, count, defects = 0) => ({
     clientId: String(++serial),

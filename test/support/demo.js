@@ -1,12 +1,11 @@
-import { startSession } from '#server/accounts/sessions.js'
 import { DEMO_PASSWORD } from '../../dev/accounts.js'
 import { emailOf } from '../../dev/plant/people.js'
 import { buildStandIn } from '../../dev/standIn.js'
 import { launchBrowser } from './browser.js'
-import { clientOf } from './client.js'
 import { buildEmptyPlant } from './emptyPlant.js'
 import { asOffice, deskSize } from './office.js'
 import { asPhone } from './phone.js'
+import { signedInAs } from './plant.js'
 
 // A fresh demo plant on a free port, and a browser, for as long as the test `t` runs.
 export async function openDemo(
@@ -45,11 +44,6 @@ export async function openDemo(
       return office
     },
 
-    async clientOf(login) {
-      const { token } = await demo.db.write((trx) =>
-        startSession(trx, demo.users[login].id)
-      )
-      return clientOf(demo.app, token)
-    },
+    clientOf: (login) => signedInAs(demo, demo.users[login]),
   }
 }

@@ -33,6 +33,17 @@ export function asOffice(page) {
       await page.getByRole('dialog').waitFor({ state: 'detached' })
     },
 
+    async createPlant({ displayName, employeeNo, email, password }) {
+      await office.fill({
+        'Plant name': 'North works',
+        'Your name': displayName,
+        'Employee number': employeeNo,
+        'Work e-mail': email,
+        Password: password,
+      })
+      await office.click('Create the plant')
+    },
+
     async signIn(email, password) {
       await office.fill({ 'Work e-mail': email, Password: password })
       await office.click('Sign in')

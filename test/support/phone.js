@@ -25,6 +25,10 @@ export function asPhone(page) {
         document.dispatchEvent(new Event('visibilitychange'))
       }, isHidden),
 
+    async tapEach(...names) {
+      for (const name of names) await phone.tap(name)
+    },
+
     async signIn(email, password) {
       await phone.type('Work e-mail', email)
       await phone.type('Password', password)
@@ -41,6 +45,11 @@ export function asPhone(page) {
     async editPress(code) {
       await phone.openPress(code)
       await phone.tap('Edit status')
+    },
+
+    async waitUntilLive() {
+      await phone.openTab('Work')
+      await phone.see(/^Live$/)
     },
 
     // Needs the page option `serviceWorkers: 'allow'`.

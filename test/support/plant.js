@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { startSession } from '#server/accounts/sessions.js'
 import { buildApp } from '#server/app.js'
@@ -8,6 +9,15 @@ import { readSettings } from '#server/settings.js'
 import { addReadyUser } from '../../dev/accounts.js'
 import { clientOf } from './client.js'
 import { emptyStorage } from './engines.js'
+
+// Gives the user's record and a client signed in as them, in one object.
+export async function signedInAs({ app, db }, { id }) {
+  const { token, user } = await db.write((trx) => startSession(trx, id))
+  return { ...user, ...clientOf(app, token) }
+}
+
+export const newKey = async (admin, ...scopes) =>
+  (await admin.ok.post('/api-keys', { name: scopes.join(), scopes })).key
 
 // The real server on an empty database, closed when the test `t` ends.
 export async function openServer(t, engine, overrides) {
@@ -45,7 +55,6 @@ export async function openPlant(
   const { db } = server
   let serial = 0
 
-  // Gives the user's record and a client signed in as them, in one object.
   async function addUser(role, fields) {
     const name = `${role}${++serial}`
     const input = {
@@ -55,9 +64,7 @@ export async function openPlant(
       role,
       ...fields,
     }
-    const { id } = await addReadyUser(db, null, input)
-    const { token, user } = await db.write((trx) => startSession(trx, id))
-    return { ...user, ...server.as(token) }
+    return signedInAs(server, await addReadyUser(db, null, input))
   }
 
   await db.write((trx) => createPlant(trx, { timeZone }))
@@ -86,6 +93,13 @@ export async function openPlant(
 export async function sendPressEdit(user, { id }, edit) {
   const { updatedAt, status } = await user.ok.get(`/presses/${id}`)
   return user.put(`/presses/${id}`, { updatedAt, status, ...edit })
+}
+
+// The same, but it insists on success and gives the press.
+export async function savePressEdit(user, press, edit) {
+  const { status, body } = await sendPressEdit(user, press, edit)
+  assert.equal(status, 200, JSON.stringify(body))
+  return body
 }
 
 export const anIssue = (fields) => ({

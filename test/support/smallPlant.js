@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { DAY, isoTime } from '#rules/time.js'
-import { anIssue } from './plant.js'
+import { anIssue, newKey } from './plant.js'
 
 // Registers, on a server from startCommand, what every kind of write needs.
 export async function setUpSmallPlant(server) {
@@ -13,10 +13,7 @@ export async function setUpSmallPlant(server) {
       server.addUser(admin, role, { supervisorId: supervisor.id })
     )
   )
-  const { key } = await admin.ok.post('/api-keys', {
-    name: 'ERP',
-    scopes: ['cures', 'stock'],
-  })
+  const key = await newKey(admin, 'cures', 'stock')
   const location = await admin.ok.post('/locations', {
     code: 'CUR',
     name: 'Curing store',

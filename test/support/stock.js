@@ -1,14 +1,11 @@
 import { isoTime } from '#rules/time.js'
-import { openPlant } from './plant.js'
+import { newKey, openPlant } from './plant.js'
 
 // A plant with a manager, an ERP key, one location, and one product with a minimum of 48.
 export async function openStore(t, engine) {
   const plant = await openPlant(t, engine)
   const { admin } = plant
-  const { key } = await admin.ok.post('/api-keys', {
-    name: 'ERP',
-    scopes: ['stock'],
-  })
+  const key = await newKey(admin, 'stock')
   const erp = plant.as(key)
   let serial = 0
 

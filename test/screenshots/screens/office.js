@@ -1,7 +1,7 @@
 import { HOUR, isoTime } from '#rules/time.js'
 import { lines } from '#test/imports.js'
+import { filled } from './steps.js'
 
-const filled = ['filled']
 const signedOut = (name, path) => ({
   name,
   path: `/office/${path}`,
