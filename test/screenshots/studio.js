@@ -19,7 +19,7 @@ const serverFault = {
 }
 
 // Shows the screens of one plant, one after another, in as few pages as it can.
-export async function openStudio(test, plantOptions) {
+export async function openStudio(test, plantOptions = {}) {
   const browserArgs = await fakeCamera(test, await paint(crackedBladder))
   const plant = await openDemo(test, { days: 8, browserArgs, ...plantOptions })
   if (!plantOptions.isEmpty) await addPhotos(plant)

@@ -96,7 +96,7 @@ export default [
   importing('import-done', 'cures', totals, {
     async act(office) {
       await office.click('Yes, leave those rows out', 'radio')
-      await office.click('Import 2 rows')
+      await office.click(/^Import /)
       await office.see('2 rows were left out')
     },
   }),
