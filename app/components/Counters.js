@@ -4,19 +4,23 @@ import { formatNumber } from '../utils/format'
 import Card from './Card'
 import Text from './Text'
 
-// A row of figures, each `{ value, count, label, color }`. A tap chooses one,
-// and a second tap takes the choice back.
+// A row of figures, each `{ value, count, label, color }`. With `onChange`,
+// a tap chooses one, and a second tap takes the choice back.
 export default function Counters({ options, value, onChange }) {
   return (
     <View style={styles.row}>
       {options.map(({ value: choice, count, label, color }) => {
         const isChosen = choice === value
+        const control = onChange && {
+          role: 'checkbox',
+          'aria-checked': isChosen,
+          onPress: () => onChange(isChosen ? null : choice),
+        }
         return (
           <Card
             key={choice}
-            role="checkbox"
-            aria-checked={isChosen}
-            onPress={() => onChange(isChosen ? null : choice)}
+            accessible
+            {...control}
             style={[styles.counter, isChosen && { backgroundColor: color }]}>
             <Text variant="figure" color={isChosen ? colors.ink : color}>
               {formatNumber(count)}

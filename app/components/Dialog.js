@@ -45,6 +45,8 @@ const styles = StyleSheet.create({
     maxWidth: 440,
     maxHeight: '100%',
     alignSelf: 'center',
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.card,
     backgroundColor: colors.bar,
   },

@@ -1,19 +1,24 @@
 import { StyleSheet, View } from 'react-native'
 import { colors, layout, space } from '../styles/theme'
+import { formatMoment } from '../utils/format'
+import { unbroken } from '../utils/unbroken'
 import Icon from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
 
-// One event on a line that runs down the left. `lines` are its details.
+// One event on a line that runs down the left. `lines` are its details, and
+// `facts` stand before the time `at` which it happened.
 export default function TimelineStep({
   icon,
   color,
   title,
   lines = [],
-  caption,
+  facts,
+  at,
   isLast,
   onPress,
 }) {
+  const caption = [...facts, unbroken(formatMoment(at))]
   const Frame = onPress ? Touchable : View
   return (
     <Frame style={styles.step} onPress={onPress}>
@@ -30,7 +35,7 @@ export default function TimelineStep({
         {lines.filter(Boolean).map((line, index) => (
           <Text key={index}>{line}</Text>
         ))}
-        <Text variant="caption">{caption}</Text>
+        <Text variant="caption">{caption.filter(Boolean).join(' · ')}</Text>
       </View>
       {onPress && (
         <Icon

@@ -10,12 +10,27 @@ useSession.subscribe(({ user }, before) => {
 
 // Shows a dialog, and gives the `value` of the chosen answer, or undefined if it is dismissed.
 // Each answer is `{ label, value, kind? }`, where `kind` is a Button's.
-export const ask = ({ title, message, answers }) =>
+// `message` is one paragraph or several, and `points` are listed above it.
+export const ask = ({ title, points = [], message = [], answers }) =>
   new Promise((resolve) => {
     useQuestion.getState().question?.answer()
     function answer(value) {
       useQuestion.setState({ question: null })
       resolve(value)
     }
-    useQuestion.setState({ question: { title, message, answers, answer } })
+    const paragraphs = [message].flat()
+    useQuestion.setState({
+      question: { title, points, paragraphs, answers, answer },
+    })
+  })
+
+// Asks for one of `options`, with the `current` one ticked.
+export const askWhich = ({ title, options, current }) =>
+  ask({
+    title,
+    answers: options.map((option) =>
+      option.value === current
+        ? { ...option, icon: 'checkmark' }
+        : { ...option, kind: 'outline' }
+    ),
   })

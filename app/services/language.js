@@ -5,7 +5,7 @@ import { currentLanguage, t, useLanguage } from '../contexts/language'
 import { useSession } from '../contexts/session'
 import { stopAll } from '../utils/stopAll'
 import { api } from './api'
-import { ask } from './ask'
+import { askWhich } from './ask'
 import { storeMakingRoom } from './cacheStorage'
 import { keepUser } from './session'
 
@@ -17,13 +17,10 @@ export async function restoreLanguage() {
 }
 
 export async function askForLanguage() {
-  const language = await ask({
+  const language = await askWhich({
     title: t('me.language'),
-    answers: languages.map((value) => ({
-      value,
-      label: languageNames[value],
-      kind: value === currentLanguage() ? 'main' : 'outline',
-    })),
+    options: languages.map((value) => ({ value, label: languageNames[value] })),
+    current: currentLanguage(),
   })
   if (!language) return
   useLanguage.setState({ language })

@@ -9,6 +9,7 @@ export const sizes = {
   touch: 48,
   mainAction: 56,
   stripe: 6,
+  photo: 72,
   column: 620,
   tablet: 720,
 }
@@ -49,6 +50,8 @@ export const evenShare = (share) =>
   })
 
 const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' }
+const row = { flexDirection: 'row', alignItems: 'center', gap: space.sm }
+const spread = { ...row, justifyContent: 'space-between' }
 
 export const layout = StyleSheet.create({
   canvas: { flex: 1, backgroundColor: colors.canvas },
@@ -61,21 +64,22 @@ export const layout = StyleSheet.create({
     textAlign: 'center',
     ...Platform.select({ web: { textWrap: 'balance' } }),
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row,
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  spread: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
+  spread,
+  // A card's last line, level with its neighbour's on a tablet.
+  cardFoot: { ...spread, marginTop: 'auto', flexWrap: 'wrap', rowGap: 2 },
   stack: { gap: space.sm },
+  // A card of Rows, which bring their own height.
+  rows: { gap: 0, paddingVertical: space.xs },
   // One of two buttons in a row.
   half: { ...evenShare('35%'), flexShrink: 1, paddingHorizontal: 6 },
   // Keeps a form or a record readable on a tablet.
   column,
   page: { ...column, padding: space.lg, gap: space.lg },
   widePage: { padding: space.lg, gap: space.lg },
+  // A record that heads a list, spaced like a page.
+  overview: { gap: space.lg, paddingTop: space.xs },
   pressed: { opacity: 0.7 },
 })
 

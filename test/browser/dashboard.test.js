@@ -82,10 +82,10 @@ test('Acceptance check 9: executive access', async (t) => {
     const dateField = (name) => phone.page.getByLabel(name, { exact: true })
     await dateField('From').fill(date)
     await dateField('To').fill('2020-01-01')
-    await phone.tap('Show these dates')
+    await phone.tap('Apply')
     await phone.see('The range ends before it starts.')
     await dateField('To').fill(date)
-    await phone.tap('Show these dates')
+    await phone.tap('Apply')
     await phone.see(new RegExp(`^${written(cures)} in this range`))
 
     await phone.tap(

@@ -11,6 +11,7 @@ import { t } from '../../contexts/language'
 import { useMay } from '../../contexts/session'
 import { colors, layout, sizes, space } from '../../styles/theme'
 import { formatClock, formatDuration } from '../../utils/format'
+import { unbroken } from '../../utils/unbroken'
 import AcknowledgeButton from './AcknowledgeButton'
 import { alertLook, alertRoute, alertWords } from './looks'
 import openAlert from './openAlert'
@@ -26,7 +27,7 @@ function ageText({ createdAt }, now) {
 
 // A stop may be entered long after it began.
 const sinceText = ({ params: { since } }) =>
-  since ? ` · ${t('alerts.since', { time: formatClock(since) })}` : ''
+  since ? ` · ${unbroken(t('alerts.since', { time: formatClock(since) }))}` : ''
 
 // A browser would break a line after the dash of "P-03".
 function withCodeWhole(title, code) {

@@ -6,7 +6,7 @@ import Sheet from '../../components/Sheet'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
 import useForm from '../../hooks/useForm'
-import { colors, layout } from '../../styles/theme'
+import { layout } from '../../styles/theme'
 import { linesOf } from '../presses/gridFilters'
 import usePresses from '../presses/usePresses'
 import { saveAlertSettings } from './useAlertSettings'
@@ -36,7 +36,7 @@ export default function MyLinesSheet({ saved, onClose }) {
       title={t('alertSettings.myLines')}
       onClose={onClose}
       footer={<SaveButton form={form} />}>
-      <Text color={colors.muted}>{t('alertSettings.myLinesHelp')}</Text>
+      <Text>{t('alertSettings.myLinesHelp')}</Text>
       <View style={layout.wrap}>
         <Chip
           role="checkbox"

@@ -8,7 +8,6 @@ import Text from '../../components/Text'
 import { t } from '../../contexts/language'
 import useForm from '../../hooks/useForm'
 import useNow from '../../hooks/useNow'
-import { colors } from '../../styles/theme'
 import { dateOf } from '../../utils/dateOf'
 import { formatClock } from '../../utils/format'
 import { saveAlertSettings } from './useAlertSettings'
@@ -59,7 +58,7 @@ export default function OffShiftSheet({ onClose }) {
           label={t('alertSettings.goOffShift')}
         />
       }>
-      <Text color={colors.muted}>{t('alertSettings.offShiftHelp')}</Text>
+      <Text>{t('alertSettings.offShiftHelp')}</Text>
       <Section title={t('alertSettings.until')}>
         <Choices
           columns={1}

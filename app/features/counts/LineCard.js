@@ -30,7 +30,7 @@ function LineCard({ line, look = varianceLook(line), onPress, children }) {
         </Text>
         {look.label && <Badge {...look} />}
       </View>
-      <View style={[layout.spread, styles.foot]}>
+      <View style={layout.cardFoot}>
         <View style={[layout.row, layout.shrink]}>
           <Text variant="caption" style={layout.shrink}>
             {line.productCode}
@@ -58,6 +58,5 @@ function LineCard({ line, look = varianceLook(line), onPress, children }) {
 export default memo(LineCard)
 
 const styles = StyleSheet.create({
-  foot: { marginTop: 'auto', flexWrap: 'wrap', rowGap: 2 },
   counted: { fontFamily: fonts.bold, color: colors.text },
 })

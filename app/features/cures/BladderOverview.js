@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { curesLeft, wearPercent } from '#rules/bladders.js'
 import { reasonText } from '#rules/presses.js'
 import Card from '../../components/Card'
@@ -7,7 +7,7 @@ import Section from '../../components/Section'
 import Status from '../../components/Status'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
-import { colors, layout, space, wearColors } from '../../styles/theme'
+import { colors, layout, wearColors } from '../../styles/theme'
 import { formatMoment } from '../../utils/format'
 import BladderFigures from '../presses/BladderFigures'
 import WearBadge from '../presses/WearBadge'
@@ -26,7 +26,7 @@ export default function BladderOverview({ bladder, history }) {
     : t(`bladderStates.${bladder.state}`)
 
   return (
-    <View style={styles.overview}>
+    <View style={layout.overview}>
       <Card
         stripe={isScrapped ? colors.muted : wearColors[bladder.wear]}
         style={layout.stack}>
@@ -63,7 +63,3 @@ export default function BladderOverview({ bladder, history }) {
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  overview: { gap: space.lg, paddingTop: space.xs },
-})

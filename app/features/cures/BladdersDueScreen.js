@@ -52,18 +52,20 @@ export default function BladdersDueScreen() {
         ListFooterComponentStyle={styles.foot}
         renderItem={renderItem}
         header={
-          <>
-            {pressesWithoutRate > 0 && (
-              <Notice
-                kind="info"
-                title={t('bladdersDue.withoutRate', {
-                  count: pressesWithoutRate,
-                })}
-                message={t('bladdersDue.withoutRateHelp')}
-              />
-            )}
-            {isShort && spares}
-          </>
+          (pressesWithoutRate > 0 || isShort) && (
+            <>
+              {pressesWithoutRate > 0 && (
+                <Notice
+                  kind="info"
+                  title={t('bladdersDue.withoutRate', {
+                    count: pressesWithoutRate,
+                  })}
+                  message={t('bladdersDue.withoutRateHelp')}
+                />
+              )}
+              {isShort && spares}
+            </>
+          )
         }
         empty={{
           icon: 'checkmark-circle-outline',

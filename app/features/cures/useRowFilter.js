@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { t } from '../../contexts/language'
 import { linesOf } from '../presses/gridFilters'
+import useAllLinesChip from '../presses/useAllLinesChip'
 
 const TYPED = Symbol('typed')
 
@@ -12,7 +13,7 @@ export default function useRowFilter(rows) {
 
   const lines = linesOf(rows)
   const options = [
-    { value: null, label: t('presses.allLines') },
+    useAllLinesChip(),
     typed.length > 0 && {
       value: TYPED,
       label: t('cureSheet.onlyTyped', { rows: typed.length }),

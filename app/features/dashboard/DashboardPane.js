@@ -45,7 +45,7 @@ export default function DashboardPane() {
       ) : (
         <LoadState query={query} />
       )}
-      <Card style={styles.link}>
+      <Card style={layout.rows}>
         <Row
           icon="document-text-outline"
           iconColor={colors.actionText}
@@ -61,5 +61,4 @@ const styles = StyleSheet.create({
   page: { gap: 10, paddingTop: space.md },
   figures: { gap: 10 },
   outgoing: { opacity: 0.4 },
-  link: { paddingVertical: space.xs },
 })

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { unresolvedStatuses } from '#rules/issues.js'
 import Badge from '../../components/Badge'
 import Card from '../../components/Card'
@@ -41,7 +41,7 @@ function IssueCard({ issue }) {
         <Badge {...severity} />
       </View>
       <Text numberOfLines={2}>{issue.description}</Text>
-      <View style={[layout.spread, styles.foot]}>
+      <View style={layout.cardFoot}>
         <Status
           {...(outboxItem
             ? unsentLook(outboxItem)
@@ -56,7 +56,3 @@ function IssueCard({ issue }) {
 }
 
 export default memo(IssueCard)
-
-const styles = StyleSheet.create({
-  foot: { marginTop: 'auto', flexWrap: 'wrap', rowGap: 2 },
-})

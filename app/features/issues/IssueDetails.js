@@ -36,7 +36,8 @@ export default function IssueDetails({ issue }) {
             arrivedLate &&
             t('issues.arrived', { time: formatMoment(issue.createdAt) }),
         ]}
-        caption={`${userName} · ${formatMoment(at)}`}
+        facts={[userName]}
+        at={at}
         isLast={index === issue.timeline.length - 1}
       />
     )
@@ -54,7 +55,7 @@ export default function IssueDetails({ issue }) {
         </Text>
       </Card>
       {(issue.pressId || issue.bladderId) && (
-        <Card style={styles.links}>
+        <Card style={layout.rows}>
           {issue.pressId && (
             <Row
               icon="grid-outline"
@@ -85,5 +86,4 @@ export default function IssueDetails({ issue }) {
 
 const styles = StyleSheet.create({
   description: { fontSize: 17, lineHeight: 25 },
-  links: { gap: 0, paddingVertical: 4 },
 })

@@ -5,7 +5,7 @@ import Chip from '../../components/Chip'
 import FilterChips from '../../components/FilterChips'
 import { t } from '../../contexts/language'
 import { useMay } from '../../contexts/session'
-import { ask } from '../../services/ask'
+import { askWhich } from '../../services/ask'
 import { layout } from '../../styles/theme'
 import PressPicker from '../presses/PressPicker'
 import usePresses from '../presses/usePresses'
@@ -26,13 +26,13 @@ export default function IssueFilters({ filters, filter }) {
   ]
 
   async function pickSeverity() {
-    const severity = await ask({
+    const severity = await askWhich({
       title: t('issues.severity'),
-      answers: [...severities, null].reverse().map((value) => ({
+      options: [...severities, null].reverse().map((value) => ({
         value,
         label: severityLabel(value),
-        kind: value === filters.severity ? 'main' : 'outline',
       })),
+      current: filters.severity,
     })
     if (severity !== undefined) filter({ severity })
   }

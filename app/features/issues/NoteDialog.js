@@ -37,7 +37,7 @@ export default function NoteDialog({ issueId, action, onClose }) {
         busy={form.isSaving}
         onPress={form.submit}
       />
-      <Button kind="link" label={t('common.cancel')} onPress={onClose} />
+      <Button kind="outline" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   )
 }

@@ -22,7 +22,7 @@ async function takePicture(camera, triesLeft = 30) {
   }
 }
 
-export default function PhotoCamera({ onTaken, onClose }) {
+export default function PhotoCamera({ onTaken, onLibrary, onClose }) {
   const { access, onMountError } = useCameraAccess()
   const camera = useRef()
   const [shutter, setShutter] = useState('starting')
@@ -70,6 +70,11 @@ export default function PhotoCamera({ onTaken, onClose }) {
             icon="videocam-off-outline"
             title={t('scanner.noCamera')}
             message={t('photos.noCameraHelp')}
+            action={{
+              icon: 'images',
+              label: t('photos.choose'),
+              onPress: () => onLibrary().then(onClose),
+            }}
           />
           <CameraSettingsButton />
         </>

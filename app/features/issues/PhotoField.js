@@ -76,6 +76,7 @@ export default function PhotoField({ value: uris, onChange, isBusy, onBusy }) {
 
   const drawSource = (icon, label, onPress) => (
     <Touchable
+      key={icon}
       aria-label={label}
       disabled={isBusy}
       onPress={onPress}
@@ -100,13 +101,18 @@ export default function PhotoField({ value: uris, onChange, isBusy, onBusy }) {
     <Section
       title={t('photos.title')}
       aside={t('photos.count', { count: uris.length, limit: MAX_PHOTOS })}>
-      <PhotoSlots
-        slots={[...uris.map(drawPhoto), ...(room > 0 ? sources : [])]}
-      />
+      {uris.length === 0 ? (
+        <View style={layout.row}>{sources}</View>
+      ) : (
+        <PhotoSlots
+          slots={[...uris.map(drawPhoto), ...(room > 0 ? sources : [])]}
+        />
+      )}
       <FieldError message={problem} />
       {isCameraOpen && (
         <PhotoCamera
           onTaken={(uri) => add([uri])}
+          onLibrary={addFromLibrary}
           onClose={() => setIsCameraOpen(false)}
         />
       )}
@@ -117,6 +123,7 @@ export default function PhotoField({ value: uris, onChange, isBusy, onBusy }) {
 const styles = StyleSheet.create({
   source: {
     flex: 1,
+    minHeight: sizes.photo,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { MAX_PHOTOS } from '#rules/issues.js'
-import { layout, radii } from '../../styles/theme'
+import { layout, radii, sizes } from '../../styles/theme'
 
 // Lays `slots` out as equal boxes in one row, never fewer than an issue's photos.
 export default function PhotoSlots({ slots }) {
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   slot: {
     flex: 1,
     aspectRatio: 4 / 3,
-    minHeight: 72,
+    minHeight: sizes.photo,
     borderRadius: radii.control,
     overflow: 'hidden',
   },

@@ -9,7 +9,7 @@ import Section from '../../components/Section'
 import SwitchRow from '../../components/SwitchRow'
 import { useIsOnline } from '../../contexts/connection'
 import { t } from '../../contexts/language'
-import { colors } from '../../styles/theme'
+import { colors, layout } from '../../styles/theme'
 import { errorText } from '../../utils/errorText'
 import OpenIssuesOnPress from './OpenIssuesOnPress'
 import PhotoField from './PhotoField'
@@ -23,7 +23,8 @@ export default function ReportIssueScreen({ route }) {
     route.params ?? {}
   )
   const [isAddingPhoto, setIsAddingPhoto] = useState(false)
-  const submitLabel = t(useIsOnline() ? 'report.send' : 'report.sendLater')
+  const isOnline = useIsOnline()
+  const submitLabel = t(isOnline ? 'report.send' : 'report.sendLater')
   const categoryOptions = issueCategories.map((value) => ({
     value,
     label: t(`issueCategories.${value}`),
@@ -80,12 +81,12 @@ export default function ReportIssueScreen({ route }) {
         {...form.field('photoUris')}
       />
       {canMarkDown && (
-        <Card>
+        <Card style={layout.rows}>
           <SwitchRow
             icon="alert-circle"
             iconColor={colors.danger}
             title={t('report.markDown', { code: press.code })}
-            caption={t('report.markDownHelp')}
+            caption={!isOnline && t('report.markDownHelp')}
             value={form.values.marksDown}
             onChange={(marksDown) => form.set({ marksDown })}
           />

@@ -28,10 +28,10 @@ function LeaveCard({ message, isReceived }) {
         </Text>
         <Text variant="caption">{daysText(message)}</Text>
       </View>
-      <Text numberOfLines={2} color={colors.muted} style={layout.grow}>
+      <Text numberOfLines={2} color={colors.muted}>
         {message.text}
       </Text>
-      <View style={layout.spread}>
+      <View style={layout.cardFoot}>
         <Status {...look} />
         <Text variant="caption">{formatMoment(message.createdAt)}</Text>
       </View>

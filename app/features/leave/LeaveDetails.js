@@ -32,16 +32,16 @@ export default function LeaveDetails({ message, isReceived }) {
         />
       </Card>
       <Section title={t('leave.message')}>
-        <Card>
+        <Card style={layout.stack}>
           <Text selectable>{message.text}</Text>
+          <View style={layout.cardFoot}>
+            <Status {...messageLook(message, isReceived)} />
+            {message.readAt && (
+              <Text variant="caption">{formatMoment(message.readAt)}</Text>
+            )}
+          </View>
         </Card>
       </Section>
-      <View style={layout.spread}>
-        <Status {...messageLook(message, isReceived)} />
-        {message.readAt && (
-          <Text variant="caption">{formatMoment(message.readAt)}</Text>
-        )}
-      </View>
     </>
   )
 }

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
 import CardList from '../../components/CardList'
-import FilterChips from '../../components/FilterChips'
+import Choices from '../../components/Choices'
 import FloatingButton from '../../components/FloatingButton'
 import { t } from '../../contexts/language'
 import { useMay } from '../../contexts/session'
@@ -24,7 +24,8 @@ export default function LeavePane() {
         )}
         header={
           receives && (
-            <FilterChips
+            <Choices
+              columns={2}
               label={t('panes.leave')}
               options={['received', 'sent'].map((value) => ({
                 value,

@@ -8,7 +8,8 @@ import Section from '../../components/Section'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
 import { plantNow } from '../../services/clock'
-import { layout } from '../../styles/theme'
+import { evenShare, layout } from '../../styles/theme'
+import { capitalised } from '../../utils/capitalised'
 import { formatDuration, formatMoment } from '../../utils/format'
 
 const FIRST_GUESS = 15 * MINUTE
@@ -38,7 +39,7 @@ export default function ChangeTime({ value, onChange, error, earliest }) {
       {value !== null && (
         <Card>
           <Text variant="code" aria-live="polite" style={layout.centerText}>
-            {formatMoment(value)}
+            {capitalised(formatMoment(value))}
           </Text>
           <View style={layout.wrap}>
             {steps.map((step) => (
@@ -65,5 +66,5 @@ export default function ChangeTime({ value, onChange, error, earliest }) {
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, paddingHorizontal: 4 },
+  step: { ...evenShare('20%'), paddingHorizontal: 4 },
 })

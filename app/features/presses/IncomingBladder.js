@@ -11,7 +11,7 @@ import Text from '../../components/Text'
 import { t } from '../../contexts/language'
 import { api } from '../../services/api'
 import { ask } from '../../services/ask'
-import { colors, space } from '../../styles/theme'
+import { colors, layout, space } from '../../styles/theme'
 import SparePicker from './SparePicker'
 import SpareRow from './SpareRow'
 import TagScanner from './TagScanner'
@@ -91,7 +91,7 @@ export default function IncomingBladder({ press, form }) {
         />
       }>
       {spares.query.data ? (
-        <Card style={styles.spares}>
+        <Card style={layout.rows}>
           {shown.map((bladder) => (
             <SpareRow
               key={bladder.id}
@@ -139,6 +139,5 @@ export default function IncomingBladder({ press, form }) {
 }
 
 const styles = StyleSheet.create({
-  spares: { gap: 0, paddingVertical: space.xs },
   none: { paddingVertical: space.md },
 })

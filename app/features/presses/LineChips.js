@@ -2,10 +2,11 @@ import { memo } from 'react'
 import { shallow } from 'zustand/shallow'
 import FilterChips from '../../components/FilterChips'
 import { t } from '../../contexts/language'
+import useAllLinesChip from './useAllLinesChip'
 
 function LineChips({ lines, value, filter }) {
   const options = [
-    { value: null, label: t('presses.allLines') },
+    useAllLinesChip(),
     ...lines.map((line) => ({ value: line, label: line })),
   ]
   return (

@@ -1,7 +1,6 @@
 import { reasonText } from '#rules/presses.js'
 import TimelineStep from '../../components/TimelineStep'
 import { t } from '../../contexts/language'
-import { formatMoment } from '../../utils/format'
 import IssueEvent from '../issues/IssueEvent'
 import { pressStatusLook } from './looks'
 
@@ -37,7 +36,8 @@ export default function PressEvent({ edit, issue, isLast }) {
         edit.bladderInId &&
           t('presses.events.installed', { code: edit.bladderInCode }),
       ]}
-      caption={`${edit.userName} · ${formatMoment(edit.at)}`}
+      facts={[edit.userName]}
+      at={edit.at}
       isLast={isLast}
     />
   )

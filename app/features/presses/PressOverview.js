@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { curesLeft } from '#rules/bladders.js'
 import { reasonText } from '#rules/presses.js'
 import Card from '../../components/Card'
@@ -10,7 +10,7 @@ import Status from '../../components/Status'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
 import useNow from '../../hooks/useNow'
-import { colors, layout, space, wearColors } from '../../styles/theme'
+import { colors, layout, wearColors } from '../../styles/theme'
 import { formatDuration, formatMoment } from '../../utils/format'
 import OpenIssuesOnPress from '../issues/OpenIssuesOnPress'
 import BladderFigures from './BladderFigures'
@@ -28,7 +28,7 @@ export default function PressOverview({ press }) {
   }
 
   return (
-    <View style={styles.overview}>
+    <View style={layout.overview}>
       <Card stripe={status.color}>
         <View style={layout.spread}>
           <Status variant="code" {...status} />
@@ -73,7 +73,3 @@ export default function PressOverview({ press }) {
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  overview: { gap: space.lg, paddingTop: space.xs },
-})

@@ -59,7 +59,7 @@ function ShiftMenu() {
               />
             ))}
           <Button
-            kind="link"
+            kind="outline"
             label={t('common.cancel')}
             onPress={() => setIsOpen(false)}
           />

@@ -6,6 +6,7 @@ import LoadState from '../../components/LoadState'
 import Notice from '../../components/Notice'
 import Scanner from '../../components/Scanner'
 import Sheet from '../../components/Sheet'
+import Text from '../../components/Text'
 import { t } from '../../contexts/language'
 import { api } from '../../services/api'
 import { errorText } from '../../utils/errorText'
@@ -24,7 +25,7 @@ function findTag(presses, code) {
 
 // Scans a press's or a bladder's label. `onFound({ pressId, bladderId })` may
 // give a sentence on why it will not do, and then the scanner stays open.
-export default function TagScanner({ title, onFound, onClose }) {
+export default function TagScanner({ title, help, onFound, onClose }) {
   const navigation = useNavigation()
   const presses = usePresses().data ?? []
   const [outcome, setOutcome] = useState({})
@@ -54,6 +55,7 @@ export default function TagScanner({ title, onFound, onClose }) {
 
   return (
     <Sheet scroll title={title} onClose={onClose}>
+      {help && <Text>{help}</Text>}
       <Scanner onCode={lookUp} paused={outcome.isLooking} />
       {outcome.isLooking && <LoadState query={{}} />}
       {outcome.objection && <Notice title={outcome.objection} />}

@@ -37,6 +37,7 @@ export default function WorkActions() {
       {isScanning && (
         <TagScanner
           title={t('tags.scan')}
+          help={t('tags.scanHelp')}
           onFound={open}
           onClose={() => setIsScanning(false)}
         />

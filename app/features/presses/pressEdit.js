@@ -1,6 +1,7 @@
 import { needsReason } from '#rules/presses.js'
 import { isoTime } from '#rules/time.js'
 import { t } from '../../contexts/language'
+import { capitalised } from '../../utils/capitalised'
 import { formatMoment } from '../../utils/format'
 
 export const valuesOf = (press) => ({
@@ -48,5 +49,5 @@ export function describeEdit(
   ]
     .filter(Boolean)
     .join(', ')
-  return `${sentence[0].toUpperCase()}${sentence.slice(1)}.`
+  return `${capitalised(sentence)}.`
 }

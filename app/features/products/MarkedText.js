@@ -24,6 +24,6 @@ const styles = StyleSheet.create({
   mark: {
     color: colors.actionText,
     fontFamily: fonts.bold,
-    textDecorationLine: 'underline',
+    backgroundColor: colors.ink,
   },
 })

@@ -5,10 +5,10 @@ import Text from '../../components/Text'
 import { t } from '../../contexts/language'
 import { colors, layout, space } from '../../styles/theme'
 import { formatMoment, formatSigned } from '../../utils/format'
+import { unbroken } from '../../utils/unbroken'
 import { amountText, movementLook } from './looks'
 
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator)
-const unbroken = (text) => text.replace(/ /g, '\u00a0')
 
 export default function MovementRow({ movement, product }) {
   const { icon, title, color } = movementLook(movement)

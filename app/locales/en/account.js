@@ -8,7 +8,7 @@ export default {
   },
   forgot: {
     title: 'Forgot password',
-    intro: 'We will mail you a link with which to choose a new password.',
+    intro: 'We will mail you a link to choose a new password.',
     submit: 'Send the link',
     backToSignIn: 'Back to sign-in',
     sent: {

@@ -65,8 +65,8 @@ export default {
     savedAt: 'Saved %{time}',
     photos: { one: '1 photo', other: '%{count} photos' },
     photosLeft: {
-      one: 'sent, but for 1 photo',
-      other: 'sent, but for %{count} photos',
+      one: 'sent, 1 photo to go',
+      other: 'sent, %{count} photos to go',
     },
     emptyTitle: 'Everything is sent',
     emptyMessage:

@@ -5,7 +5,7 @@ export default {
     installedIn: 'Installed in %{press}',
     scrappedAt: 'Scrapped %{time}, at %{percent}% of its limit',
     noScrapReason: 'No reason was given.',
-    history: 'Where its cures were made',
+    history: 'Cures by press',
     since: 'Since %{time}',
     neverInstalled: 'It has no time in a press on record.',
     adjustments: {

@@ -19,7 +19,7 @@ export default {
       lastDays: '%{days} days',
       from: 'From',
       to: 'To',
-      show: 'Show these dates',
+      show: 'Apply',
       notStored: 'That choice needs a connection. These are the last figures.',
       shifts: 'Shift',
       shift: 'Shift %{shift}',

@@ -65,6 +65,7 @@ export default {
     count: '%{count} of %{limit}',
     camera: 'Camera',
     library: 'Library',
+    choose: 'Choose a photo',
     take: 'Take photo',
     numbered: 'Photo %{number}',
     open: 'Open photo %{number}',

@@ -79,6 +79,6 @@ export default {
     unsentMessage:
       'Lo no enviado se queda en este teléfono, oculto a los demás, hasta que usted vuelva a iniciar sesión en él.',
     staySignedIn: 'Mantener la sesión',
-    signOutAnyway: 'Cerrarla igualmente',
+    signOutAnyway: 'Cerrar de todos modos',
   },
 }

@@ -66,7 +66,7 @@ export default {
     until: 'Fuera de turno hasta',
     shiftToday: 'Hoy %{time} · turno %{shift}',
     shiftTomorrow: 'Mañana %{time} · turno %{shift}',
-    backOn: 'O vuelvo otro día',
+    backOn: 'O hasta otro día',
     goOffShift: 'Salir de turno',
     silentUntil: 'En silencio hasta: %{time}',
     back: 'Ya volví',

@@ -87,6 +87,6 @@ export default {
     torchOff: 'Apagar la linterna',
     openSettings: 'Abrir los ajustes',
     noCamera: 'Treadshift no puede usar la cámara',
-    noCameraHelp: 'Escriba el código o permita la cámara.',
+    noCameraHelp: 'Escriba el código o permita el acceso a la cámara.',
   },
 }

@@ -71,7 +71,7 @@ export default {
       action: 'Quitar la línea',
       title: '¿Quitar esta línea?',
       message:
-        'El producto conservará sus existencias. Si aquí no hay, cuente 0.',
+        'El producto conservará sus existencias. Si aquí no queda nada, anote 0.',
     },
     parts: {
       late: 'Tarde, sin registrar',

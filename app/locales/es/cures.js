@@ -5,7 +5,7 @@ export default {
     installedIn: 'Instalada en %{press}',
     scrappedAt: 'Desechada %{time}, al %{percent}% de su límite',
     noScrapReason: 'No se indicó el motivo.',
-    history: 'Dónde hizo sus ciclos',
+    history: 'Ciclos por prensa',
     since: 'Desde %{time}',
     neverInstalled: 'No consta que haya estado en una prensa.',
     adjustments: {
@@ -56,7 +56,7 @@ export default {
     notSaved: 'sin guardar',
     onlyTyped: 'Sin guardar %{rows}',
     start: 'Anotar totales',
-    typeInto: 'Cifra que se escribe',
+    typeInto: 'Cifra que va a anotar',
     undo: 'Deshacer',
     previous: 'Anterior',
     next: 'Siguiente: %{press}',

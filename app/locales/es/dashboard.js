@@ -12,7 +12,7 @@ export default {
     percent: '%{value}%',
     filters: {
       dates: 'Periodo',
-      range: '%{from} a %{to}',
+      range: '%{from} al %{to}',
       today: 'Hoy',
       thisRange: 'Este periodo',
       lastWeeks: '%{weeks} semanas',
@@ -108,7 +108,7 @@ export default {
       counts: 'Enviar los recuentos',
     },
     showAll: 'Ver las %{rows} filas',
-    takenAt: 'Cifras a %{time} (%{timeZone})',
+    takenAt: 'Datos de %{time} (%{timeZone})',
     inMinutes: '%{label} (min)',
     noPress: 'Sin prensa',
     otherReason: 'Otro motivo',

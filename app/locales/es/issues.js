@@ -42,9 +42,9 @@ export default {
   },
   report: {
     whichPress: '¿Qué prensa?',
-    pressOptional: 'Opcional. Su vejiga se rellena sola.',
+    pressOptional: 'Opcional. La vejiga se añade automáticamente.',
     choose: 'Elegir',
-    noPress: 'No es de una prensa',
+    noPress: 'Ninguna prensa',
     alreadyOpen: 'Ya abiertas en %{code}',
     whatHappened: '¿Qué ha pasado?',
     symptom: 'Síntoma',
@@ -65,6 +65,7 @@ export default {
     count: '%{count} de %{limit}',
     camera: 'Cámara',
     library: 'Galería',
+    choose: 'Elegir una foto',
     take: 'Hacer foto',
     numbered: 'Foto %{number}',
     open: 'Abrir la foto %{number}',
@@ -73,7 +74,7 @@ export default {
     notTaken: 'La cámara no hizo la foto. Inténtelo de nuevo.',
     unreadable: 'No se pudo leer esa imagen. Elija otra.',
     noCameraHelp:
-      'Elija una foto de la galería o permita la cámara en los ajustes del teléfono.',
+      'Elija una foto de la galería o permita el acceso a la cámara en los ajustes del teléfono.',
   },
   symptoms: {
     pinhole_leak: { label: 'Poro', text: 'La vejiga pierde por un poro.' },
@@ -90,7 +91,7 @@ export default {
     deformed: { label: 'Deformada', text: 'La vejiga ha perdido su forma.' },
     low_platen_temperature: {
       label: 'Baja temperatura',
-      text: 'El plato está por debajo de su temperatura.',
+      text: 'El plato no alcanza la temperatura de consigna.',
     },
     loader_jam: {
       label: 'Cargador atascado',

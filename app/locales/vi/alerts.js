@@ -11,7 +11,7 @@ export default {
       leave: 'Nghỉ phép',
     },
     thisShift: 'Ca này',
-    earlierToday: 'Trước đó hôm nay',
+    earlierToday: 'Hôm nay, trước ca này',
     yesterday: 'Hôm qua',
     now: 'vừa xong',
     since: 'từ %{time}',

@@ -16,14 +16,14 @@ export default {
     loading: 'Đang tải',
     couldNotLoad: 'Không tải được',
     notStored:
-      'Nội dung này chưa có trên điện thoại. Nó sẽ được tải ngay khi máy chủ nhà máy phản hồi.',
+      'Nội dung này chưa có trên điện thoại. Ứng dụng sẽ tải ngay khi máy chủ nhà máy phản hồi.',
     deviceError:
       'Điện thoại không thực hiện được. Hãy kiểm tra dung lượng trống rồi thử lại.',
     chooseOne: 'Hãy chọn một mục.',
     checkFields: 'Chưa lưu. Hãy xem mục báo lỗi.',
     showTyping: 'Hiện nội dung đã nhập',
     hideTyping: 'Ẩn nội dung đã nhập',
-    leaveTitle: 'Rời đi mà không lưu?',
+    leaveTitle: 'Thoát mà không lưu?',
     leaveMessage: 'Nội dung bạn đã nhập ở đây sẽ bị mất.',
     keepEditing: 'Tiếp tục nhập',
     crashTitle: 'Màn hình này đã ngừng hoạt động',
@@ -66,11 +66,11 @@ export default {
     photosLeft: 'đã gửi, còn %{count} ảnh',
     emptyTitle: 'Đã gửi hết',
     emptyMessage:
-      'Những gì bạn lưu khi mất kết nối sẽ chờ ở đây và tự được gửi đi.',
+      'Những gì bạn lưu khi mất kết nối sẽ chờ ở đây và được gửi tự động.',
     discardTitle: 'Bỏ mục này?',
     discardMessage:
       'Mục này chưa đến máy chủ nhà máy và sẽ không được gửi nữa.',
-    discardPhotos: 'Báo cáo đã đến nơi. Chỉ các ảnh chưa gửi bị bỏ.',
+    discardPhotos: 'Máy chủ đã nhận báo cáo. Chỉ các ảnh chưa gửi bị bỏ.',
   },
   scanner: {
     code: 'Mã',
@@ -80,7 +80,7 @@ export default {
     torchOn: 'Bật đèn pin',
     torchOff: 'Tắt đèn pin',
     openSettings: 'Mở cài đặt',
-    noCamera: 'Treadshift chưa được dùng máy ảnh',
-    noCameraHelp: 'Hãy nhập mã, hoặc cho phép dùng máy ảnh.',
+    noCamera: 'Treadshift chưa có quyền dùng máy ảnh',
+    noCameraHelp: 'Hãy nhập mã hoặc cấp quyền máy ảnh.',
   },
 }

@@ -97,8 +97,8 @@ export default {
   },
   reports: {
     title: 'Báo cáo',
-    thisShift: 'Cho một ca',
-    anyDates: 'Cho khoảng thời gian bất kỳ',
+    thisShift: 'Theo ca',
+    anyDates: 'Theo khoảng thời gian',
     sharePdf: 'Gửi PDF',
     shareCsv: 'Gửi CSV',
     records: {

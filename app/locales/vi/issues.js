@@ -49,7 +49,7 @@ export default {
     whatHappened: 'Chuyện gì đã xảy ra?',
     symptom: 'Hiện tượng',
     description: 'Mô tả',
-    descriptionHint: 'Chạm một hiện tượng hoặc mô tả tại đây',
+    descriptionHint: 'Chọn hiện tượng hoặc mô tả tại đây',
     markDown: 'Đồng thời báo %{code} đang hỏng',
     markDownHelp: 'Cần có kết nối. Báo cáo luôn được lưu.',
     markedDown: 'Đã lưu báo cáo, %{code} được ghi là đang hỏng',
@@ -65,6 +65,7 @@ export default {
     count: '%{count}/%{limit}',
     camera: 'Máy ảnh',
     library: 'Thư viện',
+    choose: 'Chọn ảnh',
     take: 'Chụp ảnh',
     numbered: 'Ảnh %{number}',
     open: 'Mở ảnh %{number}',
@@ -73,7 +74,7 @@ export default {
     notTaken: 'Máy ảnh chưa chụp được. Hãy thử lại.',
     unreadable: 'Không đọc được ảnh đó. Hãy chọn ảnh khác.',
     noCameraHelp:
-      'Hãy chọn ảnh từ thư viện hoặc cho phép máy ảnh trong cài đặt điện thoại.',
+      'Hãy chọn ảnh từ thư viện hoặc cấp quyền máy ảnh trong cài đặt điện thoại.',
   },
   symptoms: {
     pinhole_leak: { label: 'Thủng lỗ kim', text: 'Màng bị rò qua lỗ kim.' },

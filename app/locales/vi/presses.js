@@ -109,6 +109,7 @@ export default {
   },
   tags: {
     scan: 'Quét nhãn',
+    scanHelp: 'Mở máy hoặc màng bằng mã trên nhãn.',
     unknown: '%{code} chưa được đăng ký',
     unknownHelp: 'Không có máy hay màng nào mang mã này.',
     report: 'Báo thành sự cố',

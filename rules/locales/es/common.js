@@ -10,7 +10,7 @@ export default {
     too_many_values:
       'La solicitud contiene más de %{limit} valores. Envíela por partes.',
     too_many_requests:
-      'Demasiados intentos. Espere unos minutos y inténtelo de nuevo.',
+      'Demasiados intentos. Espere unos minutos e inténtelo de nuevo.',
     too_many_streams:
       'Esta cuenta ya tiene %{limit} conexiones activas. Cierre algunas.',
     server_error:

@@ -64,14 +64,14 @@ export default function QuantityPad({ count, draft, onClose }) {
             blurOnSubmit={false}
             aria-label={t('counts.quantity')}
             placeholder={t('counts.quantity')}
-            placeholderTextColor={colors.outline}
+            placeholderTextColor={colors.muted}
             aria-invalid={Boolean(error)}
             maxFontSizeMultiplier={1.2}
             selectionColor={colors.actionText}
             value={text}
             onChangeText={setText}
             onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
-            style={styles.input}
+            style={[styles.input, !text && styles.prompt]}
           />
           <Text variant="code" color={colors.muted}>
             {product.unit}
@@ -135,6 +135,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  prompt: { fontFamily: fonts.regular, fontSize: 20 },
   actions: { flexDirection: 'row', gap: space.sm, paddingVertical: space.md },
   cancel: { minWidth: '32%' },
 })

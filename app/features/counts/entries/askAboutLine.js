@@ -12,7 +12,7 @@ const countedText = (line) =>
 
 const keepAnswer = (line) => ({
   value: 'keep',
-  kind: 'link',
+  kind: 'outline',
   label: t('counts.clash.keep', {
     amount: amountText(totalOf(line.entries), line),
   }),
@@ -35,7 +35,10 @@ export function askAddOrReplace(session, line, qty) {
   const [likely, other] = isRecount(session) ? [replace, add] : [add, replace]
   return ask({
     title: t('counts.clash.title'),
-    message: `${countedText(line)}\n\n${t('counts.clash.yours', { amount: amountText(qty, line) })}`,
+    message: [
+      countedText(line),
+      t('counts.clash.yours', { amount: amountText(qty, line) }),
+    ],
     answers: [likely, { ...other, kind: 'outline' }, keepAnswer(line)],
   })
 }
@@ -44,7 +47,7 @@ export function askAddOrReplace(session, line, qty) {
 export const askToTakeOut = (line) =>
   ask({
     title: t('counts.takeOut.title'),
-    message: `${countedText(line)}\n\n${t('counts.takeOut.message')}`,
+    message: [countedText(line), t('counts.takeOut.message')],
     answers: [
       { value: 'remove', kind: 'danger', label: t('counts.takeOut.action') },
       keepAnswer(line),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import Card from '../../../components/Card'
 import Row from '../../../components/Row'
 import Status from '../../../components/Status'
@@ -31,14 +31,10 @@ export default function CountCard({ session }) {
         title={session.locationName}
         caption={caption.filter(Boolean).join(' · ')}
       />
-      <View style={[layout.spread, styles.foot]}>
+      <View style={layout.cardFoot}>
         <Status {...status} />
         <Text variant="caption">{lastStepText(session)}</Text>
       </View>
     </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  foot: { marginTop: 'auto', flexWrap: 'wrap', rowGap: 2 },
-})

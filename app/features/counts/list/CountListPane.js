@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import CardList from '../../../components/CardList'
-import FilterChips from '../../../components/FilterChips'
+import Choices from '../../../components/Choices'
 import FloatingButton from '../../../components/FloatingButton'
 import { t } from '../../../contexts/language'
 import { useMay } from '../../../contexts/session'
@@ -23,7 +23,8 @@ export default function CountListPane() {
         query={query}
         renderItem={({ item }) => <CountCard session={item} />}
         header={
-          <FilterChips
+          <Choices
+            columns={2}
             label={t('panes.counts')}
             value={filter}
             onChange={setFilter}

@@ -12,7 +12,7 @@ import { queueSubmit } from '../entries/queueWrites'
 import { linesInView, uncountedOf } from '../sheet/countSheet'
 import { keepPages, knownSheet, readWhole } from '../sheet/syncSheet'
 
-function postingText(sheet) {
+function postingFacts(sheet) {
   const lines = linesInView(sheet, [])
   const tallies = {
     posted: lines.length,
@@ -21,16 +21,16 @@ function postingText(sheet) {
     low: lines.filter((line) => line.low).length,
     uncounted: uncountedOf({ sheet, lines }).length,
   }
-  const facts = Object.entries(tallies)
+  return Object.entries(tallies)
     .filter(([, count]) => count > 0)
-    .map(([name, count]) => `• ${t(`counts.close.${name}`, { count })}`)
-  return `${facts.join('\n')}\n\n${t('counts.close.message')}`.trim()
+    .map(([name, count]) => t(`counts.close.${name}`, { count }))
 }
 
-const confirm = (step, message = t(`counts.${step}.message`)) =>
+const confirm = (step, points) =>
   ask({
     title: t(`counts.${step}.title`),
-    message,
+    points,
+    message: t(`counts.${step}.message`),
     answers: [
       {
         label: t(`counts.${step}.confirm`),
@@ -63,8 +63,8 @@ export default function useCountSteps({ sheet, session, queuedSubmit }) {
     }
   }
 
-  async function take(step, body, message) {
-    if (!(await confirm(step, message))) return
+  async function take(step, body, points) {
+    if (!(await confirm(step, points))) return
     const path = `/count-sessions/${id}/${step}`
     const answer = await api.post(path, { ...body, withLines: false })
     if (step === 'recount' && navigation.isFocused()) navigation.goBack()
@@ -80,7 +80,7 @@ export default function useCountSteps({ sheet, session, queuedSubmit }) {
     const latest = knownSheet(id)
     if (latest.revision !== revision)
       throw new ApiError({ code: 'count_changed' })
-    await take(step, { revision }, postingText(latest))
+    await take(step, { revision }, postingFacts(latest))
   }
 
   return {

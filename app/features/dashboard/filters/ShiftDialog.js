@@ -19,7 +19,7 @@ export default function ShiftDialog({ filter, scope, onChoose, onClose }) {
         value={filter.shift}
         onChange={(shift) => onChoose({ ...filter, shift })}
       />
-      <Button kind="link" label={t('common.cancel')} onPress={onClose} />
+      <Button kind="outline" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   )
 }

@@ -2,13 +2,14 @@ import dayjs from 'dayjs'
 import { t } from '../../../contexts/language'
 import { plantNow } from '../../../services/clock'
 import { formatDate, formatDayOfWeek } from '../../../utils/format'
+import { unbroken } from '../../../utils/unbroken'
 
 export const dateLabel = (date, pattern) =>
   formatDate(date, t(`time.${pattern}Pattern`))
 
 // A narrow chip wraps between two dates, not inside one.
 const wholeDay = (date, withYear) =>
-  dateLabel(date, withYear ? 'dayAndYear' : 'day').replace(/ /g, '\u00a0')
+  unbroken(dateLabel(date, withYear ? 'dayAndYear' : 'day'))
 
 // "2 to 6 Jan" or "31 Dec to 6 Jan". Years show once a range began too long ago to guess them.
 export function rangeLabel({ from, to }) {

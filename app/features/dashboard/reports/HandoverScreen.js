@@ -33,7 +33,7 @@ export default function HandoverScreen() {
             <Stepper
               onEarlier={stepTo(handover.previous)}
               onLater={stepTo(handover.next)}>
-              <Text variant="strong" style={layout.centerText}>
+              <Text variant="code" style={layout.centerText}>
                 {scopeLabel(handover.scope)}
               </Text>
               <Text variant="caption" style={layout.centerText}>

@@ -33,8 +33,9 @@ export default function RecordExports() {
   const query = useDashboard()
   const scope = !query.isPlaceholderData && query.data?.scope
   return (
-    <Section title={t('reports.records.title')}>
-      <FilterBar datesOnly query={query} />
+    <Section
+      title={t('reports.records.title')}
+      aside={<FilterBar datesOnly query={query} />}>
       <ExportButton kind="issues" scope={scope} />
       <ExportButton kind="counts" scope={scope} />
     </Section>
