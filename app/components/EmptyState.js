@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { colors, layout, space } from '../styles/theme'
 import Button from './Button'
 import Icon from './Icon'
 import Text from './Text'
+
+const SMALL_PHONE_HEIGHT = 640
 
 // Says why there is nothing to show and what to do next. `action` is a Button's props.
 export default function EmptyState({
@@ -12,8 +14,10 @@ export default function EmptyState({
   message,
   action,
 }) {
+  // It stands lower on a tall screen, so that it does not cling to the header.
+  const spare = Math.max(0, useWindowDimensions().height - SMALL_PHONE_HEIGHT)
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, { marginTop: spare / 5 }]}>
       <View style={styles.disc}>
         <Icon name={icon} size={34} color={color} />
       </View>

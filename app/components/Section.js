@@ -6,7 +6,7 @@ import Text from './Text'
 export default function Section({ title, aside, style, children }) {
   const isAlone = children === undefined
   const heading = (
-    <View style={[layout.spread, isAlone && styles.alone]}>
+    <View style={[layout.spread, isAlone && (style ?? styles.alone)]}>
       <Text
         role="heading"
         aria-level={2}

@@ -22,6 +22,12 @@ async function untilStill(frames) {
   await document.fonts.ready
 }
 
+// Runs in the page.
+const hasCameraFrames = () =>
+  [...document.querySelectorAll('video')].every(
+    (video) => video.readyState >= video.HAVE_CURRENT_DATA
+  )
+
 async function accessFaults(page) {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source)
   const violations = await page.evaluate(async () => {
@@ -53,6 +59,7 @@ export function watchPage(page, { expectsFailures }) {
       await page.waitForFunction(() => document.body.innerText.trim())
       do await page.evaluate(untilStill, QUIET_FRAMES)
       while (underWay.size > 0)
+      await page.waitForFunction(hasCameraFrames)
     },
     accessFaults: () => accessFaults(page),
     takeConsole: () => logged.splice(0),

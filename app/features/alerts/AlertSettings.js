@@ -1,12 +1,13 @@
 import { useState } from 'react'
-import Button from '../../components/Button'
 import Card from '../../components/Card'
+import IconButton from '../../components/IconButton'
 import Row from '../../components/Row'
 import Section from '../../components/Section'
 import SwitchRow from '../../components/SwitchRow'
 import { t } from '../../contexts/language'
 import { useMay } from '../../contexts/session'
 import { openSystemSettings } from '../../services/systemSettings'
+import { colors } from '../../styles/theme'
 import { errorText } from '../../utils/errorText'
 import { formatMoment } from '../../utils/format'
 import MyLinesSheet from './MyLinesSheet'
@@ -46,8 +47,9 @@ function SilenceRows() {
         caption={query.error ? errorText(query.error) : t('common.loading')}
         trailing={
           query.error && (
-            <Button
-              kind="link"
+            <IconButton
+              icon="refresh"
+              color={colors.actionText}
               label={t('common.retry')}
               onPress={() => query.refetch()}
             />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import Chip from '../../components/Chip'
+import EmptyState from '../../components/EmptyState'
 import LoadState from '../../components/LoadState'
 import SaveButton from '../../components/SaveButton'
 import Sheet from '../../components/Sheet'
@@ -8,6 +9,7 @@ import { t } from '../../contexts/language'
 import useForm from '../../hooks/useForm'
 import { layout } from '../../styles/theme'
 import { linesOf } from '../presses/gridFilters'
+import { noPressesYet } from '../presses/looks'
 import usePresses from '../presses/usePresses'
 import { saveAlertSettings } from './useAlertSettings'
 
@@ -57,6 +59,7 @@ export default function MyLinesSheet({ saved, onClose }) {
         ))}
       </View>
       {!presses.data && <LoadState query={presses} />}
+      {presses.data?.length === 0 && <EmptyState {...noPressesYet()} />}
     </Sheet>
   )
 }

@@ -3,6 +3,7 @@ import CardList from '../../components/CardList'
 import Notice from '../../components/Notice'
 import Screen from '../../components/Screen'
 import Section from '../../components/Section'
+import Text from '../../components/Text'
 import { REFRESH_EVERY } from '../../config/settings'
 import { t } from '../../contexts/language'
 import useAnswer from '../../hooks/useAnswer'
@@ -48,7 +49,14 @@ export default function BladdersDueScreen() {
         items={items?.flatMap(withHeading)}
         keyExtractor={(item) => item.heading ?? item.pressId}
         getItemType={(item) => (item.heading ? 'heading' : 'press')}
-        ListFooterComponent={isShort ? null : spares}
+        ListFooterComponent={
+          items?.length > 0 ? (
+            <>
+              {!isShort && spares}
+              <Text variant="caption">{t('bladdersDue.laterOnes')}</Text>
+            </>
+          ) : null
+        }
         ListFooterComponentStyle={styles.foot}
         renderItem={renderItem}
         header={
@@ -77,4 +85,6 @@ export default function BladdersDueScreen() {
   )
 }
 
-const styles = StyleSheet.create({ foot: { paddingTop: space.lg } })
+const styles = StyleSheet.create({
+  foot: { paddingTop: space.lg, gap: space.md },
+})

@@ -21,9 +21,5 @@ export default function MarkedText({ text, search, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  mark: {
-    color: colors.actionText,
-    fontFamily: fonts.bold,
-    backgroundColor: colors.ink,
-  },
+  mark: { color: colors.actionText, fontFamily: fonts.bold },
 })

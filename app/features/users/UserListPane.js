@@ -4,11 +4,13 @@ import CardList from '../../components/CardList'
 import SearchField from '../../components/SearchField'
 import Text from '../../components/Text'
 import { t } from '../../contexts/language'
+import { useSession } from '../../contexts/session'
 import usePages from '../../hooks/usePages'
 import useSettled from '../../hooks/useSettled'
 import UserCard from './UserCard'
 
 export default function UserListPane() {
+  const { serverUrl } = useSession()
   const [search, setSearch] = useState('')
   const q = useSettled(search.trim())
   const query = usePages(
@@ -27,7 +29,9 @@ export default function UserListPane() {
             value={search}
             onChange={setSearch}
           />
-          <Text variant="caption">{t('users.readOnly')}</Text>
+          <Text selectable variant="caption">
+            {t('users.readOnly', { address: `${serverUrl}/office` })}
+          </Text>
         </>
       }
       empty={{ icon: 'search', title: t('users.noMatch') }}

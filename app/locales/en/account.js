@@ -60,7 +60,7 @@ export default {
   },
   users: {
     search: 'Name, number or e-mail',
-    readOnly: 'Register and change users in the back office.',
+    readOnly: 'Register and change users in the back office: %{address}',
     noMatch: 'Nobody matches',
     inactive: 'Deactivated',
   },

@@ -34,6 +34,8 @@ export default {
       one: 'No forecast for 1 running press',
       other: 'No forecast for %{count} running presses',
     },
+    laterOnes:
+      'A nearly worn bladder that lasts beyond the next shift is not listed.',
     withoutRateHelp: 'Too few cures were recorded in the last three days.',
     emptyTitle: 'No bladder is due',
     emptyMessage:
@@ -47,7 +49,7 @@ export default {
     open: 'Open %{shift}',
     justBegun: 'This shift has only just begun',
     unsavedElsewhere: 'Another shift has unsaved totals',
-    figures: { count: 'Cures', defects: 'Defects', blank: 'Blank rows' },
+    figures: { count: 'Cures', defects: 'Defects', blank: 'To fill in' },
     cureCount: { one: '1 cure', other: '%{count} cures' },
     defectCount: { one: '1 defect', other: '%{count} defects' },
     recorded: 'Recorded: %{cures}, %{defects}',

@@ -55,7 +55,7 @@ export default {
     markedDown: 'Report saved, %{code} marked down',
     notMarkedDown: '%{code} is still marked %{status}',
     notMarkedDownHelp:
-      'Your report is saved, but the press could not be marked down: %{cause}. Use Edit status to try again.',
+      'Your report is saved, but the press could not be marked down. %{cause}. Use Edit status to try again.',
     send: 'Send report',
     sendLater: 'Save and send when online',
     saved: 'Report saved',

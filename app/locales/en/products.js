@@ -16,7 +16,7 @@ export default {
     choose: 'Choose a product',
     scan: 'Scan',
     scanTitle: 'Scan a product',
-    scanned: 'The code was %{code}. Try again, or search by name.',
+    scanned: 'The code was %{code}. You can also search by name.',
     product: 'Product',
     retired: 'Retired',
     onHand: 'On hand, all locations',

@@ -62,7 +62,7 @@ export default {
   users: {
     search: 'Nombre, número o correo',
     readOnly:
-      'Los usuarios se registran y se modifican en la web de administración.',
+      'Los usuarios se registran y se modifican en la web de administración: %{address}',
     noMatch: 'Nadie coincide',
     inactive: 'Desactivado',
   },

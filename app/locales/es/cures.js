@@ -34,6 +34,8 @@ export default {
       one: 'Sin previsión para 1 prensa en marcha',
       other: 'Sin previsión para %{count} prensas en marcha',
     },
+    laterOnes:
+      'No se muestran las vejigas casi gastadas que durarán más allá del turno siguiente.',
     withoutRateHelp:
       'Se registraron muy pocos ciclos en los últimos tres días.',
     emptyTitle: 'Ninguna vejiga por cambiar',
@@ -48,7 +50,7 @@ export default {
     open: 'Abrir %{shift}',
     justBegun: 'Este turno acaba de empezar',
     unsavedElsewhere: 'Otro turno tiene totales sin guardar',
-    figures: { count: 'Ciclos', defects: 'Defectos', blank: 'Filas vacías' },
+    figures: { count: 'Ciclos', defects: 'Defectos', blank: 'Por rellenar' },
     cureCount: { one: '1 ciclo', other: '%{count} ciclos' },
     defectCount: { one: '1 defecto', other: '%{count} defectos' },
     recorded: 'Registrado: %{cures}, %{defects}',

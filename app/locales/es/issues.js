@@ -55,7 +55,7 @@ export default {
     markedDown: 'Incidencia guardada, %{code} marcada como averiada',
     notMarkedDown: '%{code} sigue figurando %{status}',
     notMarkedDownHelp:
-      'Su incidencia está guardada, pero no se pudo marcar la prensa como averiada: %{cause}. Inténtelo de nuevo con Editar estado.',
+      'Su incidencia está guardada, pero no se pudo marcar la prensa como averiada. %{cause}. Inténtelo de nuevo con «Editar estado».',
     send: 'Enviar incidencia',
     sendLater: 'Guardar y enviar al conectar',
     saved: 'Incidencia guardada',

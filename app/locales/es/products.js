@@ -16,7 +16,7 @@ export default {
     choose: 'Elija un producto',
     scan: 'Escanear',
     scanTitle: 'Escanear un producto',
-    scanned: 'El código era %{code}. Inténtelo de nuevo o busque por nombre.',
+    scanned: 'El código era %{code}. También puede buscar por nombre.',
     product: 'Producto',
     retired: 'De baja',
     onHand: 'Existencias totales',

@@ -60,7 +60,7 @@ export default {
   },
   users: {
     search: 'Tên, mã số hoặc e-mail',
-    readOnly: 'Đăng ký và sửa người dùng trong trang quản trị.',
+    readOnly: 'Đăng ký và sửa người dùng trong trang quản trị: %{address}',
     noMatch: 'Không có ai phù hợp',
     inactive: 'Đã khóa',
   },

@@ -62,7 +62,7 @@ export default {
     offShiftCaption: 'Tạm dừng thông báo và thư',
     offShiftHelp:
       'Thông báo và thư tạm dừng đến khi bạn trở lại. Cảnh báo vẫn có trong danh sách, và sự cố chuyển cấp luôn đến với bạn.',
-    until: 'Ngoài ca đến',
+    until: 'Tạm dừng đến',
     shiftToday: 'Hôm nay %{time} · ca %{shift}',
     shiftTomorrow: 'Ngày mai %{time} · ca %{shift}',
     backOn: 'Hoặc trở lại vào ngày khác',

@@ -8,7 +8,7 @@ export default {
     change: 'Đổi',
     clear: 'Xóa',
     retry: 'Thử lại',
-    discard: 'Bỏ',
+    discard: 'Xóa bỏ',
     all: 'Tất cả',
     more: 'Xem thêm…',
     seeAll: 'Xem tất cả',

@@ -31,6 +31,8 @@ export default {
     about: 'Khoảng %{time}',
     noRate: 'Chưa đủ dữ liệu',
     withoutRate: 'Chưa có dự báo cho %{count} máy đang chạy',
+    laterOnes:
+      'Màng sắp tới hạn nhưng còn dùng được qua ca sau thì không hiện ở đây.',
     withoutRateHelp: 'Ba ngày qua có quá ít lượt lưu hóa được ghi nhận.',
     emptyTitle: 'Không có màng nào sắp tới hạn',
     emptyMessage:
@@ -44,7 +46,7 @@ export default {
     open: 'Mở %{shift}',
     justBegun: 'Ca này vừa mới bắt đầu',
     unsavedElsewhere: 'Một ca khác còn số liệu chưa lưu',
-    figures: { count: 'Số lượt', defects: 'Số lỗi', blank: 'Dòng trống' },
+    figures: { count: 'Số lượt', defects: 'Số lỗi', blank: 'Cần nhập' },
     cureCount: '%{count} lượt',
     defectCount: '%{count} lỗi',
     recorded: 'Đã ghi: %{cures}, %{defects}',

@@ -42,7 +42,7 @@ export default {
   },
   report: {
     whichPress: 'Máy nào?',
-    pressOptional: 'Không bắt buộc. Màng sẽ được tự điền.',
+    pressOptional: 'Không bắt buộc. Mã màng được điền tự động.',
     choose: 'Chọn',
     noPress: 'Không liên quan đến máy',
     alreadyOpen: 'Đang mở trên %{code}',
@@ -55,7 +55,7 @@ export default {
     markedDown: 'Đã lưu báo cáo, %{code} được ghi là đang hỏng',
     notMarkedDown: '%{code} vẫn được ghi là %{status}',
     notMarkedDownHelp:
-      'Báo cáo đã được lưu, nhưng chưa ghi được máy đang hỏng: %{cause}. Hãy thử lại bằng nút Đổi trạng thái.',
+      'Báo cáo đã được lưu, nhưng chưa ghi được máy đang hỏng. %{cause}. Hãy thử lại bằng nút “Đổi trạng thái”.',
     send: 'Gửi báo cáo',
     sendLater: 'Lưu, gửi khi có kết nối',
     saved: 'Đã lưu báo cáo',

@@ -16,7 +16,7 @@ export default {
     choose: 'Chọn sản phẩm',
     scan: 'Quét',
     scanTitle: 'Quét sản phẩm',
-    scanned: 'Mã vừa đọc: %{code}. Hãy thử lại hoặc tìm theo tên.',
+    scanned: 'Mã vừa đọc: %{code}. Bạn cũng có thể tìm theo tên.',
     product: 'Sản phẩm',
     retired: 'Ngừng sử dụng',
     onHand: 'Tổng tồn kho',

@@ -11,7 +11,7 @@ export default {
     issueOfSeverity: {
       low: 'Sự cố nhẹ',
       medium: 'Sự cố mới',
-      high: 'Sự cố nặng',
+      high: 'Sự cố nghiêm trọng',
       critical: 'Sự cố khẩn cấp',
     },
     issueNew: '%{issue} vừa được báo',
