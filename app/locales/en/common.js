@@ -38,6 +38,7 @@ export default {
     Me: 'Me',
   },
   time: {
+    weekdayPattern: 'ddd',
     dayPattern: 'D MMM',
     dayAndYearPattern: 'D MMM YYYY',
     today: 'today',

@@ -38,6 +38,7 @@ export default {
     Me: 'Tôi',
   },
   time: {
+    weekdayPattern: 'ddd,',
     dayPattern: 'D/M',
     dayAndYearPattern: 'D/M/YYYY',
     today: 'hôm\u00a0nay',
