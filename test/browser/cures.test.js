@@ -59,7 +59,8 @@ test('an admin looks after bladders, shifts and keys', async (t) => {
   await t.test('a batch makes up a size that is short of spares', async () => {
     await office.open('Bladders')
     const card = office.page.getByRole('listitem').filter({ hasText: 'LT-16' })
-    await card.getByText('Under 2 days').waitFor()
+    const warning = card.getByText(/^Only [\d.]+ days? left/)
+    await warning.waitFor()
     await office.click('Register a batch')
     await office.fill({
       'First code': 'L-098',
@@ -69,7 +70,7 @@ test('an admin looks after bladders, shifts and keys', async (t) => {
     await office.see('Adds 20 new bladders to stock: L-098 to L-117.')
     await office.save('Register')
     await card.getByText('22 spares').waitFor()
-    assert.equal(await card.getByText('Under 2 days').count(), 0)
+    assert.equal(await warning.count(), 0)
   })
 
   await t.test('a count is corrected and a scrap undone', async () => {

@@ -34,7 +34,7 @@ test('a keyboard and a screen reader meet the rows of a long list in their order
   for (const code of codes.toReversed().slice(1))
     assert.equal(codeIn(await focusAfter('Shift+Tab')), code)
 
-  await phone.choose('All')
+  await phone.choose('All lines')
   await page.mouse.wheel(0, 3000)
   await eventually(() => readsInOrder('P-50'))
 
