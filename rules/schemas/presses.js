@@ -48,9 +48,9 @@ export const bladderBatchInput = z.object({
   ...bladderFields.omit({ code: true }).shape,
 })
 
-export const undoScrapInput = z.object({ reason: text(1, 300) })
+export const reasonInput = z.object({ reason: text(1, 300) })
 
-export const countCorrectionInput = undoScrapInput.extend({ cureCount })
+export const countCorrectionInput = reasonInput.extend({ cureCount })
 
 export const bladderSchema = z.object({
   id,

@@ -104,6 +104,25 @@ onEachEngine('bladders', (engine) => {
     ])
   })
 
+  it('are scrapped from stock by an admin, but not out of a press', async (t) => {
+    const { admin, db, ...floor } = await openCuringFloor(t, engine)
+    const press = await floor.addRunningPress()
+    const scrap = () =>
+      admin.post(`/bladders/${press.bladder.id}/scrap`, { reason: 'Cut' })
+    const spares = async () =>
+      (await admin.ok.get('/bladders/spares')).items[0].spares
+    assertRefused(await scrap(), 422, 'bladder_not_in_stock')
+    await floor.swap(press, null, 'stock')
+    assert.equal(await spares(), 1)
+    const { state, scrapReason } = (await scrap()).body
+    assert.deepEqual([state, scrapReason], ['scrapped', 'Cut'])
+    assert.equal(await spares(), 0)
+    assert.deepEqual(await loggedChanges(db, 'scrapped'), [
+      ['state', 'stock', 'scrapped'],
+      ['reason', null, 'Cut'],
+    ])
+  })
+
   it("list a colleague's issue without its text", async (t) => {
     const floor = await openCuringFloor(t, engine)
     const { id, bladder } = await floor.addRunningPress()

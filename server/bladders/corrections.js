@@ -45,6 +45,20 @@ export async function correctCount(trx, admin, id, { cureCount, reason }) {
   })
 }
 
+// One that is in a press is scrapped by an edit of that press.
+export async function scrapSpare(trx, admin, id, { reason }) {
+  const bladder = found(await findBladder(trx, id))
+  if (bladder.state !== 'stock') {
+    throw refusal('bladder_not_in_stock', { params: { bladder: bladder.code } })
+  }
+  return correct(trx, admin, bladder, {
+    action: 'scrapped',
+    field: 'state',
+    reason,
+    columns: { state: 'scrapped', scrappedAt: Date.now(), scrapReason: reason },
+  })
+}
+
 export async function undoScrap(trx, admin, id, { reason }) {
   const bladder = found(await findBladder(trx, id))
   if (bladder.state !== 'scrapped') {

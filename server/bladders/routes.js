@@ -22,11 +22,11 @@ import {
   bladderRecordSchema,
   countCorrectionInput,
   newBladderInput,
-  undoScrapInput,
+  reasonInput,
 } from '#rules/schemas/presses.js'
 import { created } from '../http/replies.js'
 import { overAllPresses } from '../presses/overAllPresses.js'
-import { correctCount, undoScrap } from './corrections.js'
+import { correctCount, scrapSpare, undoScrap } from './corrections.js'
 import { listBladderIssues, readBladderHistory } from './history.js'
 import { bladderSorts, findBladder, listBladders } from './records.js'
 import { registerBatch } from './registerBatch.js'
@@ -140,7 +140,8 @@ export default async function bladderRoutes(app, { db }) {
 
   for (const [path, input, change] of [
     ['correct-count', countCorrectionInput, correctCount],
-    ['undo-scrap', undoScrapInput, undoScrap],
+    ['scrap', reasonInput, scrapSpare],
+    ['undo-scrap', reasonInput, undoScrap],
   ]) {
     app.post(`/bladders/:id/${path}`, {
       config: { permission: 'plant.manage' },

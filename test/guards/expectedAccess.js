@@ -77,7 +77,7 @@ const groups = [
     PATCH /plant, GET /audit-log, GET /overview, GET /phone-access,
     GET /presses/register, POST /presses, PATCH /presses/:id,
     POST /bladders, POST /bladders/batch, PATCH /bladders/:id,
-    POST /bladders/:id/correct-count, POST /bladders/:id/undo-scrap,
+    POST /bladders/:id/correct-count, POST /bladders/:id/scrap, POST /bladders/:id/undo-scrap,
     POST /products, PATCH /products/:id, POST /products/:id/adjustments,
     DELETE /products/:id/stock/:locationId, POST /locations, PATCH /locations/:id,
     GET /mail/health, POST /mail/test, GET /mail/failed,

@@ -3,6 +3,7 @@ import { reasonText } from '#rules/presses.js'
 import Heading from '../../components/Heading.jsx'
 import { t } from '../../services/words.js'
 import { formatTime } from '../../utils/format.js'
+import { correctionsOf } from './corrections.js'
 
 export default function CorrectionButtons({ bladder, onChoose }) {
   const { cureCount, scrappedAt, scrapReasonCode, scrapReason } = bladder
@@ -14,12 +15,12 @@ export default function CorrectionButtons({ bladder, onChoose }) {
   return (
     <Stack gap="sm" mt="xl">
       <Divider />
-      <Heading order={3}>{t('bladders.putRight')}</Heading>
+      <Heading order={3}>{t('bladders.countAndState')}</Heading>
       <Text c="dimmed" size="sm">
         {facts.filter(Boolean).join(' · ')}
       </Text>
       <Group gap="sm">
-        {(scrappedAt ? ['count', 'scrap'] : ['count']).map((kind) => (
+        {correctionsOf(bladder).map((kind) => (
           <Button key={kind} variant="default" onClick={() => onChoose(kind)}>
             {t(`bladders.corrections.${kind}.action`)}
           </Button>

@@ -1,17 +1,11 @@
 import { Text, TextInput, Textarea } from '@mantine/core'
-import { countCorrectionInput, undoScrapInput } from '#rules/schemas/presses.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
 import useApiForm from '../../hooks/useApiForm.js'
 import { announceChange } from '../../services/announce.js'
 import { api } from '../../services/api.js'
 import { t } from '../../services/words.js'
+import { corrections } from './corrections.js'
 
-const corrections = {
-  count: { path: 'correct-count', schema: countCorrectionInput },
-  scrap: { path: 'undo-scrap', schema: undoScrapInput },
-}
-
-// `kind` is "count" or "scrap".
 export default function CorrectionDrawer({ bladder, kind, onClose }) {
   const { path, schema } = corrections[kind]
   const { id, code, cureCount } = bladder

@@ -26,6 +26,7 @@ export default {
       password_set: 'Starting password given',
       revoked: 'Revoked',
       corrected: 'Count corrected',
+      scrapped: 'Scrapped',
       unscrapped: 'Scrap undone',
       imported: 'Imported',
     },

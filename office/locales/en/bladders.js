@@ -31,7 +31,7 @@ export default {
       },
       print: { one: 'Print its label', other: 'Print their labels' },
     },
-    putRight: 'Put a mistake right',
+    countAndState: 'Count and state',
     onRecord: { one: '1 cure on record', other: '%{count} cures on record' },
     scrappedAt: 'Scrapped %{time}',
     corrections: {
@@ -41,6 +41,11 @@ export default {
         help: "Its count is now %{cureCount}. A correction changes its wear, and leaves the plant's output as it is.",
       },
       scrap: {
+        action: 'Scrap it',
+        title: 'Scrap %{code}',
+        help: 'It is no longer a spare, and nobody can install it. You can undo this.',
+      },
+      undoScrap: {
         action: 'Undo the scrap',
         title: 'Undo the scrap of %{code}',
         help: 'It goes back to stock, and keeps its count of %{cureCount}.',

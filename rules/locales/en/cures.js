@@ -11,6 +11,7 @@ export default {
       'The cure count changes only through cures or a correction (correct-count), which needs a reason.',
     bladder_needs_swap:
       'To change the bladder, send bladderOut and bladderInId.',
+    bladder_not_in_stock: '%{bladder} is not in stock.',
     bladder_not_scrapped: '%{bladder} is not scrapped.',
     code_needs_number: 'End the code with a number, such as B-1001.',
   },

@@ -12,6 +12,7 @@ export default {
       'El número de ciclos solo cambia al registrar ciclos o con una corrección (correct-count), que requiere un motivo.',
     bladder_needs_swap:
       'Para cambiar la vejiga, envíe bladderOut y bladderInId.',
+    bladder_not_in_stock: '%{bladder} no está en el almacén.',
     bladder_not_scrapped: '%{bladder} no está desechada.',
     code_needs_number: 'Termine el código con un número, como B-1001.',
   },

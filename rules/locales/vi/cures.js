@@ -11,6 +11,7 @@ export default {
     count_needs_correction:
       'Số lượt lưu hóa chỉ thay đổi khi ghi lượt mới hoặc khi điều chỉnh (correct-count) kèm lý do.',
     bladder_needs_swap: 'Để thay màng, hãy gửi bladderOut và bladderInId.',
+    bladder_not_in_stock: '%{bladder} không có trong kho.',
     bladder_not_scrapped: '%{bladder} chưa bị loại bỏ.',
     code_needs_number: 'Mã phải kết thúc bằng một số, ví dụ B-1001.',
   },
