@@ -1,9 +1,11 @@
 import { Group, TextInput } from '@mantine/core'
+import { useState } from 'react'
 import { newProductInput } from '#rules/schemas/stock.js'
 import FormDrawer from '../../components/FormDrawer.jsx'
 import RetiredSwitch from '../../components/RetiredSwitch.jsx'
 import useRecordForm from '../../hooks/useRecordForm.js'
 import { t } from '../../services/words.js'
+import AdjustmentDrawer from './AdjustmentDrawer.jsx'
 import ProductMovements from './ProductMovements.jsx'
 import ProductStock from './ProductStock.jsx'
 
@@ -25,6 +27,17 @@ export default function ProductDrawer({ record: product, onClose }) {
     shared: ['unit'],
     onDone: onClose,
   })
+  const [adjusted, setAdjusted] = useState(null)
+  if (adjusted) {
+    return (
+      <AdjustmentDrawer
+        product={product}
+        level={adjusted}
+        onClose={() => setAdjusted(null)}
+      />
+    )
+  }
+
   return (
     <FormDrawer
       title={id ? t('products.named', { code }) : t('products.add')}
@@ -33,7 +46,7 @@ export default function ProductDrawer({ record: product, onClose }) {
       after={
         id && (
           <>
-            <ProductStock id={id} />
+            <ProductStock id={id} onAdjust={setAdjusted} />
             <ProductMovements id={id} unit={unit} />
           </>
         )

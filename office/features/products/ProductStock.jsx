@@ -1,13 +1,11 @@
 import { Anchor, Button, Stack, Table, Text } from '@mantine/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { useState } from 'react'
 import Heading from '../../components/Heading.jsx'
 import LoadState from '../../components/LoadState.jsx'
 import Notice from '../../components/Notice.jsx'
 import { announceChange } from '../../services/announce.js'
 import { api } from '../../services/api.js'
 import { t } from '../../services/words.js'
-import AdjustmentForm from './AdjustmentForm.jsx'
 import Amount from './Amount.jsx'
 
 function LevelRow({ level, unit, onAdjust, onGiveUp }) {
@@ -39,10 +37,9 @@ function LevelRow({ level, unit, onAdjust, onGiveUp }) {
   )
 }
 
-export default function ProductStock({ id }) {
+export default function ProductStock({ id, onAdjust }) {
   const query = useQuery({ queryKey: [`/products/${id}`] })
   const product = query.data
-  const [adjusted, setAdjusted] = useState(null)
   const giveUp = useMutation({
     async mutationFn({ locationId, locationName: name }) {
       await api.delete(`/products/${id}/stock/${locationId}`)
@@ -66,7 +63,7 @@ export default function ProductStock({ id }) {
                 key={level.locationId}
                 level={level}
                 unit={product.unit}
-                onAdjust={setAdjusted}
+                onAdjust={onAdjust}
                 onGiveUp={giveUp.mutate}
               />
             ))}
@@ -74,18 +71,9 @@ export default function ProductStock({ id }) {
         </Table>
       )}
       <Notice>{giveUp.error?.message}</Notice>
-      {adjusted ? (
-        <AdjustmentForm
-          key={adjusted.locationId}
-          product={product}
-          level={adjusted}
-          onClose={() => setAdjusted(null)}
-        />
-      ) : (
-        <Button variant="default" onClick={() => setAdjusted({})}>
-          {t('stock.addLocation')}
-        </Button>
-      )}
+      <Button variant="default" onClick={() => onAdjust({})}>
+        {t('stock.addLocation')}
+      </Button>
     </Stack>
   )
 }

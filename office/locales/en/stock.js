@@ -25,6 +25,7 @@ export default {
     noLocations: 'None yet. Add one under Locations first.',
     noSuchLocation: 'No location matches.',
     opening: 'Opening stock',
+    levelOf: 'Level of %{code}',
     newLevel: 'Level now',
     inUnit: 'All that is there, in %{unit}, not the difference.',
     setLevel: 'Set level',
