@@ -1,12 +1,13 @@
 import { lazy } from 'react'
 import { Route, Routes } from 'react-router'
 import PageLoader from './components/PageLoader.jsx'
-import ChoosePasswordScreen from './screens/ChoosePasswordScreen.jsx'
 import SignInScreen from './screens/SignInScreen.jsx'
 import { useToken } from './services/token.js'
 
-// Invitations are opened on phones, which should not wait for these.
 const AdminPages = lazy(() => import('./navigation/AdminPages.jsx'))
+const ChoosePasswordScreen = lazy(
+  () => import('./screens/ChoosePasswordScreen.jsx')
+)
 const ForgotScreen = lazy(() => import('./screens/ForgotScreen.jsx'))
 const SetupScreen = lazy(() => import('./screens/SetupScreen.jsx'))
 

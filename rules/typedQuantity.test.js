@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from '#test/properties.js'
-import { quantity } from './quantities.js'
+import { quantity } from './schemas/fields.js'
 import { languages } from './translator.js'
 import { readTypedQuantity, typedQuantityOf } from './typedQuantity.js'
 import { isErrorCode } from './english.js'

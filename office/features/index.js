@@ -15,16 +15,27 @@ import {
 } from '@tabler/icons-react'
 import { lazy } from 'react'
 
-const page = (name, Icon, load, path = `/${name}`) => ({
+// It opens first, so it keeps to the components of navigation/frameStyles.css.
+const home = {
+  name: 'home',
+  path: '/',
+  Icon: IconHome,
+  Component: lazy(() => import('./home/HomePage.jsx')),
+}
+
+const withAllStyles = async (code) =>
+  (await Promise.all([code, import('@mantine/core/styles.layer.css')]))[0]
+
+const page = (name, Icon, load) => ({
   name,
-  path,
+  path: `/${name}`,
   Icon,
-  Component: lazy(load),
+  Component: lazy(() => withAllStyles(load())),
 })
 
 export const menu = {
   plant: [
-    page('home', IconHome, () => import('./home/HomePage.jsx'), '/'),
+    home,
     page('users', IconUsers, () => import('./users/UsersPage.jsx')),
     page('presses', IconLayoutGrid, () => import('./presses/PressesPage.jsx')),
     page('bladders', IconDisc, () => import('./bladders/BladdersPage.jsx')),

@@ -45,7 +45,8 @@ export default function useApiForm({
   const submit = form.onSubmit(async (typed) => {
     setFailure(null)
     const { input, unreadable } = read(typed)
-    const fields = { ...validate(schema, input, t).fields, ...unreadable }
+    const refused = schema && validate(schema, input, t).fields
+    const fields = { ...refused, ...unreadable }
     if (Object.keys(fields).length > 0) return show({ fields })
 
     const before = read(form.getInitialValues()).input

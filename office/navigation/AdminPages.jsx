@@ -1,13 +1,16 @@
-import '@mantine/core/styles.layer.css'
-import '@mantine/notifications/styles.layer.css'
+import './frameStyles.css'
 import { Notifications } from '@mantine/notifications'
 import { QueryClientProvider, useQuery } from '@tanstack/react-query'
+import { lazy } from 'react'
 import LoadState from '../components/LoadState.jsx'
 import adminWords from '../locales/en/index.js'
-import FirstPasswordScreen from '../screens/FirstPasswordScreen.jsx'
 import { queryClient } from '../services/queryClient.js'
 import { addWords } from '../services/words.js'
 import Shell from './Shell.jsx'
+
+const FirstPasswordScreen = lazy(
+  () => import('../screens/FirstPasswordScreen.jsx')
+)
 
 addWords(adminWords)
 

@@ -1,5 +1,4 @@
 import { Group, PasswordInput } from '@mantine/core'
-import { signInInput } from '#rules/schemas/accounts.js'
 import EmailInput from '../components/EmailInput.jsx'
 import TextLink from '../components/TextLink.jsx'
 import useApiForm from '../hooks/useApiForm.js'
@@ -7,10 +6,10 @@ import { signIn } from '../services/session.js'
 import { t } from '../services/words.js'
 import AccessCard from './AccessCard.jsx'
 
+// Only the server checks this form, so that the first page loads no schema library.
 export default function SignInScreen() {
   const form = useApiForm({
     defaults: { email: '', password: '' },
-    schema: signInInput,
     save: signIn,
   })
   return (

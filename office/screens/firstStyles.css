@@ -1,4 +1,4 @@
-/* Just what the pages before sign-in draw. The others load all of Mantine's styles. */
+/* Just what the pages before sign-in draw. */
 @import '@mantine/core/styles/baseline.layer.css';
 @import '@mantine/core/styles/default-css-variables.layer.css';
 @import '@mantine/core/styles/global.layer.css';

@@ -1,7 +1,6 @@
 import * as z from 'zod'
 import { MAX_LINE_ENTRIES, countStatuses } from '../counts.js'
-import { quantity } from '../quantities.js'
-import { id, time, timeInput } from './fields.js'
+import { id, quantity, time, timeInput } from './fields.js'
 
 const tally = z.int32().min(0)
 

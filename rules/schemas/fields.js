@@ -1,4 +1,5 @@
 import * as z from 'zod'
+import { MAX_QUANTITY, fromThousandths, toThousandths } from '../quantities.js'
 
 // PostgreSQL cannot store NUL, and half a surrogate pair would come back changed.
 const unstorable = /[\0\ud800-\udfff]/u
@@ -29,9 +30,25 @@ export const email = z
 // `time` describes an answer. `timeInput` reads a request's time as milliseconds.
 export const time = z.iso.datetime()
 export const timeInput = z.iso
-  .datetime({ offset: true, error: 'not_a_time' })
+  .datetime({
+    offset: true,
+    error: ({ input }) => (input ? 'not_a_time' : 'required'),
+  })
   .transform((value) => Date.parse(value))
   .refine((ms) => ms >= EARLIEST_TIME, 'too_early')
+
+const quantityFrom = (least) =>
+  z
+    .number()
+    .min(least)
+    .max(MAX_QUANTITY)
+    .refine(
+      (amount) => fromThousandths(toThousandths(amount)) === amount,
+      'too_many_decimals'
+    )
+
+export const quantity = quantityFrom(0)
+export const signedQuantity = quantityFrom(-MAX_QUANTITY)
 
 // The length is checked first, so that too long a list is refused unread.
 export const batchOf = (item) =>

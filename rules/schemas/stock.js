@@ -1,6 +1,5 @@
 import * as z from 'zod'
 import { CATALOGUE_LIMIT } from '../catalogue.js'
-import { quantity, signedQuantity } from '../quantities.js'
 import { ledgerKinds } from '../stock.js'
 import {
   batchOf,
@@ -8,6 +7,8 @@ import {
   id,
   line,
   pageQuery,
+  quantity,
+  signedQuantity,
   text,
   time,
   timeInput,

@@ -82,6 +82,12 @@ onEachEngine('cures from several sources', (engine) => {
     assert.deepEqual(await curesByShift(), [66, 35])
   })
 
+  it('asks for a time that a row lacks, and not for its zone', async (t) => {
+    const { preview, fileOf } = await setUp(t)
+    const { problems } = await preview('cures', fileOf(['', 30]))
+    assert.equal(problems[0].message, 'This is required.')
+  })
+
   it('takes back unchanged an export of cures that were imported under a sheet', async (t) => {
     const { admin, load, saveTotal, importCures } = await setUp(t)
     await saveTotal(30)

@@ -1,5 +1,6 @@
-import { Table } from '@mantine/core'
+import { Box, Divider, Group, Stack } from '@mantine/core'
 import { useQuery } from '@tanstack/react-query'
+import { Fragment } from 'react'
 import SectionCard from '../../components/SectionCard.jsx'
 import TextLink from '../../components/TextLink.jsx'
 import Time from '../../components/Time.jsx'
@@ -13,24 +14,25 @@ export default function LastChanges() {
     <SectionCard
       title={t('home.lastChanges')}
       aside={<TextLink to="/audit">{t('home.allChanges')}</TextLink>}>
-      <Table horizontalSpacing={0}>
-        <Table.Tbody>
-          {data.items.map(({ kind, label, action, userName, at }, place) => (
-            <Table.Tr key={place}>
-              <Table.Td>
+      <Stack gap={8}>
+        {data.items.map(({ kind, label, action, userName, at }, place) => (
+          <Fragment key={place}>
+            {place > 0 && <Divider />}
+            <Group justify="space-between" wrap="nowrap">
+              <Box style={{ overflowWrap: 'anywhere' }}>
                 <TwoLines
                   first={label}
                   second={`${t(`audit.kinds.${kind}`)} · ${t(`audit.actions.${action}`)}`}
                   fw={600}
                 />
-              </Table.Td>
-              <Table.Td ta="right">
+              </Box>
+              <Box ta="right">
                 <TwoLines first={userName} second={<Time at={at} />} />
-              </Table.Td>
-            </Table.Tr>
-          ))}
-        </Table.Tbody>
-      </Table>
+              </Box>
+            </Group>
+          </Fragment>
+        ))}
+      </Stack>
     </SectionCard>
   )
 }

@@ -2,12 +2,8 @@ import { hash } from 'node:crypto'
 import { uniqBy } from 'es-toolkit'
 import * as z from 'zod'
 import { refusal } from '#rules/errors.js'
-import {
-  fromThousandths,
-  signedQuantity,
-  toThousandths,
-} from '#rules/quantities.js'
-import { code } from '#rules/schemas/fields.js'
+import { fromThousandths, toThousandths } from '#rules/quantities.js'
+import { code, signedQuantity } from '#rules/schemas/fields.js'
 import { enter } from '#rules/stock.js'
 import { identityKey } from '#rules/text.js'
 import { cappedAt, isTooFarAhead, isoTime } from '#rules/time.js'
