@@ -35,6 +35,8 @@ body {
   background: var(--card);
   color: var(--heading);
   font-weight: 600;
+}
+.record-table th {
   white-space: nowrap;
 }
 .record-table tr > :first-child {

@@ -1,12 +1,14 @@
 import { Button } from '@mantine/core'
 import { IconPlus } from '@tabler/icons-react'
+import { useSearchParams } from 'react-router'
 import useOpened from '../hooks/useOpened.js'
 import { t } from '../services/words.js'
 import Page from './Page.jsx'
 import RecordTable from './RecordTable.jsx'
 
 // A page around one `RecordTable`, with its words under `name`. `Editor` opens
-// with a blank `record` from the add button, and with a row's from that row.
+// with a blank `record` from the add button or a link to `?add`, and with a
+// row's from that row.
 export default function RecordPage({
   name,
   Editor,
@@ -15,7 +17,14 @@ export default function RecordPage({
   above,
   ...table
 }) {
-  const [opened, open, close] = useOpened()
+  const [search, setSearch] = useSearchParams()
+  const [opened, open, close] = useOpened(search.has('add') ? {} : null)
+
+  function closeEditor() {
+    close()
+    if (search.has('add')) setSearch({}, { replace: true })
+  }
+
   return (
     <Page
       title={t(`menu.${name}`)}
@@ -36,7 +45,7 @@ export default function RecordPage({
         onOpen={rowsOpen ? open : undefined}
         {...table}
       />
-      {opened && <Editor record={opened} onClose={close} />}
+      {opened && <Editor record={opened} onClose={closeEditor} />}
     </Page>
   )
 }

@@ -25,7 +25,8 @@ export default function RecordTable({
     sorting ?? { sort: columns[0].sort, order: 'asc' }
   )
   const records = table.query.isError ? undefined : table.query.data?.items
-  const isNarrowed = table.search || Object.values(filters).some(Boolean)
+  const filter = Object.keys(filters).find((each) => filters[each])
+  const emptyText = filter ? t('table.noneInView')[filter] : t(`${name}.empty`)
 
   // The first cell holds a button, so that a keyboard can open the row too.
   const drawCell = (record, { cell }, index) =>
@@ -93,9 +94,9 @@ export default function RecordTable({
       {!records && <LoadState query={table.query} />}
       {records?.length === 0 && (
         <EmptyState
-          isNarrowed={isNarrowed}
-          text={t(`${name}.empty`)}
-          importKind={importKinds.includes(name) && name}
+          isNarrowed={table.search || !emptyText}
+          text={emptyText}
+          importKind={!filter && importKinds.includes(name) && name}
         />
       )}
       <Pager table={table} p="md" />

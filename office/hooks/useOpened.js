@@ -2,8 +2,8 @@ import { useRef, useState } from 'react'
 
 // What a page has open in a drawer or dialog, as `[opened, open, close]`.
 // Closing gives the keyboard back to the control that opened it.
-export default function useOpened() {
-  const [opened, setOpened] = useState(null)
+export default function useOpened(atFirst = null) {
+  const [opened, setOpened] = useState(atFirst)
   const opener = useRef(null)
 
   function open(subject) {

@@ -31,8 +31,7 @@ test('an admin at the desk', async (t) => {
   })
 
   await t.test('registers one press after another by keyboard', async () => {
-    await office.open('Presses')
-    await office.click('Register press')
+    await page.goto(`${demo.origin}/office/presses?add`)
     await office.click('Then add another', 'checkbox')
     await office.fill({ Code: 'Z-1', Line: 'North' })
     await page.keyboard.press('Enter')
@@ -46,6 +45,17 @@ test('an admin at the desk', async (t) => {
       items.map(({ code }) => code),
       ['Z-1', 'Z-2']
     )
+  })
+
+  await t.test('finds a retired press only under Retired', async () => {
+    await office.fill({ 'Search code or line': 'north' })
+    await office.click('Z-1')
+    await office.find('switch', /^Retired/).press('Space')
+    await office.save()
+    await office.find('button', 'Z-1').waitFor({ state: 'detached' })
+    await office.find('radio', 'In use').press('ArrowRight')
+    await office.find('button', 'Z-1').waitFor()
+    assert.equal(await office.find('button', 'Z-2').count(), 0)
   })
 
   await t.test(

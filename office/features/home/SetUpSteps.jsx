@@ -5,9 +5,9 @@ import { colors } from '#rules/theme.js'
 import SectionCard from '../../components/SectionCard.jsx'
 import { t } from '../../services/words.js'
 
-const byFileOrHand = (kind, page = kind) => ({
+const byFileOrHand = (kind, byHand = `/${kind}?add`) => ({
   import: `/imports?kind=${kind}`,
-  byHand: `/${page}`,
+  byHand,
 })
 
 // In the order in which they depend on each other, each with its ways to do it.
@@ -17,9 +17,9 @@ const steps = {
   bladders: byFileOrHand('bladders'),
   products: byFileOrHand('products'),
   locations: byFileOrHand('locations'),
-  stock: byFileOrHand('stock', 'products'),
+  stock: byFileOrHand('stock', '/products'),
   phones: { connect: '/phones' },
-  cures: { key: '/keys', shifts: '/plant' },
+  cures: { key: '/keys?add', shifts: '/plant' },
 }
 
 function Step({ name, isDone, isNext }) {

@@ -50,7 +50,7 @@ export default function ChangeList({ kind, preview }) {
   const fields = Object.entries(importColumns[kind])
   const more = created + updated - samples.length
   const headings = [
-    { title: t('imports.preview.action'), w: 100 },
+    { title: t('imports.preview.action'), w: 90 },
     ...fields.map(([field, { type }]) => ({
       title: t(`fields.${field}`),
       ta: alignmentOf(type),

@@ -15,11 +15,19 @@ const headings = [
 ]
 
 export default function ColumnsStep({ job }) {
+  const { layout } = job.preview
+  const fitsNoColumn = layout && !Object.values(layout.columns).some(Boolean)
   return (
     <Stack gap="lg">
       <ReadingOptions job={job} />
       <Notice>{job.reading.error?.message}</Notice>
-      {job.preview.layout ? (
+      <Notice kind="warning">
+        {fitsNoColumn &&
+          t('imports.columns.noneFits', {
+            kind: t(`imports.kinds.${job.kind}`),
+          })}
+      </Notice>
+      {layout ? (
         <Table.ScrollContainer minWidth={600} type="native">
           <Table layout="fixed" verticalSpacing={10}>
             <HeadRow headings={headings} />

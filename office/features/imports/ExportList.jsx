@@ -58,6 +58,9 @@ export default function ExportList() {
           </Group>
           {kind === 'cures' && (
             <Group gap="sm" justify="flex-end" mt="xs">
+              <Text size="sm" c="dimmed">
+                {t('imports.export.days')}
+              </Text>
               {dateInputs}
             </Group>
           )}

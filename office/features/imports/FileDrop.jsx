@@ -11,15 +11,15 @@ import ProgressBar from './ProgressBar.jsx'
 
 const megabytes = importLimits.bytes / 2 ** 20
 
-export default function FileDrop({ kind, job }) {
+export default function FileDrop({ job }) {
   const [problem, setProblem] = useState(null)
-  const rows = formatNumber(importLimits.rows[kind])
+  const rows = formatNumber(importLimits.rows[job.kind])
 
   // A copy, so that what is imported is what was previewed, even if Excel saves the file again.
   async function take([file]) {
     setProblem(null)
     try {
-      job.chooseFile(kind, new File([await file.arrayBuffer()], file.name))
+      job.chooseFile(new File([await file.arrayBuffer()], file.name))
     } catch {
       setProblem(t('imports.file.unreadable'))
     }

@@ -7,20 +7,21 @@ import DownloadButton from './DownloadButton.jsx'
 import FileDrop from './FileDrop.jsx'
 import KindPicker from './KindPicker.jsx'
 
-export default function FileStep({ job, kind, onKindChange }) {
+export default function FileStep({ job }) {
+  const { kind } = job
   return (
     <Grid gap="xl">
       <Grid.Col span={{ base: 12, md: 5, lg: 4 }}>
         <KindPicker
           value={kind}
-          onChange={onKindChange}
+          onChange={job.setKind}
           disabled={job.reading.isPending}
         />
       </Grid.Col>
       <Grid.Col span={{ base: 12, md: 7, lg: 8 }}>
         <Stack gap="sm">
           <Heading>{t('imports.file.choose')}</Heading>
-          <FileDrop kind={kind} job={job} />
+          <FileDrop job={job} />
           <Heading mt="sm">{t('imports.file.columns')}</Heading>
           <Group gap={8}>
             {Object.entries(importColumns[kind]).map(

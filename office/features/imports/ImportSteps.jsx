@@ -28,7 +28,7 @@ function summariesOf({ kind, file, options, preview }) {
   }
 }
 
-export default function ImportSteps({ kind, onKindChange }) {
+export default function ImportSteps() {
   const job = useImport()
   const summaries = summariesOf(job)
   const { isPending, isSuccess } = job.saving
@@ -59,9 +59,7 @@ export default function ImportSteps({ kind, onKindChange }) {
           />
         ))}
       </Stepper>
-      {job.step === 'file' && (
-        <FileStep job={job} kind={kind} onKindChange={onKindChange} />
-      )}
+      {job.step === 'file' && <FileStep job={job} />}
       {job.step === 'columns' && <ColumnsStep job={job} />}
       {job.step === 'preview' && <PreviewStep job={job} />}
       {job.step === 'save' && <SaveStep job={job} />}

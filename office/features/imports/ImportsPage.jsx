@@ -1,18 +1,11 @@
 import { Tabs } from '@mantine/core'
 import { IconDownload, IconUpload } from '@tabler/icons-react'
-import { useSearchParams } from 'react-router'
-import { importKinds } from '#rules/imports.js'
 import Page from '../../components/Page.jsx'
 import { t } from '../../services/words.js'
 import ExportList from './ExportList.jsx'
 import ImportSteps from './ImportSteps.jsx'
 
 export default function ImportsPage() {
-  const [search, setSearch] = useSearchParams()
-  const asked = search.get('kind')
-  const kind = importKinds.includes(asked) ? asked : importKinds[0]
-  const setKind = (chosen) => setSearch({ kind: chosen }, { replace: true })
-
   return (
     <Page title={t('menu.imports')} intro={t('imports.intro')}>
       <Tabs defaultValue="import" keepMountedMode="display-none">
@@ -29,7 +22,7 @@ export default function ImportsPage() {
           </Tabs.Tab>
         </Tabs.List>
         <Tabs.Panel value="import">
-          <ImportSteps kind={kind} onKindChange={setKind} />
+          <ImportSteps />
         </Tabs.Panel>
         <Tabs.Panel value="export">
           <ExportList />

@@ -14,7 +14,7 @@ export default function RowsTable({ label, headings, children }) {
       type="native">
       <Table stickyHeader verticalSpacing={8}>
         <HeadRow
-          headings={[{ title: t('imports.preview.row'), w: 70 }, ...headings]}
+          headings={[{ title: t('imports.preview.row'), w: 56 }, ...headings]}
         />
         <Table.Tbody>{children}</Table.Tbody>
       </Table>

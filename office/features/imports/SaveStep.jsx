@@ -37,6 +37,10 @@ export default function SaveStep({ job }) {
   }
   const { page } = kinds[kind]
   const leftOut = options.skipOverlaps !== false && saving.data.overlapping
+  const needPasswords =
+    kind === 'users' &&
+    saving.data.created > 0 &&
+    preview.invitations === undefined
   return (
     <Stack align="center" gap="lg" w="100%" maw={520} mx="auto" py="lg">
       <IconCircleCheck aria-hidden size={56} stroke={1.5} color={colors.good} />
@@ -53,6 +57,7 @@ export default function SaveStep({ job }) {
       <Notice kind="info">
         {leftOut && counted('imports.overlaps.skipped', leftOut)}
       </Notice>
+      <Notice kind="info">{needPasswords && t('imports.invite.noMail')}</Notice>
       {options.invite && preview.invitations > 0 && (
         <Text c="dimmed">
           {counted('imports.done.invited', preview.invitations)}

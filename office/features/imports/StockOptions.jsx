@@ -1,4 +1,4 @@
-import { Checkbox, Group, TextInput } from '@mantine/core'
+import { Checkbox, SimpleGrid, TextInput } from '@mantine/core'
 import { useDebouncedCallback } from '@mantine/hooks'
 import dayjs from 'dayjs'
 import { t } from '../../services/words.js'
@@ -11,7 +11,7 @@ export default function StockOptions({ job }) {
     500
   )
   return (
-    <Group gap="xl" align="flex-start">
+    <SimpleGrid cols={{ base: 1, md: 2 }} maw={808}>
       <TextInput
         type="datetime-local"
         label={t('imports.stock.asOf')}
@@ -27,10 +27,9 @@ export default function StockOptions({ job }) {
         onChange={(event) => setTime(event.target.value)}
         onBlur={() => setTime.flush()}
         error={Boolean(reading.error?.fields?.asOf)}
-        w={396}
       />
       <Checkbox
-        mt={32}
+        mt={{ md: 32 }}
         label={t('imports.stock.addLocations')}
         description={
           preview.newLocations > 0 &&
@@ -39,6 +38,6 @@ export default function StockOptions({ job }) {
         checked={options.addLocations ?? false}
         onChange={(event) => setOptions({ addLocations: event.target.checked })}
       />
-    </Group>
+    </SimpleGrid>
   )
 }

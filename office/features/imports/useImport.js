@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
+import { useSearchParams } from 'react-router'
+import { importKinds } from '#rules/imports.js'
 import { queryClient } from '../../services/queryClient.js'
 import { sendFile } from './sendFile.js'
 
@@ -17,9 +19,15 @@ function needsMatching({ layout, problems }) {
 }
 
 // One file's way through the steps. Each change of an option reads it again.
+// A link may name its `kind`.
 export default function useImport() {
+  const asked = useSearchParams()[0].get('kind')
   const [step, setStep] = useState('file')
-  const [upload, setUpload] = useState({ kind: null, file: null, options: {} })
+  const [upload, setUpload] = useState({
+    kind: importKinds.includes(asked) ? asked : importKinds[0],
+    file: null,
+    options: {},
+  })
   const [preview, setPreview] = useState(null)
   const [progress, onProgress] = useState({ phase: 'sending' })
 
@@ -58,8 +66,10 @@ export default function useImport() {
     reading,
     saving,
 
-    chooseFile: (kind, file) =>
-      read({ kind, file, options: {} }, (answer) =>
+    setKind: (kind) => setUpload({ ...upload, kind }),
+
+    chooseFile: (file) =>
+      read({ ...upload, file, options: {} }, (answer) =>
         setStep(needsMatching(answer) ? 'columns' : 'preview')
       ),
 

@@ -21,7 +21,6 @@ export const labelKinds = {
   },
   locations: {
     path: '/locations',
-    filters: { retired: false },
     labelOf: ({ code, name }) => ({ text: code, note: name }),
   },
   products: {

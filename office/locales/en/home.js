@@ -30,7 +30,7 @@ export default {
       },
       stock: {
         title: 'Enter the opening stock',
-        help: 'What is on hand in each location.',
+        help: 'What each location holds. By hand, open each product.',
       },
       phones: {
         title: 'Sign in on a phone',

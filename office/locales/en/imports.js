@@ -93,6 +93,8 @@ export default {
       none: 'Not in the file',
       fixed: 'One value for every row',
       fixedFor: '%{field} for every row',
+      noneFits:
+        'No heading fits %{kind}. Match the columns below, or go back to File if it holds something else.',
       no_column: 'Choose its column.',
       no_column_for_new: 'New records need this. Choose its column.',
       column_twice: 'Several columns have this heading. Choose one.',
@@ -141,9 +143,9 @@ export default {
     },
     overlaps: {
       found: {
-        one: '1 row falls where its press already has other cures, and may count them again.',
+        one: '1 row may count cures twice: its press already has cures in those shifts.',
         other:
-          '%{number} rows fall where their presses already have other cures, and may count them again.',
+          '%{number} rows may count cures twice: their presses already have cures in those shifts.',
       },
       question: 'Are they the same cures?',
       skip: 'Yes, leave those rows out',
@@ -188,6 +190,7 @@ export default {
       intro:
         'Each file has the columns that its import takes, so you can edit it and bring it back.',
       download: 'Export %{kind} as %{format}',
+      days: 'Cures of these production days',
       from: 'From',
       to: 'To',
     },

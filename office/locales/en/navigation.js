@@ -18,6 +18,7 @@ export default {
   },
   table: {
     noMatch: 'Nothing matches. Try other words or filters.',
+    noneInView: { low: 'Nothing is low.', retired: 'Nothing is retired.' },
     show: 'Show',
     views: { current: 'In use', low: 'Low only', retired: 'Retired' },
     page: 'Page %{number}',
