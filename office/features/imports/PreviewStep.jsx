@@ -69,7 +69,9 @@ export default function PreviewStep({ job }) {
             disabled={!isReady}
             bg={isReady ? undefined : colors.raised}
             onClick={job.save}>
-            {counted('imports.preview.submit', rowCount)}
+            {overlapping && job.options.skipOverlaps
+              ? t('imports.overlaps.submit')
+              : counted('imports.preview.submit', rowCount)}
           </Button>
         )}
       </StickyFoot>

@@ -41,7 +41,7 @@ export default {
     forgot: {
       link: 'Forgot password?',
       title: 'Forgot password',
-      intro: 'We will mail you a link with which to choose a new password.',
+      intro: 'We will mail you a link to choose a new password.',
       submit: 'Send the link',
       sent: 'If that address is registered, a link is on its way. It works for one hour.',
       noMail:

@@ -150,6 +150,7 @@ export default {
       question: 'Are they the same cures?',
       skip: 'Yes, leave those rows out',
       add: 'No, add them',
+      submit: 'Import the rest',
       shifts: 'Shifts',
       inFile: 'In the file',
       recorded: 'Already recorded',
