@@ -26,7 +26,7 @@ export function formatDay(time) {
 }
 
 export const formatDayOfWeek = (date) =>
-  `${formatDate(date, 'ddd')} ${formatDay(date)}`
+  `${formatDate(date, t('time.weekdayPattern'))} ${formatDay(date)}`
 
 // "today 09:12", "yesterday 22:30" or "4 Jan 09:12".
 export function formatMoment(time) {
