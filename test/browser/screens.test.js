@@ -6,7 +6,7 @@ import { devices } from '../screenshots/devices.js'
 import { screens } from '../screenshots/screens/index.js'
 import { openStudio } from '../screenshots/studio.js'
 
-test('no filled screen has a serious access fault, or writes to the console', async (t) => {
+test('no filled screen has a serious access fault or a missing word, or writes to the console', async (t) => {
   const show = await openStudio(t)
   const faults = []
   for (const screen of screens.filter(({ states }) =>
@@ -14,7 +14,11 @@ test('no filled screen has a serious access fault, or writes to the console', as
   )) {
     const [size] = devices[screen.device].sizes
     const stage = await show(screen, { state: 'filled', language: 'en', size })
-    const found = [...(await stage.accessFaults()), ...stage.takeConsole()]
+    const found = [
+      ...(await stage.accessFaults()),
+      ...(await stage.page.getByText('[missing ').allTextContents()),
+      ...stage.takeConsole(),
+    ]
     faults.push(...found.map((fault) => `${screen.name}: ${fault}`))
   }
   assert.deepEqual(faults, [])
