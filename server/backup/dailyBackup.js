@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { MINUTE, isoTime } from '#rules/time.js'
 import { hasActiveAdmin } from '../accounts/records.js'
 import { whenMissing } from '../operations/readIfThere.js'
-import { runTask } from '../tasks/runTask.js'
+import { runLoneTask } from '../tasks/runTask.js'
 import { UNFINISHED } from './archive.js'
 
 const CHECK_EVERY = 30 * MINUTE
@@ -53,7 +53,7 @@ export async function backUpIfDue(db, settings) {
   await mkdir(settings.backupDir, { recursive: true, mode: 0o700 })
   const file = join(settings.backupDir, name)
   await removeAbandoned(settings)
-  await runTask(db, task, { settings, file })
+  await runLoneTask(db, task, { settings, file })
   await removeOld(settings)
   return file
 }
