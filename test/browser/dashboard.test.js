@@ -77,7 +77,7 @@ test('Acceptance check 9: executive access', async (t) => {
   await t.test('a bar gives its figures, and then its rows', async () => {
     const { date, shift, cures } = series.shifts[1]
     await phone.tap('All shifts')
-    await phone.choose(`Shift ${shift}`)
+    await phone.tap(`Shift ${shift}`)
     await phone.tap(/^Date range/)
     const dateField = (name) => phone.page.getByLabel(name, { exact: true })
     await dateField('From').fill(date)

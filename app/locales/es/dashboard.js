@@ -103,7 +103,7 @@ export default {
     sharePdf: 'Enviar PDF',
     shareCsv: 'Enviar CSV',
     records: {
-      title: 'Todos los registros, en CSV',
+      title: 'Registros en CSV',
       issues: 'Enviar las incidencias',
       counts: 'Enviar los recuentos',
     },

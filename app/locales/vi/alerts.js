@@ -6,7 +6,7 @@ export default {
     unreadCount: '%{number} chưa đọc',
     topics: {
       issues: 'Sự cố',
-      presses: 'Máy lưu hóa',
+      presses: 'Máy',
       stock: 'Tồn kho',
       leave: 'Nghỉ phép',
     },

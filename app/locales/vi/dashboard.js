@@ -102,7 +102,7 @@ export default {
     sharePdf: 'Gửi PDF',
     shareCsv: 'Gửi CSV',
     records: {
-      title: 'Toàn bộ bản ghi, dạng CSV',
+      title: 'Bản ghi dạng CSV',
       issues: 'Gửi danh sách sự cố',
       counts: 'Gửi kết quả kiểm kê',
     },
