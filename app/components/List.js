@@ -12,7 +12,6 @@ import RefreshFailure, { hasRefreshFailed } from './RefreshFailure'
 
 // As on phones. The web's default draws twice as much that is out of sight.
 const DRAW_AHEAD = 250
-const FIRST_ROWS = 2
 const NO_ROWS = []
 
 const Gap = () => <View style={styles.gap} />
@@ -20,7 +19,6 @@ const byId = (item) => item.id
 // New rows arrive at the top, and must come into view there.
 const followTop = { disabled: true }
 
-// It opens in three steps: its top, the rest of the screen, and the rows below that.
 function Rows({
   isOnScreen,
   query,
@@ -31,8 +29,6 @@ function Rows({
   ...list
 }) {
   const [isPulled, setIsPulled] = useState(false)
-  const askForNextPage = useNextPage(query)
-  const drawsAhead = useDeferredValue(isOnScreen)
 
   async function pull() {
     setIsPulled(true)
@@ -43,10 +39,10 @@ function Rows({
   return (
     <View style={[layout.fill, !wide && layout.column]}>
       <FlashList
-        data={isOnScreen ? items : items.slice(0, FIRST_ROWS)}
+        data={items}
         keyExtractor={byId}
         CellRendererComponent={ListCell}
-        drawDistance={drawsAhead ? DRAW_AHEAD : 0}
+        drawDistance={isOnScreen ? DRAW_AHEAD : 0}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={
           header || hasRefreshFailed(query) ? (
@@ -62,7 +58,6 @@ function Rows({
         ListFooterComponent={
           query.hasNextPage ? <LoadState query={query} /> : null
         }
-        onEndReached={isOnScreen ? askForNextPage : null}
         onStartReached={() => forgetLaterPages()}
         onEndReachedThreshold={1}
         refreshing={isPulled}
@@ -82,8 +77,17 @@ const StillRows = memo(Rows, (_before, { isOnScreen }) => !isOnScreen)
 
 // A list with its loading, error and empty states. It pulls to refresh, and
 // pages as it scrolls when `query` comes from usePages.
-export default function List(props) {
-  return <StillRows isOnScreen={useIsOnScreen()} {...props} />
+export default function List({ header, ...latest }) {
+  // A key or a tap is answered first, and the rows follow.
+  const rows = useDeferredValue(latest)
+  return (
+    <StillRows
+      isOnScreen={useIsOnScreen()}
+      header={header}
+      onEndReached={useNextPage(latest.query)}
+      {...rows}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,18 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
 import { useSession } from '../contexts/session'
+import Deferred from './Deferred'
 import Header from './Header'
 import Page from './Page'
 import SyncStrip from './SyncStrip'
 
 // The frame of every screen: header, sync strip, content and footer. See Page for the rest.
-export default function Screen({ title, actions, underHeader, ...page }) {
+export default function Screen({
+  title,
+  actions,
+  underHeader,
+  children,
+  ...page
+}) {
   const navigation = useNavigation()
   const { key, name } = useRoute()
   const isWorking = useSession(
@@ -26,7 +33,8 @@ export default function Screen({ title, actions, underHeader, ...page }) {
           {isWorking && <SyncStrip />}
         </>
       }
-      {...page}
-    />
+      {...page}>
+      <Deferred>{children}</Deferred>
+    </Page>
   )
 }

@@ -1,5 +1,6 @@
 import { Activity, useMemo, useState } from 'react'
 import { View } from 'react-native'
+import Deferred from '../components/Deferred'
 import Screen from '../components/Screen'
 import Segments from '../components/Segments'
 import { InView, useIsInView } from '../contexts/inView'
@@ -13,7 +14,14 @@ import useBackToFirstPane from './useBackToFirstPane'
 // Keeps its state while hidden, and is then not drawn again as other screens come and go.
 function Pane({ component: Content, isCurrent }) {
   const isHomeInView = useIsInView()
-  const content = useMemo(() => <Content />, [Content])
+  const content = useMemo(
+    () => (
+      <Deferred>
+        <Content />
+      </Deferred>
+    ),
+    [Content]
+  )
   return (
     <Activity mode={isCurrent ? 'visible' : 'hidden'}>
       <InView value={isCurrent && isHomeInView}>{content}</InView>
