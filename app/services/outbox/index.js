@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { randomUUID } from 'expo-crypto'
-import { useMemo } from 'react'
 import { create } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 import { PHOTO_TIMEOUT } from '../../config/settings'
 import { onReconnect } from '../../contexts/connection'
 import { useSession } from '../../contexts/session'
@@ -13,13 +13,10 @@ import photoStore from './photoStore'
 
 export const useOutbox = create(() => ({ items: [] }))
 
-export function useOutboxItems(kind) {
-  const { items } = useOutbox()
-  return useMemo(
-    () => items.filter((item) => item.kind === kind),
-    [items, kind]
+export const useOutboxItems = (kind) =>
+  useOutbox(
+    useShallow(({ items }) => items.filter((item) => item.kind === kind))
   )
-}
 
 const storage = {
   getAllKeys: () => AsyncStorage.getAllKeys(),

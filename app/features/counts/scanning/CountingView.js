@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useCallback, useState } from 'react'
+import { useCallback, useDeferredValue, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { excerptOf } from '#rules/text.js'
 import Button from '../../../components/Button'
@@ -30,6 +30,15 @@ export default function CountingView({ query, count, place }) {
   const isFocused = useIsFocused()
   const [isPicking, setIsPicking] = useState(false)
   const open = useCallback((line) => openLine(line, setDraft), [setDraft])
+  // The keypad opens and closes first, as a long count takes a while to tally.
+  const lines = useDeferredValue(
+    <CountedLines
+      query={query}
+      count={count}
+      isBusy={lookUp.isBusy}
+      onPress={open}
+    />
+  )
 
   return (
     <CountFrame
@@ -59,12 +68,7 @@ export default function CountingView({ query, count, place }) {
           />
         )}
       </ScrollView>
-      <CountedLines
-        query={query}
-        count={count}
-        isBusy={lookUp.isBusy}
-        onPress={open}
-      />
+      {lines}
       {isPicking && (
         <ProductPicker
           onPick={(product) => {
