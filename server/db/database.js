@@ -16,6 +16,7 @@ class Database extends Kysely {
     )
     this.location = location
     this.engine = engine.name
+    this.rowsAtOnce = engine.readDialect.rowsAtOnce
     this.signals = signals
   }
 

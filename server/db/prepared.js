@@ -20,7 +20,7 @@ export function prepared(build) {
     query.parameters = query.parameters.map((parameter) =>
       parameter instanceof Slot ? (parameter.read(values) ?? null) : parameter
     )
-    return (await db.executeQuery(query)).rows
+    return db.rowsAtOnce?.(query) ?? (await db.executeQuery(query)).rows
   }
 }
 

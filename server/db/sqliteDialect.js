@@ -42,6 +42,13 @@ export class PreparedSqliteDialect extends SqliteDialect {
     })
     const prepare = (text) => statements.memo(text)
     super({ database: { prepare, close() {} } })
+    // For hot queries, which would otherwise pay for Kysely's chain of promises.
+    this.rowsAtOnce = ({ sql, parameters }) => {
+      const statement = prepare(sql)
+      if (statement.reader) return statement.all(parameters)
+      statement.run(parameters)
+      return []
+    }
   }
 
   createQueryCompiler() {

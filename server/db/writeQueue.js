@@ -47,6 +47,7 @@ export function createWriteQueue(writer, engine) {
 
   async function commitGroup(trx, jobs) {
     trx.engine = engine.name
+    trx.rowsAtOnce = engine.writeDialect.rowsAtOnce
     // Under a savepoint, each statement of a long write is slower than the last on SQLite.
     const run = jobs.length > 1 ? runInSavepoint : runJob
     try {

@@ -1,7 +1,14 @@
+import { OutgoingMessage } from 'node:http'
 import helmet from 'helmet'
 
 // Built once. Fastify's plugin for it builds the policy anew for each request.
-const forPages = helmet({
+function headersOf(options) {
+  const response = new OutgoingMessage()
+  helmet(options)({}, response, () => {})
+  return response.getHeaders()
+}
+
+const forPages = headersOf({
   xFrameOptions: { action: 'deny' },
   contentSecurityPolicy: {
     useDefaults: false,
@@ -22,7 +29,7 @@ const forPages = helmet({
 })
 
 // An answer is never a page, and on a bare 304 the headers are all that a phone pays for.
-const forAnswers = helmet({
+const forAnswers = headersOf({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
@@ -39,7 +46,7 @@ const forAnswers = helmet({
 
 export function securityHeaders(app) {
   app.addHook('onRequest', (request, reply, done) => {
-    const setHeaders = request.url.startsWith('/api/') ? forAnswers : forPages
-    setHeaders(request.raw, reply.raw, done)
+    reply.headers(request.url.startsWith('/api/') ? forAnswers : forPages)
+    done()
   })
 }
