@@ -17,7 +17,7 @@ export default function EmptyState({
   // It stands lower on a tall screen, so that it does not cling to the header.
   const spare = Math.max(0, useWindowDimensions().height - SMALL_PHONE_HEIGHT)
   return (
-    <View style={[styles.state, { marginTop: spare / 5 }]}>
+    <View style={[styles.state, { paddingTop: space.md + spare / 4 }]}>
       <View style={styles.disc}>
         <Icon name={icon} size={34} color={color} />
       </View>
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   state: {
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.xl,
+    paddingBottom: space.xl,
     paddingHorizontal: space.lg,
   },
   disc: {

@@ -117,7 +117,7 @@ export default {
   },
   tags: {
     scan: 'Scan a label',
-    scanHelp: 'Open a press or a bladder by its code.',
+    scanHelp: 'Look up a press or a bladder by its code.',
     unknown: '%{code} is not registered',
     unknownHelp: 'No press or bladder has this code.',
     report: 'Report it as an issue',

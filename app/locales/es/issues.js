@@ -50,7 +50,7 @@ export default {
     symptom: 'Síntoma',
     description: 'Descripción',
     descriptionHint: 'Toque un síntoma o descríbalo aquí',
-    markDown: 'Marcar también %{code} como averiada',
+    markDown: 'Marcar %{code} como averiada',
     markDownHelp: 'Necesita conexión. La incidencia se guarda igualmente.',
     markedDown: 'Incidencia guardada, %{code} marcada como averiada',
     notMarkedDown: '%{code} sigue figurando %{status}',

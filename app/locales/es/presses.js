@@ -119,7 +119,7 @@ export default {
   },
   tags: {
     scan: 'Escanear etiqueta',
-    scanHelp: 'Abra una prensa o una vejiga con su código.',
+    scanHelp: 'Busque una prensa o una vejiga por su código.',
     unknown: '%{code} no está registrado',
     unknownHelp: 'Ninguna prensa ni vejiga tiene este código.',
     report: 'Notificarlo como incidencia',

@@ -109,7 +109,7 @@ export default {
   },
   tags: {
     scan: 'Quét nhãn',
-    scanHelp: 'Mở máy hoặc màng bằng mã trên nhãn.',
+    scanHelp: 'Tra cứu máy hoặc màng bằng mã trên nhãn.',
     unknown: '%{code} chưa được đăng ký',
     unknownHelp: 'Không có máy hay màng nào mang mã này.',
     report: 'Báo thành sự cố',
