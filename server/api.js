@@ -19,6 +19,7 @@ import plant from './plant/routes.js'
 import presses from './presses/routes.js'
 import stock from './stock/routes.js'
 import { guardRoutes } from './http/access.js'
+import { handleInStep } from './http/inStep.js'
 import { leanAnswers } from './http/leanAnswers.js'
 import { describeRoutes } from './http/openapi.js'
 import { checkSchemas } from './http/schemas.js'
@@ -47,6 +48,7 @@ const subjects = [
 
 export async function api(app, { context }) {
   checkSchemas(app)
+  handleInStep(app)
   guardRoutes(app, context)
   await leanAnswers(app)
   await describeRoutes(app)

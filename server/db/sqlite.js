@@ -3,7 +3,7 @@ import Sqlite from 'better-sqlite3'
 import { PreparedSqliteDialect } from './sqliteDialect.js'
 
 const LOCK_POLL_MS = 5
-const CACHE_KB = 8000
+const CACHE_KB = { reader: 3000, writer: 8000 }
 
 export function sqliteEngine(file, deliver) {
   const writer = new Sqlite(file)
@@ -21,7 +21,8 @@ export function sqliteEngine(file, deliver) {
   const reader = writer.memory ? writer : new Sqlite(file, { readonly: true })
 
   // The system caches the file already, so the default of 16 MB each buys little.
-  for (const each of [reader, writer]) each.pragma(`cache_size = -${CACHE_KB}`)
+  reader.pragma(`cache_size = -${CACHE_KB.reader}`)
+  writer.pragma(`cache_size = -${CACHE_KB.writer}`)
 
   const otherThreads = writer.memory ? null : new BroadcastChannel(file)
   otherThreads?.addEventListener('message', ({ data }) => deliver(data))
