@@ -1,44 +1,57 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { layout, space } from '../styles/theme'
+import useMoreToTheRight from '../hooks/useMoreToTheRight'
+import { colors, layout, space } from '../styles/theme'
 import Chip from './Chip'
+import Icon from './Icon'
 
-// One row of filters that scrolls sideways, out to the page's edges. `children` follow them.
-// Where they all fit, they share the row's width.
-export default function FilterChips({
-  label,
-  options,
-  value,
-  onChange,
-  children,
-}) {
+// One row of filters that scrolls sideways, out to the page's edges. Where they
+// all fit, they share the row's width.
+export default function FilterChips({ label, options, value, onChange }) {
+  const { hasMore, measures } = useMoreToTheRight()
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bleed}
-      contentContainerStyle={styles.content}>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        style={[layout.row, layout.grow]}>
-        {options.map(({ value: choice, ...chip }) => (
-          <Chip
-            key={String(choice)}
-            role="radio"
-            selected={choice === value}
-            onPress={() => onChange(choice)}
-            style={layout.grow}
-            {...chip}
-          />
-        ))}
-      </View>
-      {children}
-    </ScrollView>
+    <View style={styles.bleed}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...measures}>
+        <View
+          role="radiogroup"
+          aria-label={label}
+          style={[layout.row, layout.grow]}>
+          {options.map(({ value: choice, ...chip }) => (
+            <Chip
+              key={String(choice)}
+              role="radio"
+              selected={choice === value}
+              onPress={() => onChange(choice)}
+              style={layout.grow}
+              {...chip}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      {hasMore && (
+        <View style={styles.more}>
+          <Icon name="chevron-forward" size={16} color={colors.actionText} />
+        </View>
+      )}
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  bleed: { marginHorizontal: -space.lg, flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, paddingHorizontal: space.lg, gap: space.sm },
+  bleed: { marginHorizontal: -space.lg },
+  content: { flexGrow: 1, paddingHorizontal: space.lg },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 2,
+    justifyContent: 'center',
+    backgroundColor: colors.canvas,
+    pointerEvents: 'none',
+  },
 })

@@ -5,7 +5,7 @@ import { space } from '../../styles/theme'
 const NARROW = 380
 const style = { flexGrow: 1, paddingHorizontal: space.sm }
 
-// It is short on a narrow phone, which leaves room to see that more lines follow.
+// It is short on a narrow phone, which leaves room for another line.
 export default function useAllLinesChip() {
   const isNarrow = useWindowDimensions().width < NARROW
   return {
