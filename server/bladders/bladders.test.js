@@ -123,6 +123,19 @@ onEachEngine('bladders', (engine) => {
     ])
   })
 
+  it('count towards bladder life only if they were used', async (t) => {
+    const { admin, ...floor } = await openCuringFloor(t, engine)
+    for (const cureCount of [0, 300]) {
+      const { id } = await floor.addBladder({ cureCount })
+      await admin.ok.post(`/bladders/${id}/scrap`, { reason: 'Perished' })
+    }
+    await floor.swap(await floor.addRunningPress(), null, 'scrapped')
+    floor.setClock(at('05:30'))
+    const manager = await floor.addUser('manager')
+    const { totals } = await manager.ok.get('/reports/bladder-life')
+    assert.deepEqual([totals.scrapped, totals.meanCures], [2, 150])
+  })
+
   it("list a colleague's issue without its text", async (t) => {
     const floor = await openCuringFloor(t, engine)
     const { id, bladder } = await floor.addRunningPress()

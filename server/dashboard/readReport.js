@@ -9,11 +9,23 @@ import { inShiftOf } from './readScope.js'
 import { readStatusSpans } from './readStatusSpans.js'
 import { readWithin } from './readWithin.js'
 
+// A new spare that is written off had no life to measure.
+const wasUsed = ({ eb, or, exists, selectFrom }) =>
+  or([
+    eb('cureCount', '>', 0),
+    exists(
+      selectFrom('bladderStints')
+        .select('seq')
+        .whereRef('bladderId', '=', 'bladders.id')
+    ),
+  ])
+
 const scrappedBladders = (db) =>
   db
     .selectFrom('bladders')
     .select(['id', 'code', 'size', 'cureCount', 'cureLimit'])
     .select(['scrapReasonCode as reasonCode', 'scrapReason as reason'])
+    .where(wasUsed)
 
 const timeOfStep = (status) => (issue) =>
   issue
