@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
-import { memo, useDeferredValue, useState } from 'react'
+import { memo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import useFrameLater from '../hooks/useFrameLater'
 import useIsOnScreen from '../hooks/useIsOnScreen'
 import useNextPage from '../hooks/useNextPage'
 import { forgetLaterPages } from '../hooks/usePages'
@@ -77,15 +78,14 @@ const StillRows = memo(Rows, (_before, { isOnScreen }) => !isOnScreen)
 
 // A list with its loading, error and empty states. It pulls to refresh, and
 // pages as it scrolls when `query` comes from usePages.
-export default function List({ header, ...latest }) {
+export default function List(props) {
   // A key or a tap is answered first, and the rows follow.
-  const rows = useDeferredValue(latest)
   return (
     <StillRows
+      {...useFrameLater(props)}
+      header={props.header}
       isOnScreen={useIsOnScreen()}
-      header={header}
-      onEndReached={useNextPage(latest.query)}
-      {...rows}
+      onEndReached={useNextPage(props.query)}
     />
   )
 }

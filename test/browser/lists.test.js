@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { isEqual, range } from 'es-toolkit'
 import { moveTo } from '#test/browser.js'
+import seedrandom from 'seedrandom'
 import { openDemo } from '#test/demo.js'
 import { eventually } from '#test/eventually.js'
 
@@ -85,4 +86,24 @@ test('a list or a record whose refresh meets a server error says so once, until 
     await page.unrouteAll({ behavior: 'wait' })
     await eventually(async () => (await noticesOnReturn()) === 0)
   }
+})
+
+// In the page. Each tap is a share of the controls in view, and a pause in milliseconds.
+async function tapAround(taps) {
+  for (const [share, pause] of taps) {
+    const controls = [
+      ...document.querySelectorAll('[role=tab], [role=radio], [role=checkbox]'),
+    ].filter(({ offsetParent }) => offsetParent)
+    controls[Math.floor(share * controls.length)]?.click()
+    await new Promise((resolve) => setTimeout(resolve, pause))
+  }
+}
+
+test('tabs and filters that are tapped faster than the lists can follow break nothing', async (t) => {
+  const phone = await (await openDemo(t)).phoneOf('technician')
+  await phone.see('P-08')
+  const random = seedrandom('taps')
+  const taps = range(200).map(() => [random(), random() ** 2 * 60])
+  await phone.page.evaluate(tapAround, taps)
+  assert.equal(await phone.text('This screen stopped working').count(), 0)
 })

@@ -1,4 +1,5 @@
 import { useConnection } from '../../contexts/connection'
+import { useSession } from '../../contexts/session'
 import navigationRef from '../../navigation/navigationRef'
 import { onLiveEvent } from '../../services/liveEvents'
 import {
@@ -17,7 +18,8 @@ export default function openTappedAlerts(user) {
     const hasScreens =
       navigationRef.isReady() &&
       navigationRef.getRootState().routeNames.includes('Home')
-    if (!waiting || !hasScreens) return
+    // The screens outlast an ended session by a moment.
+    if (!waiting || !hasScreens || !useSession.getState().user) return
     const tapped = waiting
     waiting = null
     openAlert(tapped)

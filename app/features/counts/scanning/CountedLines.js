@@ -1,10 +1,11 @@
-import { useEffect, useMemo, useRef } from 'react'
+import { memo, useEffect, useMemo, useRef } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { differs } from '#rules/counts.js'
 import CardList from '../../../components/CardList'
 import Section from '../../../components/Section'
 import Text from '../../../components/Text'
 import { t } from '../../../contexts/language'
+import useFrameLater from '../../../hooks/useFrameLater'
 import { colors } from '../../../styles/theme'
 import { formatNumber } from '../../../utils/format'
 import CountNotice from '../CountNotice'
@@ -36,7 +37,7 @@ function tallyOf(count) {
     .join(' · ')
 }
 
-export default function CountedLines({ query, count, isBusy, onPress }) {
+function Lines({ query, count, isBusy, onPress }) {
   const { lines, unsent } = count
   const list = useRef()
   const rows = useMemo(() => inWorkOrder(count), [count])
@@ -86,6 +87,13 @@ export default function CountedLines({ query, count, isBusy, onPress }) {
       }}
     />
   )
+}
+
+const StillLines = memo(Lines)
+
+// The keypad opens and closes first, as a long count takes a while to tally.
+export default function CountedLines(props) {
+  return <StillLines {...useFrameLater(props)} />
 }
 
 const styles = StyleSheet.create({ tally: { flex: 1, textAlign: 'right' } })

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useCallback, useDeferredValue, useState } from 'react'
+import { useCallback, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { excerptOf } from '#rules/text.js'
 import Button from '../../../components/Button'
@@ -30,15 +30,6 @@ export default function CountingView({ query, count, place }) {
   const isFocused = useIsFocused()
   const [isPicking, setIsPicking] = useState(false)
   const open = useCallback((line) => openLine(line, setDraft), [setDraft])
-  // The keypad opens and closes first, as a long count takes a while to tally.
-  const lines = useDeferredValue(
-    <CountedLines
-      query={query}
-      count={count}
-      isBusy={lookUp.isBusy}
-      onPress={open}
-    />
-  )
 
   return (
     <CountFrame
@@ -68,7 +59,12 @@ export default function CountingView({ query, count, place }) {
           />
         )}
       </ScrollView>
-      {lines}
+      <CountedLines
+        query={query}
+        count={count}
+        isBusy={lookUp.isBusy}
+        onPress={open}
+      />
       {isPicking && (
         <ProductPicker
           onPick={(product) => {
