@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native'
+import { render, screen, waitFor } from '@testing-library/react-native'
 import { View } from 'react-native'
 import List from './List'
 import Text from './Text'
@@ -27,6 +27,6 @@ test('takes no harm from the size of a row that has gone meanwhile', async () =>
     .find(({ props }) => props.index === 2).props
 
   screen.rerender(listOf(['first']))
-  expect(screen.queryByText('third')).toBeNull()
+  await waitFor(() => expect(screen.queryAllByText('third').length).toBe(0))
   expect(() => onLayout({ nativeEvent: { layout } })).not.toThrow()
 })
