@@ -50,6 +50,7 @@ module.exports = {
     './plugins/withoutRemotePush',
     './plugins/withPlantCertificate',
     './plugins/withLargeStorage',
+    './plugins/withoutIosBackup',
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],

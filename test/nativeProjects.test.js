@@ -126,6 +126,13 @@ describe('the native projects that expo prebuild writes', () => {
     assert.match(policy, /certificates src="user"/)
   })
 
+  it("keep the app's documents out of an iPhone's backup", () => {
+    assert.match(
+      read('ios/Treadshift/AppDelegate.swift'),
+      /isExcludedFromBackup = true[^}]+didFinishLaunchingWithOptions/
+    )
+  })
+
   it('ask iOS only for what the app uses, each with its reason', () => {
     const info = read(INFO)
     const explained = allOf(
