@@ -26,19 +26,13 @@ export function packRows(db, rows, columns = uniq(rows.flatMap(Object.keys))) {
 
 // Each row also gets the values in `shared`. A stored row with the same values in
 // the `unique` columns is overwritten, or gets `merge(stored, given)` in each other
-// column. Gives the columns in `returning`.
+// column.
 export async function insertPacked(trx, table, packed, options) {
-  const {
-    shared = {},
-    unique,
-    merge = (_stored, given) => given,
-    returning,
-  } = options
+  const { shared = {}, unique, merge = (_stored, given) => given } = options
   const { value, source } = jsonForms[trx.engine]
   const columns = [...packed.columns, ...Object.keys(shared)]
   const values = [...packed.columns.map(value), ...Object.values(shared)]
   let insert = trx.insertInto(table).columns(columns)
-  if (returning) insert = insert.returning(returning)
   if (unique) {
     const merged = difference(columns, unique).map((name) => [
       name,
@@ -48,12 +42,10 @@ export async function insertPacked(trx, table, packed, options) {
       clash.columns(unique).doUpdateSet(Object.fromEntries(merged))
     )
   }
-  const answers = []
   for (const json of packed.parts) {
     const rows = sql`select ${sql.join(values)} from ${source(table, json)}`
-    answers.push(await insert.expression(rows).execute())
+    await insert.expression(rows).execute()
   }
-  return answers.flat()
 }
 
 // Inserts any number of rows. It takes the options of both of the above.
