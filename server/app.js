@@ -5,6 +5,7 @@ import { api } from './api.js'
 import { answerError } from './http/errors.js'
 import { securityHeaders } from './http/securityHeaders.js'
 import { webApps } from './http/webApps.js'
+import { keepIndexing } from './search/backlogs.js'
 
 // `context` is `{ db, settings }`. The command, the demo and the tests all
 // build the server here, and each listens in its own way.
@@ -25,5 +26,6 @@ export function buildApp(context, { beforeRoutes, ...fastifyOptions } = {}) {
   beforeRoutes?.(app)
   app.register(api, { prefix: '/api', context })
   app.register(webApps)
+  app.register(keepIndexing, context)
   return app
 }

@@ -1,9 +1,12 @@
 import { isEqual } from 'es-toolkit'
 import { searchTextOf } from '#rules/text.js'
 import { insertRows } from '../db/insertRows.js'
+import { outdateSections } from '../search/sections.js'
 
-const insertEntries = (trx, actor, entries) =>
-  insertRows(
+const newest = (entries) => entries.orderBy('seq', 'desc').limit(1)
+
+async function insertEntries(trx, actor, entries) {
+  await insertRows(
     trx,
     'auditLog',
     entries.map(({ kind, recordId, label, action, changes = [] }) => ({
@@ -17,6 +20,8 @@ const insertEntries = (trx, actor, entries) =>
       at: Date.now(),
     }))
   )
+  await outdateSections(trx, 'auditLog', newest)
+}
 
 // The entry's `changes` are a list of `{ field, from, to }`.
 export const recordAction = (trx, actor, entry) =>

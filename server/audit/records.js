@@ -1,7 +1,7 @@
 import { isoTime } from '#rules/time.js'
 import { matching } from '../db/filters.js'
 import { readPage } from '../db/paging.js'
-import { rowsHolding } from '../db/textIndex.js'
+import { rowsHolding } from '../search/rowsHolding.js'
 
 const toEntry = (row) => ({
   ...row,

@@ -1,12 +1,13 @@
 // How each engine lists, reads and fills whatever tables it has.
 import { sql } from 'kysely'
+import { searchTables } from '../search/backlogs.js'
 
 const rowsOf = async (db, query) => (await query.execute(db)).rows
 
 const sqlite = {
   inSnapshot: (db, work) => db.transaction().execute(work),
 
-  // The type leaves out the search index, which is rebuilt.
+  // The type leaves out the text indexes, which are rebuilt.
   tablesInOrder: sql`
     select name from sqlite_schema join pragma_table_list list using (name)
     where list.type = 'table' and name not like 'sqlite%'
@@ -82,4 +83,6 @@ export const engineOf = ({ engine }) => ({ sqlite, postgres })[engine]
 export const dataTables = async (trx) =>
   (await rowsOf(trx, engineOf(trx).tablesInOrder))
     .map(({ name }) => name)
-    .filter((name) => !name.startsWith('kysely_'))
+    .filter(
+      (name) => !name.startsWith('kysely_') && !searchTables.includes(name)
+    )

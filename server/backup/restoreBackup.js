@@ -1,14 +1,13 @@
 import { existsSync } from 'node:fs'
 import { mkdir } from 'node:fs/promises'
 import { basename, join } from 'node:path'
-import { chunk, zipObject } from 'es-toolkit'
+import { zipObject } from 'es-toolkit'
 import writeFileAtomic from 'write-file-atomic'
-import { ROWS_PER_STATEMENT } from '../db/given.js'
 import { insertRows } from '../db/insertRows.js'
 import { migrateWithin, refuseNewerData } from '../db/migrate.js'
 import { openStorage } from '../operations/openStorage.js'
 import { StartError, sqliteFileIn } from '../settings.js'
-import { indexerOf } from '../stock/indexProducts.js'
+import { queueForIndex } from '../stock/indexProducts.js'
 import { tlsFolder } from '../tls/plantCertificate.js'
 import { readArchive } from './archive.js'
 import { dataTables, engineOf } from './engines.js'
@@ -41,17 +40,6 @@ async function insertBatches(trx, batches) {
   }
 }
 
-async function rebuildSearchIndex(trx) {
-  const { entriesOf, add } = indexerOf(trx)
-  const products = await trx
-    .selectFrom('products')
-    .select(['id', 'searchText'])
-    .orderBy('seq')
-    .execute()
-  for (const part of chunk(products, ROWS_PER_STATEMENT))
-    await add(trx, entriesOf(trx, part))
-}
-
 async function writeTlsFiles(settings, files) {
   const folder = tlsFolder(settings)
   for (const [name, pem] of Object.entries(files)) {
@@ -74,7 +62,7 @@ export async function restoreBackup(settings, file) {
       await migrateWithin(trx, heading.migrations.at(-1))
       await engineOf(trx).fill(trx, () => insertBatches(trx, archive))
       await migrateWithin(trx)
-      await rebuildSearchIndex(trx)
+      await queueForIndex(trx)
     })
     .finally(() => db.close())
   await writeTlsFiles(settings, heading.tls)

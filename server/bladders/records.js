@@ -4,7 +4,7 @@ import { isoTime } from '#rules/time.js'
 import { matching } from '../db/filters.js'
 import { readPage } from '../db/paging.js'
 import { prepared } from '../db/prepared.js'
-import { rowsHolding } from '../db/textIndex.js'
+import { rowsHolding } from '../search/rowsHolding.js'
 
 const byCode = ['bladders.sortKey', 'bladders.id']
 

@@ -1,13 +1,15 @@
-import { memoize } from 'es-toolkit'
+import { chunk, memoize } from 'es-toolkit'
 import { sql } from 'kysely'
 import { found, refusal } from '#rules/errors.js'
 import { identityKey, searchTextOf } from '#rules/text.js'
 import { recordChange } from '../audit/recordChange.js'
 import { appendToLedger } from '../cures/appendToLedger.js'
 import { codeColumns, refuseTakenCode } from '../db/codes.js'
+import { ROWS_PER_STATEMENT } from '../db/given.js'
 import { newId } from '../db/ids.js'
 import { insertRows } from '../db/insertRows.js'
 import { announcePresses } from '../presses/grid.js'
+import { outdateSections } from '../search/sections.js'
 import { findBladder } from './records.js'
 
 const columnsOf = ({ code, size, cureLimit }) => ({
@@ -32,6 +34,11 @@ async function sizeSpeller(trx) {
   const spell = memoize((size) => size, { getCacheKey: identityKey })
   for (const { size } of known) spell(size)
   return spell
+}
+
+async function noteNewTexts(trx, ids) {
+  for (const part of chunk(ids, ROWS_PER_STATEMENT))
+    await outdateSections(trx, 'bladders', (all) => all.where('id', 'in', part))
 }
 
 async function audit(trx, admin, id, before) {
@@ -70,7 +77,9 @@ export async function insertBladders(trx, admin, inputs, at = Date.now()) {
         userId: admin.id,
       }))
   )
-  return rows.map(({ id }) => id)
+  const ids = rows.map(({ id }) => id)
+  await noteNewTexts(trx, ids)
+  return ids
 }
 
 export async function insertBladder(trx, admin, input) {
@@ -96,6 +105,7 @@ export async function updateBladder(trx, admin, id, changes) {
     })
     .where('id', '=', id)
     .execute()
+  await noteNewTexts(trx, [id])
   if (bladder.pressId) await announcePresses(trx, [bladder.pressId])
   return audit(trx, admin, id, before)
 }

@@ -17,21 +17,26 @@ export function decodeCursor(cursor, length) {
   }
 }
 
-function rowsAfter(query, { limit, after, by, order }) {
-  let paged = query.limit(limit + 1)
-  by.forEach((column, index) => {
-    paged = paged.select(`${column} as cursor${index}`).orderBy(column, order)
-  })
-  if (after) {
-    const columns = sql.join(by.map((column) => sql.ref(column)))
-    const values = sql.join(decodeCursor(after, by.length))
-    const beyond = order === 'desc' ? '<' : '>'
-    paged = paged.where(sql`(${columns})`, beyond, sql`(${values})`)
-  }
-  return paged.execute()
+export function beyondCursor({ after, by, order }) {
+  const columns = sql.join(by.map((column) => sql.ref(column)))
+  const values = sql.join(decodeCursor(after, by.length))
+  return sql`(${columns}) ${order === 'desc' ? sql`<` : sql`>`} (${values})`
 }
 
-function toPage(rows, { limit, by, toItem }) {
+// A page's rows and one more, which tells whether another page follows.
+export function selectAfter(query, page) {
+  let paged = query.limit(page.limit + 1)
+  page.by.forEach((column, index) => {
+    paged = paged
+      .select(`${column} as cursor${index}`)
+      .orderBy(column, page.order)
+  })
+  return page.after ? paged.where(beyondCursor(page)) : paged
+}
+
+export const rowsAfter = (query, page) => selectAfter(query, page).execute()
+
+export function toPage(rows, { limit, by, toItem }) {
   const last = rows.length > limit ? rows[limit - 1] : null
   return {
     items: rows.slice(0, limit).map((row) => toItem(row)),

@@ -9,11 +9,13 @@ import { refuseTakenCode } from '../db/codes.js'
 import { overTexts } from '../db/given.js'
 import { newId } from '../db/ids.js'
 import { insertPacked, packRows } from '../db/insertRows.js'
-import { indexerOf } from './indexProducts.js'
+import { outdateSections } from '../search/sections.js'
+import { queueForIndex } from './indexProducts.js'
 import { findProduct } from './records.js'
 import { nextVersion, summariseProducts } from './summarise.js'
 
 const PRODUCTS_PER_DRAFT = 1000
+const indexedColumns = ['searchText', 'sortKey', 'nameKey']
 
 // Gives `{ index, error }` for each product whose barcode would be another's once
 // all were saved. Two products may swap theirs.
@@ -63,19 +65,22 @@ async function draftOf(db, products) {
   const stored = await overTexts(db, storedIds, (ids) =>
     db
       .selectFrom('products')
-      .select(['id', 'searchText'])
+      .select(['id', ...indexedColumns])
       .where('id', 'in', ids)
   )
-  const indexedText = new Map(stored.map((row) => [row.id, row.searchText]))
+  const before = new Map(stored.map((row) => [row.id, row]))
   const rows = products.map(rowOf)
-  const unindexed = rows.filter(
-    ({ id, searchText }) => searchText !== indexedText.get(id)
-  )
+  const unindexedIds = rows
+    .filter((row) =>
+      indexedColumns.some((name) => row[name] !== before.get(row.id)?.[name])
+    )
+    .map(({ id }) => id)
   return {
     ids: rows.map(({ id }) => id),
     storedIds,
     packed: packRows(db, rows),
-    entries: indexerOf(db).entriesOf(db, unindexed),
+    unindexedIds,
+    renamedIds: unindexedIds.filter((id) => before.has(id)),
   }
 }
 
@@ -86,6 +91,8 @@ export async function draftProducts(db, products) {
     drafts.push(await draftOf(db, part))
   return drafts
 }
+
+const withIds = (ids) => (products) => products.where('id', 'in', ids)
 
 export async function saveDrafts(trx, drafts, onSaved = noop) {
   // All give up their barcodes first, as they may swap them.
@@ -103,9 +110,12 @@ export async function saveDrafts(trx, drafts, onSaved = noop) {
     unique: ['id'],
   }
   const savedIds = []
-  for (const { ids, storedIds, packed, entries } of drafts) {
+  for (const { ids, storedIds, packed, unindexedIds, renamedIds } of drafts) {
+    // The sections that they leave no longer hold their words.
+    if (renamedIds.length > 0)
+      await outdateSections(trx, 'products', withIds(renamedIds))
     await insertPacked(trx, 'products', packed, options)
-    await indexerOf(trx).add(trx, entries)
+    if (unindexedIds.length > 0) await queueForIndex(trx, withIds(unindexedIds))
     await summariseProducts(trx, storedIds)
     onSaved(savedIds.push(...ids))
   }
@@ -114,8 +124,10 @@ export async function saveDrafts(trx, drafts, onSaved = noop) {
 
 // Adds the products that have no `id`, and overwrites the others. Each is whole,
 // as the API takes it, with no clash of code or barcode. Gives their ids.
-export const saveProducts = async (trx, products) =>
-  saveDrafts(trx, await draftProducts(trx, products))
+export async function saveProducts(trx, products) {
+  trx.signal('backlog')
+  return saveDrafts(trx, await draftProducts(trx, products))
+}
 
 async function saveOne(trx, admin, product, before) {
   await refuseTakenCode(trx, 'products', product)

@@ -1,61 +1,55 @@
-import { partition, range, sortBy, uniq, zipObject } from 'es-toolkit'
-import { sql } from 'kysely'
-import { gramsToFind } from './searchGrams.js'
-
 // The index only proposes products, and may propose too many: rules/ decides.
+import { sql } from 'kysely'
+import { holdsWords, isLike } from '../db/filters.js'
+import { insertRows } from '../db/insertRows.js'
+import { ftsQueryOf, gramsOf } from '../search/grams.js'
 
-const MAX_GRAMS = 12
+// Trigrams alone cannot find one or two letters, and so many products share each
+// one that a rare word or a code would cost more with every product added.
+const grams = gramsOf({ lengths: [5, 3, 2, 1], step: 3, most: 12 })
+
+export const sqliteQueryOf = (words) => ftsQueryOf(grams.toFind(words))
 
 const sqlite = {
-  order: 'productSearch.rowid',
-  select: (db, slot) =>
-    db
-      .selectFrom('productSearch')
-      .crossJoin('products')
-      .whereRef('products.seq', '=', 'productSearch.rowid')
-      .where('productSearch', 'match', slot('grams')),
-  proposes: (eb, { grams }) =>
-    eb(
-      'seq',
-      'in',
-      eb
-        .selectFrom('productSearch')
-        .select('rowid')
-        .where('productSearch', 'match', grams)
-    ),
-  values(words) {
-    const grams = uniq(words.flatMap(gramsToFind)).slice(0, MAX_GRAMS)
-    return { grams: grams.map((gram) => `"${gram}"`).join(' ') }
-  },
+  entryOf: (searchText) => ({ text: grams.toStore(searchText) }),
+  proposes: (_db, words) => sql`"productSearch" match ${sqliteQueryOf(words)}`,
+  isAmong: (seqs) => sql`seq in ${seqs}`,
 }
 
-const LIKE_SLOTS = range(3).map((index) => `like${index}`)
-
-export const hasTrigrams = (word) => word.length >= 3
-
-// A short word is kept from the index, which would be read whole for it.
-function holdsWords(valueOf) {
-  const ifGiven = (name, test) =>
-    sql`(cast(${valueOf(name)} as text) is null or ${test(valueOf(name))})`
-  const tests = [
-    ...LIKE_SLOTS.map((name) =>
-      ifGiven(name, (pattern) => sql`"searchText" like ${pattern}`)
-    ),
-    ifGiven('shortWord', (word) => sql`strpos("searchText", ${word}) > 0`),
-  ]
-  return sql`(${sql.join(tests, sql` and `)})`
-}
+// The rest of a code is shared by so many that its trigrams would only cost time.
+const rarestPart = (word) => word.match(/\d{5,}/)?.[0] ?? word
 
 const postgres = {
-  order: 'seq',
-  select: (db, slot) => db.selectFrom('products').where(holdsWords(slot)),
-  proposes: (_eb, values) => holdsWords((name) => values[name] ?? null),
-  values(words) {
-    const longestFirst = sortBy(words, [(word) => -word.length])
-    const [long, [shortWord]] = partition(longestFirst, hasTrigrams)
-    const patterns = long.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
-    return { shortWord, ...zipObject(LIKE_SLOTS, patterns) }
+  entryOf: (searchText) => ({ searchText }),
+  proposes(db, words) {
+    const byTrigrams = words
+      .filter((word) => word.length >= 3)
+      .map((word) => isLike('searchText', rarestPart(word)))
+    return sql.join([...byTrigrams, holdsWords(db, words)], sql` and `)
   },
+  // With "in", the planner may read all products to join them.
+  isAmong: (seqs) => sql`seq = any(array${seqs})`,
 }
 
-export const searchIndexOf = ({ engine }) => ({ sqlite, postgres })[engine]
+const indexOf = ({ engine }) => ({ sqlite, postgres })[engine]
+
+// The `seq` of each product that may hold all `words`.
+export const selectProposed = (db, words) =>
+  db
+    .selectFrom('productSearch')
+    .select('rowid')
+    .where(indexOf(db).proposes(db, words))
+    .unionAll(db.selectFrom('unindexedProducts').select('seq'))
+
+export const isProposed = (db, words) =>
+  indexOf(db).isAmong(selectProposed(db, words))
+
+export async function addToIndex(trx, products) {
+  const seqs = products.map(({ seq }) => seq)
+  await trx.deleteFrom('productSearch').where('rowid', 'in', seqs).execute()
+  const entries = products.map(({ seq, searchText }) => ({
+    rowid: seq,
+    ...indexOf(trx).entryOf(searchText),
+  }))
+  await insertRows(trx, 'productSearch', entries)
+}

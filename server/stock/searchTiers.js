@@ -2,34 +2,28 @@ import { setImmediate as letOthersRun } from 'node:timers/promises'
 import { mapValues, sortBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import { tierOf } from '#rules/productSearch.js'
+import { encodeCursor } from '../db/paging.js'
 import { prepared } from '../db/prepared.js'
-import { productColumns } from './records.js'
-import { searchIndexOf } from './searchIndex.js'
+import { findInOrder } from './findInOrder.js'
+import { hasUnindexed } from './indexProducts.js'
+import { isSmall, scopes, searchedColumns, selectScope } from './scopes.js'
+import { sqliteQueryOf } from './searchIndex.js'
 
 const LAST_CHARACTER = '\u{10ffff}'
 const FURTHER_CANDIDATES = 200
-const SMALL_SCOPE = 1000
-const keyColumns = ['seq', 'codeKey', 'barcodeKey', 'nameKey', 'searchText']
-
-const scopes = {
-  current: sql`retired = 0`,
-  retired: sql`retired = 1`,
-  low: sql`"lowSince" is not null`,
-}
 
 const fromProducts = (db) => db.selectFrom('products')
 
 // A source reads candidates in the order of an index, from the cursor `key` and
 // `seq` onwards. So a page costs the same however many products match.
-const reader = (build) =>
-  mapValues(scopes, (scope) =>
+function reader(build) {
+  const readIn = mapValues(scopes, (scope) =>
     prepared((db, slot) =>
-      build(db, slot)
-        .select([...productColumns, ...keyColumns])
-        .where(scope)
-        .limit(slot('limit'))
+      build(db, slot).select(searchedColumns).where(scope).limit(slot('limit'))
     )
   )
+  return (db, scope, batch) => readIn[scope](db, batch)
+}
 
 const equalTo = (column) => ({
   read: reader((db, slot) =>
@@ -37,7 +31,7 @@ const equalTo = (column) => ({
       .where(column, '=', slot('value'))
       .where('seq', '!=', slot('seq'))
   ),
-  values: (_db, search) => ({ value: search[column] }),
+  values: (search) => ({ value: search[column] }),
 })
 
 const startingWith = (column, searchKey) => ({
@@ -49,19 +43,36 @@ const startingWith = (column, searchKey) => ({
       .orderBy(column)
       .orderBy('seq')
   ),
-  values: (_db, { [searchKey]: start }) =>
+  values: ({ [searchKey]: start }) =>
     start && { key: start, end: start + LAST_CHARACTER },
 })
 
+const alongSqliteIndex = reader((db, slot) =>
+  db
+    .selectFrom('productSearch')
+    .crossJoin('products')
+    .whereRef('products.seq', '=', 'productSearch.rowid')
+    .where('productSearch', 'match', slot('query'))
+    .where('productSearch.rowid', '>', sql`cast(${slot('seq')} as bigint)`)
+    .orderBy('productSearch.rowid')
+)
+
+async function readHolding(db, scope, { words, seq, limit }) {
+  const isIndexed = !(await hasUnindexed(db))
+  if (isIndexed && db.engine === 'sqlite')
+    return alongSqliteIndex(db, scope, {
+      query: sqliteQueryOf(words),
+      seq,
+      limit,
+    })
+  const page = { limit: limit - 1, after: encodeCursor([seq]) }
+  const list = 'productsByAge'
+  return findInOrder(db, { scope, words, list, page, isIndexed })
+}
+
 const holding = (searchKey) => ({
-  read: reader((db, slot) =>
-    searchIndexOf(db)
-      .select(db, slot)
-      .where(searchIndexOf(db).order, '>', sql`cast(${slot('seq')} as bigint)`)
-      .orderBy(searchIndexOf(db).order)
-  ),
-  values: (db, { [searchKey]: words }) =>
-    words && searchIndexOf(db).values(words),
+  read: readHolding,
+  values: ({ [searchKey]: words }) => words && { words },
 })
 
 const sourceOfTier = {
@@ -73,21 +84,10 @@ const sourceOfTier = {
   words: holding('words'),
 }
 
-export const selectScope = (db, scope) =>
-  fromProducts(db)
-    .select([...productColumns, ...keyColumns])
-    .where(scopes[scope])
-
-// When few products are low or retired, an index would pass over all the others
-// to find them. So these few are read whole.
-export async function readIfSmall(db, scope) {
-  if (scope === 'current') return null
-  const members = fromProducts(db).select('seq').where(scopes[scope])
-  const isLarge = await members.limit(1).offset(SMALL_SCOPE).executeTakeFirst()
-  return isLarge
-    ? null
-    : sortBy(await selectScope(db, scope).execute(), ['seq'])
-}
+export const readIfSmall = async (db, scope) =>
+  (await isSmall(db, scope))
+    ? sortBy(await selectScope(db, scope).execute(), ['seq'])
+    : null
 
 // At least `wanted` products whose best match is in `tier`, if there are as many.
 export async function readTier(
@@ -101,12 +101,12 @@ export async function readTier(
   if (few)
     return few.filter((row) => row.seq > (cursor?.seq ?? 0) && isInTier(row))
   const source = sourceOfTier[tier]
-  const values = source.values(db, search)
+  const values = source.values(search)
   if (!values) return []
   const matches = []
   let batch = { seq: 0, ...values, ...cursor, limit: wanted }
   for (;;) {
-    const rows = await source.read[scope](db, batch)
+    const rows = await source.read(db, scope, batch)
     matches.push(...rows.filter(isInTier))
     if (rows.length < batch.limit || matches.length >= wanted) return matches
     const { key, seq } = rows.at(-1)

@@ -1,8 +1,9 @@
 import { once } from 'es-toolkit'
 import { fromThousandths } from '#rules/quantities.js'
 import { newProductInput } from '#rules/schemas/stock.js'
+import { workOff } from '../../search/backlogs.js'
 import { productsByCode } from '../../stock/byCode.js'
-import { indexerOf } from '../../stock/indexProducts.js'
+import { unindexedProducts } from '../../stock/indexProducts.js'
 import {
   barcodeClashes,
   draftProducts,
@@ -18,6 +19,8 @@ import {
 const asProduct = (row) =>
   row && { ...row, minLevel: fromThousandths(row.minLevel) }
 
+const tidy = (db) => workOff(db, [unindexedProducts])
+
 export default async function planProducts(db, records, job) {
   const rowOf = await productsByCode(db, valuesIn(records, 'code'))
   const { created, updated } = compareRecords(records, job, {
@@ -30,14 +33,13 @@ export default async function planProducts(db, records, job) {
     job.problems.addRefusal(changes[index].row, 'barcode', error)
   }
 
-  const indexer = indexerOf(db)
   const prepare = once(() => draftProducts(db, aftersOf(changes)))
 
   async function save(trx) {
     const drafts = await prepare()
     const onSaved = (done) => job.progress('saving', done, changes.length)
-    await indexer.untidily(trx, () => saveDrafts(trx, drafts, onSaved))
+    await saveDrafts(trx, drafts, onSaved)
     await auditUpdates(trx, job, 'product', updated)
   }
-  return { created, updated, prepare, save, tidy: indexer.tidy }
+  return { created, updated, prepare, save, tidy }
 }

@@ -1,0 +1,83 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises'
+import { chunk, keyBy } from 'es-toolkit'
+import { sql } from 'kysely'
+import { withoutIndex } from '../db/filters.js'
+import { selectProposedSections } from './sectionIndex.js'
+import {
+  MOST_ROWS,
+  digestOf,
+  firstPlace,
+  idsHolding,
+  readRows,
+  sectionAt,
+  selectSections,
+  selectStale,
+} from './sections.js'
+
+const USUAL_PATIENCE = 8
+const SECTIONS_PER_READ = 4
+const IDS_PER_READ = 100
+
+function readProposed(db, list, { words, from, order }, limit) {
+  const proposed = selectStale(db)
+    .select('seq')
+    .unionAll(selectProposedSections(db, list, words))
+  const onwards = (sections) =>
+    sections.where(
+      firstPlace,
+      order === 'desc' ? '<=' : '>=',
+      sectionAt(db, list, from).select(['firstKey', 'firstSeq'])
+    )
+  return selectSections(db, list, order)
+    .select('seq')
+    .where(withoutIndex(sql`seq in ${proposed}`))
+    .$if(Boolean(from), onwards)
+    .limit(limit)
+    .execute()
+}
+
+// Gives null if one is too long to read, or was cut up since it was proposed.
+async function readDigests(db, proposed) {
+  const seqs = proposed.map(({ seq }) => seq)
+  const sections = await db
+    .selectFrom('sections')
+    .leftJoin('sectionDigests', 'sectionDigests.rowid', 'seq')
+    .selectAll()
+    .where('seq', 'in', seqs)
+    .execute()
+  if (sections.length < seqs.length) return null
+  for (const section of sections.filter(({ stale }) => stale)) {
+    const rows = await readRows(db, section)
+    if (rows.length > MOST_ROWS) return null
+    Object.assign(section, digestOf(rows))
+  }
+  const bySeq = keyBy(sections, ({ seq }) => seq)
+  return seqs.map((seq) => bySeq[seq])
+}
+
+// The first `wanted` rows that hold all `words`, in the `order` of `list` and
+// from the place `from`. `read(ids)` gives the rows that count, in that order.
+// Gives null once each match has taken more than `patience` sections to find.
+export async function findBySections(db, list, search) {
+  const { words, order, wanted, read, patience = USUAL_PATIENCE } = search
+  const most = wanted * patience
+  const proposed = await readProposed(db, list, search, most)
+  const idsIn = (digest) => {
+    const ids = idsHolding(digest, words)
+    return order === 'desc' ? ids.reverse() : ids
+  }
+  const rows = []
+  let sectionsRead = 0
+  for (const sections of chunk(proposed, SECTIONS_PER_READ)) {
+    if (sectionsRead >= patience * (rows.length + 1)) return null
+    const digests = await readDigests(db, sections)
+    if (!digests) return null
+    for (const ids of chunk(digests.flatMap(idsIn), IDS_PER_READ)) {
+      if (rows.push(...(await read(ids))) >= wanted)
+        return rows.slice(0, wanted)
+    }
+    sectionsRead += sections.length
+    await letOthersRun()
+  }
+  return proposed.length < most ? rows : null
+}

@@ -1,0 +1,44 @@
+import { lists } from './lists.js'
+import { indexSection } from './sectionIndex.js'
+import { MOST_ROWS, digestOf, readRows, selectStale } from './sections.js'
+
+const USUAL_ROWS = 400
+const SECTIONS_PER_STEP = 2
+
+const add = (trx, section) =>
+  trx.insertInto('sections').values(section).returning('seq').executeTakeFirst()
+
+// Its successors get new numbers, by which a search that is under way notices the change.
+async function refresh(trx, { seq: former, ...section }) {
+  const rows = await readRows(trx, section)
+  if (rows.length > MOST_ROWS) {
+    const [{ firstKey, firstSeq }] = rows.splice(USUAL_ROWS)
+    await add(trx, { ...section, firstKey, firstSeq })
+    Object.assign(section, { endKey: firstKey, endSeq: firstSeq })
+  }
+  const { seq: rowid } = await add(trx, { ...section, stale: 0 })
+  await trx.deleteFrom('sections').where('seq', '=', former).execute()
+  for (const table of ['sectionDigests', 'sectionSearch'])
+    await trx.deleteFrom(table).where('rowid', '=', former).execute()
+
+  const digest = digestOf(rows)
+  await trx
+    .insertInto('sectionDigests')
+    .values({ rowid, ...digest })
+    .execute()
+  await indexSection(trx, lists[section.list], rowid, digest.searchText)
+}
+
+const anyStale = (db) => selectStale(db).selectAll().limit(1).executeTakeFirst()
+
+export const staleSections = {
+  postgresIndex: 'sections_by_text',
+  hasWork: anyStale,
+  async step(trx) {
+    for (let done = 0; done < SECTIONS_PER_STEP; done++) {
+      const section = await anyStale(trx)
+      if (!section) return
+      await refresh(trx, section)
+    }
+  },
+}

@@ -1,0 +1,66 @@
+// A long list is cut into sections of some hundred rows. Each has a digest of its
+// rows' texts, and an index tells which pieces of words it holds. So a search can
+// leap to its matches in order. A stale section has changed since its digest was made.
+import { sql } from 'kysely'
+import { lists } from './lists.js'
+
+export const MOST_ROWS = 600
+
+export const firstPlace = sql`("firstKey", "firstSeq")`
+
+export const selectStale = (db) =>
+  db.selectFrom('sections').where(sql`stale = 1`)
+
+export const selectSections = (db, list, order) =>
+  db
+    .selectFrom('sections')
+    .where('list', '=', list.name)
+    .orderBy('firstKey', order)
+    .orderBy('firstSeq', order)
+
+export const sectionAt = (db, list, { key, seq }) =>
+  selectSections(db, list, 'desc')
+    .where(firstPlace, '<=', sql`(${key}, ${seq})`)
+    .limit(1)
+
+// Of a section that has outgrown MOST_ROWS, it gives one more than that.
+export function readRows(db, { list, firstKey, firstSeq, endKey, endSeq }) {
+  const { table, id, by, place, between } = lists[list]
+  return by
+    .reduce((rows, column) => rows.orderBy(column), db.selectFrom(table))
+    .select([`${id} as rowId`, 'searchText'])
+    .select([place.key.as('firstKey'), place.seq.as('firstSeq')])
+    .where(
+      between({ key: firstKey, seq: firstSeq }, { key: endKey, seq: endSeq })
+    )
+    .limit(MOST_ROWS + 1)
+    .execute()
+}
+
+export const digestOf = (rows) => ({
+  ids: JSON.stringify(rows.map(({ rowId }) => rowId)),
+  searchText: rows
+    .map((row) => row.searchText.replaceAll('\n', ' '))
+    .join('\n'),
+})
+
+export function idsHolding({ ids, searchText }, words) {
+  const holdsAll = (text) => words.every((word) => text.includes(word))
+  if (!holdsAll(searchText)) return []
+  const texts = searchText.split('\n')
+  return JSON.parse(ids).filter((_id, at) => holdsAll(texts[at]))
+}
+
+// Call it in every write that gives rows of `table` a new text or place. `which` narrows a query to them.
+export async function outdateSections(trx, table, which) {
+  for (const list of Object.values(lists)) {
+    if (list.table !== table) continue
+    const section = sectionAt(trx, list, list.place).select('sections.seq')
+    await trx
+      .updateTable('sections')
+      .set({ stale: 1 })
+      .where('stale', '=', 0)
+      .where('seq', 'in', which(trx.selectFrom(table).select(section.as('at'))))
+      .execute()
+  }
+}
