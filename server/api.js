@@ -51,7 +51,7 @@ export async function api(app, { context }) {
   handleInStep(app)
   guardRoutes(app, context)
   await leanAnswers(app)
-  await describeRoutes(app)
+  describeRoutes(app)
   app.register(multipart)
   for (const routes of subjects) app.register(routes, context)
 }

@@ -1,8 +1,13 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises'
 import swagger from '@fastify/swagger'
-import { once } from 'es-toolkit'
+import { chunk, merge, noop, once, pick } from 'es-toolkit'
+import Fastify from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { keyScopes, permissions } from '#rules/permissions.js'
 import { version } from '../version.js'
+import { checkSchemas } from './schemas.js'
+
+const ROUTES_AT_ONCE = 10
 
 const refusalSchema = {
   type: 'object',
@@ -41,7 +46,9 @@ function describeRoute(input) {
   return { url, schema: { ...access, tags, ...schema, response } }
 }
 
-export async function describeRoutes(app) {
+async function describeSome(routes) {
+  const app = Fastify()
+  checkSchemas(app)
   app.addSchema({ $id: 'Refusal', ...refusalSchema })
   await app.register(swagger, {
     openapi: {
@@ -55,10 +62,31 @@ export async function describeRoutes(app) {
     refResolver: { buildLocalReference: ({ $id }) => $id },
     transform: describeRoute,
   })
-  const document = once(() => Buffer.from(JSON.stringify(app.swagger())))
+  for (const route of routes) app.route({ ...route, handler: noop })
+  await app.ready()
+  return app.swagger()
+}
+
+// The plugin describes a whole server in one go, which would hold up other requests.
+async function describeAll(routes) {
+  const document = {}
+  for (const some of chunk(routes, ROUTES_AT_ONCE)) {
+    merge(document, await describeSome(some))
+    await letOthersRun()
+  }
+  return Buffer.from(JSON.stringify(document))
+}
+
+export function describeRoutes(app) {
+  const routes = []
+  app.addHook('onRoute', (route) => {
+    if (route.method !== 'HEAD')
+      routes.push(pick(route, ['method', 'url', 'schema', 'config']))
+  })
+  const document = once(() => describeAll(routes))
   app.get('/openapi.json', {
     config: { permission: 'public' },
-    handler: (_request, reply) =>
-      reply.type('application/json').send(document()),
+    handler: async (_request, reply) =>
+      reply.type('application/json').send(await document()),
   })
 }
