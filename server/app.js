@@ -5,7 +5,7 @@ import { api } from './api.js'
 import { answerError } from './http/errors.js'
 import { securityHeaders } from './http/securityHeaders.js'
 import { webApps } from './http/webApps.js'
-import { keepIndexing } from './search/backlogs.js'
+import { keepIndexing } from './search/keepIndexing.js'
 
 // `context` is `{ db, settings }`. The command, the demo and the tests all
 // build the server here, and each listens in its own way.

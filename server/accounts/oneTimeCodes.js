@@ -1,6 +1,7 @@
 import { refusal } from '#rules/errors.js'
 import { DAY, HOUR } from '#rules/time.js'
 import { wordsIn } from '#rules/words.js'
+import { preparedInsert } from '../db/prepared.js'
 import { queueMail } from '../mail/queueMail.js'
 import { hashSecret, newSecret } from './secrets.js'
 
@@ -10,30 +11,43 @@ const purposes = {
   reset: { page: 'reset', life: HOUR },
 }
 
-// Gives the path of the page that takes the code. The code follows a #, so it
-// reaches no access log.
-export async function issueCodePath(trx, purpose, authUid = null) {
+const insertCodes = preparedInsert('oneTimeCodes', [
+  'codeHash',
+  'authUid',
+  'expiresAt',
+])
+
+// `path` is the page that takes the code. The code follows a #, so it reaches no access log.
+function newCode(purpose, authUid) {
   const { page, life } = purposes[purpose]
   const code = newSecret()
-  await trx
-    .insertInto('oneTimeCodes')
-    .values({
-      codeHash: hashSecret(code),
-      authUid,
-      expiresAt: Date.now() + life,
-    })
-    .execute()
-  return `/office/${page}#${code}`
+  return {
+    path: `/office/${page}#${code}`,
+    codeHash: hashSecret(code),
+    authUid,
+    expiresAt: Date.now() + life,
+  }
 }
 
-export async function mailCode(trx, { publicUrl }, purpose, user) {
-  const t = wordsIn(user.language)
-  const link = publicUrl + (await issueCodePath(trx, purpose, user.authUid))
-  await queueMail(trx, {
-    recipient: user.email,
-    subject: t(`accountMail.${purpose}.subject`),
-    text: t(`accountMail.${purpose}.text`, { name: user.displayName, link }),
+export async function issueCodePath(trx, purpose, authUid = null) {
+  const code = newCode(purpose, authUid)
+  await insertCodes(trx, code)
+  return code.path
+}
+
+export async function mailCode(trx, { publicUrl }, purpose, ...users) {
+  const codes = users.map(({ authUid }) => newCode(purpose, authUid))
+  await insertCodes(trx, ...codes)
+  const mails = users.map(({ email, displayName: name, language }, index) => {
+    const t = wordsIn(language)
+    const link = publicUrl + codes[index].path
+    return {
+      recipient: email,
+      subject: t(`accountMail.${purpose}.subject`),
+      text: t(`accountMail.${purpose}.text`, { name, link }),
+    }
   })
+  await queueMail(trx, ...mails)
 }
 
 async function ownerOfCode(query, code, { isSetup }) {

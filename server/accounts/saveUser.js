@@ -1,11 +1,19 @@
-import { pick } from 'es-toolkit'
+import { keyBy, pick } from 'es-toolkit'
 import { refusal } from '#rules/errors.js'
 import { canSupervise } from '#rules/permissions.js'
 import { identityKey, searchTextOf } from '#rules/text.js'
-import { recordChange } from '../audit/recordChange.js'
+import { recordChanges } from '../audit/recordChange.js'
+import { overTexts } from '../db/given.js'
 import { newId } from '../db/ids.js'
+import { insertRows } from '../db/insertRows.js'
 import { endCodes } from './oneTimeCodes.js'
-import { findAccount, findUser, hasActiveAdmin } from './records.js'
+import {
+  findAccount,
+  findUser,
+  hasActiveAdmin,
+  selectUsers,
+  toUser,
+} from './records.js'
 import { endSessions } from './sessions.js'
 
 const audited = [
@@ -18,10 +26,15 @@ const audited = [
   'active',
 ]
 
-const emailColumns = ({ email }) => ({ email, emailKey: identityKey(email) })
+const credentialRow = ({ authUid, email }) => ({
+  authUid,
+  email,
+  emailKey: identityKey(email),
+})
 
-const userColumns = (user) => ({
-  ...pick(user, ['employeeNo', 'displayName', 'role', 'language']),
+const userRow = (user) => ({
+  ...pick(user, ['id', 'authUid', 'employeeNo', 'displayName', 'role']),
+  ...(user.language && { language: user.language }),
   supervisorId: user.supervisorId ?? null,
   active: Number(user.active),
   employeeKey: identityKey(user.employeeNo),
@@ -49,48 +62,27 @@ async function refuseClashes(trx, user, before) {
   }
 }
 
-async function audit(trx, actor, id, before) {
-  const after = await findUser(trx, id)
-  const change = { kind: 'user', label: after.displayName, before, after }
-  await recordChange(trx, actor, { ...change, fields: audited })
-  return after
+// Gives each input its ids. A credential with no user becomes the new user's.
+export async function asNewUsers(db, inputs) {
+  const emailKeys = inputs.map(({ email }) => identityKey(email))
+  const unused = await overTexts(db, emailKeys, (wanted) =>
+    db
+      .selectFrom('credentials')
+      .leftJoin('users', 'users.authUid', 'credentials.authUid')
+      .select(['emailKey', 'credentials.authUid'])
+      .where('emailKey', 'in', wanted)
+      .where('users.id', 'is', null)
+  )
+  const authUids = new Map(unused.map((row) => [row.emailKey, row.authUid]))
+  return inputs.map((input, index) => ({
+    active: true,
+    ...input,
+    id: newId(),
+    authUid: authUids.get(emailKeys[index]) ?? newId(),
+  }))
 }
 
-// With no `actor`, the user registers themselves: the first admin.
-export async function insertUser(trx, actor, input) {
-  const account = await findAccount(trx, input.email)
-  // A credential with no user becomes this user's.
-  const authUid = account && !account.id ? account.authUid : newId()
-  const user = { active: true, ...input, id: newId(), authUid }
-  await refuseClashes(trx, user)
-  if (!account) {
-    const credential = { authUid, ...emailColumns(user) }
-    await trx.insertInto('credentials').values(credential).execute()
-  }
-  await trx
-    .insertInto('users')
-    .values({ id: user.id, authUid, ...userColumns(user) })
-    .execute()
-  return audit(trx, actor ?? user, user.id)
-}
-
-export async function updateUser(trx, actor, before, changes) {
-  const user = { ...before, ...changes }
-  await refuseClashes(trx, user, before)
-  await trx
-    .updateTable('credentials')
-    .set(emailColumns(user))
-    .where('authUid', '=', user.authUid)
-    .execute()
-  await trx
-    .updateTable('users')
-    .set(userColumns(user))
-    .where('id', '=', user.id)
-    .execute()
-  if (!(await hasActiveAdmin(trx))) {
-    throw refusal('last_admin', { field: user.active ? 'role' : 'active' })
-  }
-
+async function withdrawAccess(trx, { before, after: user }) {
   if (user.email !== before.email || !user.active) {
     await endCodes(trx, user.authUid)
   }
@@ -99,5 +91,54 @@ export async function updateUser(trx, actor, before, changes) {
     await endSessions(trx, user.id)
   }
   if (!user.active) trx.signal('access', [user.id])
-  return audit(trx, actor, user.id, before)
+}
+
+// Saves each `{ before?, after }`, which the caller has checked. Gives the users as stored.
+export async function writeUsers(trx, actor, changes) {
+  const users = changes.map(({ after }) => after)
+  await insertRows(trx, 'credentials', users.map(credentialRow), {
+    unique: ['authUid'],
+  })
+  await insertRows(trx, 'users', users.map(userRow), { unique: ['id'] })
+  for (const change of changes.filter(({ before }) => before))
+    await withdrawAccess(trx, change)
+
+  const rows = await overTexts(
+    trx,
+    users.map(({ id }) => id),
+    (ids) => selectUsers(trx).where('users.id', 'in', ids)
+  )
+  const stored = keyBy(rows.map(toUser), ({ id }) => id)
+  await recordChanges(
+    trx,
+    actor,
+    changes.map(({ before, after: { id, displayName } }) => ({
+      kind: 'user',
+      label: displayName,
+      before,
+      after: stored[id],
+      fields: audited,
+    }))
+  )
+  return users.map(({ id }) => stored[id])
+}
+
+async function saveOne(trx, actor, after, before) {
+  await refuseClashes(trx, after, before)
+  const [user] = await writeUsers(trx, actor, [{ before, after }])
+  return user
+}
+
+// With no `actor`, the user registers themselves: the first admin.
+export async function insertUser(trx, actor, input) {
+  const [user] = await asNewUsers(trx, [input])
+  return saveOne(trx, actor ?? user, user)
+}
+
+export async function updateUser(trx, actor, before, changes) {
+  const user = await saveOne(trx, actor, { ...before, ...changes }, before)
+  if (!(await hasActiveAdmin(trx))) {
+    throw refusal('last_admin', { field: user.active ? 'role' : 'active' })
+  }
+  return user
 }

@@ -36,6 +36,7 @@ async function possibleReaders(trx, type, { params, readerId }) {
 // `event` is `{ refId, params, actorId?, readerId?, at? }`. Call it in the
 // transaction of the change that it tells of. Gives the new alerts' ids.
 export async function raiseAlert(trx, type, event) {
+  await trx.takeCommonTurn()
   const readers = alertReaders(
     type,
     event,

@@ -3,9 +3,11 @@ import { searchTextOf } from '#rules/text.js'
 import { insertRows } from '../db/insertRows.js'
 import { outdateSections } from '../search/sections.js'
 
-const newest = (entries) => entries.orderBy('seq', 'desc').limit(1)
+const atTheEnd = { seq: Number.MAX_SAFE_INTEGER }
 
 async function insertEntries(trx, actor, entries) {
+  if (entries.length === 0) return
+  await trx.takeCommonTurn()
   await insertRows(
     trx,
     'auditLog',
@@ -20,7 +22,7 @@ async function insertEntries(trx, actor, entries) {
       at: Date.now(),
     }))
   )
-  await outdateSections(trx, 'auditLog', newest)
+  await outdateSections(trx, 'auditLog', [atTheEnd])
 }
 
 // The entry's `changes` are a list of `{ field, from, to }`.

@@ -1,11 +1,11 @@
-import { chunk, memoize } from 'es-toolkit'
+import { memoize } from 'es-toolkit'
 import { sql } from 'kysely'
 import { found, refusal } from '#rules/errors.js'
 import { identityKey, searchTextOf } from '#rules/text.js'
-import { recordChange } from '../audit/recordChange.js'
+import { recordChanges } from '../audit/recordChange.js'
 import { appendToLedger } from '../cures/appendToLedger.js'
-import { codeColumns, refuseTakenCode } from '../db/codes.js'
-import { ROWS_PER_STATEMENT } from '../db/given.js'
+import { codeColumns, codeTypes, refuseTakenCode } from '../db/codes.js'
+import { overTexts, updateRows } from '../db/given.js'
 import { newId } from '../db/ids.js'
 import { insertRows } from '../db/insertRows.js'
 import { announcePresses } from '../presses/grid.js'
@@ -36,23 +36,18 @@ async function sizeSpeller(trx) {
   return spell
 }
 
-async function noteNewTexts(trx, ids) {
-  for (const part of chunk(ids, ROWS_PER_STATEMENT))
-    await outdateSections(trx, 'bladders', (all) => all.where('id', 'in', part))
-}
-
-async function audit(trx, admin, id, before) {
-  const after = await findBladder(trx, id)
-  const fields = ['code', 'size', 'cureLimit', 'cureCount']
-  await recordChange(trx, admin, {
-    kind: 'bladder',
-    label: after.code,
-    before,
-    after,
-    fields,
-  })
-  return after
-}
+const audit = (trx, admin, changes) =>
+  recordChanges(
+    trx,
+    admin,
+    changes.map(({ before, after }) => ({
+      kind: 'bladder',
+      label: after.code,
+      before,
+      after,
+      fields: ['code', 'size', 'cureLimit', 'cureCount'],
+    }))
+  )
 
 // Adds bladders to stock, each with its opening count in the ledger, and gives
 // their ids in order. The caller has checked the codes, and writes the audit log.
@@ -77,35 +72,75 @@ export async function insertBladders(trx, admin, inputs, at = Date.now()) {
         userId: admin.id,
       }))
   )
-  const ids = rows.map(({ id }) => id)
-  await noteNewTexts(trx, ids)
-  return ids
+  await outdateSections(trx, 'bladders', rows)
+  return rows.map(({ id }) => id)
 }
 
 export async function insertBladder(trx, admin, input) {
   await refuseTakenCode(trx, 'bladders', input)
   const [id] = await insertBladders(trx, admin, [input])
-  return audit(trx, admin, id)
+  const after = await findBladder(trx, id)
+  await audit(trx, admin, [{ after }])
+  return after
+}
+
+const changeableTypes = {
+  ...codeTypes,
+  size: 'text',
+  cureLimit: 'integer',
+  searchText: 'text',
+}
+
+// Saves each `{ before, after }`, whose codes the caller has checked.
+export async function updateBladders(trx, admin, asked) {
+  const spell = await sizeSpeller(trx)
+  const changes = asked.map(({ before, after }) => ({
+    before,
+    after: {
+      ...after,
+      size: after.size === before.size ? after.size : spell(after.size),
+    },
+  }))
+  const idsOf = (some) => some.map(({ after }) => after.id)
+  const rows = changes.map(({ after }) => ({
+    id: after.id,
+    ...columnsOf(after),
+  }))
+  await updateRows(trx, 'bladders', changeableTypes, rows)
+  // A new limit has new thresholds to alert at.
+  const withNewLimit = changes.filter(
+    ({ before, after }) => before.cureLimit !== after.cureLimit
+  )
+  await overTexts(trx, idsOf(withNewLimit), (ids) =>
+    trx
+      .updateTable('bladders')
+      .set({ alertedWear: 'ok' })
+      .where('id', 'in', ids)
+      .where('alertedWear', '!=', 'ok')
+  )
+  const formerPlaces = changes.map(({ before }) => codeColumns(before.code))
+  await outdateSections(trx, 'bladders', [...formerPlaces, ...rows])
+
+  const presses = await overTexts(trx, idsOf(changes), (ids) =>
+    trx
+      .selectFrom('presses')
+      .select('id')
+      .where('installedBladderId', 'in', ids)
+  )
+  if (presses.length > 0)
+    await announcePresses(
+      trx,
+      presses.map(({ id }) => id)
+    )
+  await audit(trx, admin, changes)
 }
 
 export async function updateBladder(trx, admin, id, changes) {
   const before = found(await findBladder(trx, id))
-  const bladder = { ...before, ...changes }
-  if (bladder.cureCount !== before.cureCount)
+  const after = { ...before, ...changes }
+  if (after.cureCount !== before.cureCount)
     throw refusal('count_needs_correction', { field: 'cureCount' })
-  if (bladder.size !== before.size)
-    bladder.size = (await sizeSpeller(trx))(bladder.size)
-  await refuseTakenCode(trx, 'bladders', bladder)
-  await trx
-    .updateTable('bladders')
-    .set({
-      ...columnsOf(bladder),
-      // A new limit has new thresholds to alert at.
-      alertedWear: bladder.cureLimit === before.cureLimit ? undefined : 'ok',
-    })
-    .where('id', '=', id)
-    .execute()
-  await noteNewTexts(trx, [id])
-  if (bladder.pressId) await announcePresses(trx, [bladder.pressId])
-  return audit(trx, admin, id, before)
+  await refuseTakenCode(trx, 'bladders', after)
+  await updateBladders(trx, admin, [{ before, after }])
+  return findBladder(trx, id)
 }

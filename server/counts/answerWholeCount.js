@@ -17,7 +17,8 @@ async function isLarge(db, { id, since, step }) {
 
 export default async function answer(db, { id, since, user, step }) {
   if (since !== undefined) return toJson(await readChanges(db, id, since))
-  if (step) await db.write((trx) => advanceCount(trx, user, { id, ...step }))
+  if (step)
+    await db.writeStock((trx) => advanceCount(trx, user, { id, ...step }))
   const read = step && !step.withLines ? readSession : readCount
   return toJson(await read(db, id))
 }

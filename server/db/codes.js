@@ -8,6 +8,8 @@ export const codeColumns = (code) => ({
   sortKey: naturalKey(code),
 })
 
+export const codeTypes = { code: 'text', codeKey: 'text', sortKey: 'text' }
+
 export async function refuseTakenCode(trx, table, { id, code }) {
   const holder = await trx
     .selectFrom(table)

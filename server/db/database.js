@@ -2,18 +2,20 @@ import { EventEmitter } from 'node:events'
 import { Kysely } from 'kysely'
 import { createWriteQueue } from './writeQueue.js'
 
-// Queries on it read. Every change goes through `write`.
+// Queries on it read. Every change goes through `write` or `writeStock`.
 class Database extends Kysely {
   #engine
   #writes
+  #stockWrites
 
   constructor(location, engine, signals) {
     super({ dialect: engine.readDialect })
     this.#engine = engine
-    this.#writes = createWriteQueue(
-      new Kysely({ dialect: engine.writeDialect }),
-      engine
-    )
+    const writer = new Kysely({ dialect: engine.writeDialect })
+    this.#writes = createWriteQueue(writer, engine)
+    this.#stockWrites = engine.stockLane
+      ? createWriteQueue(writer, engine, engine.stockLane)
+      : this.#writes
     this.location = location
     this.engine = engine.name
     this.rowsAtOnce = engine.readDialect.rowsAtOnce
@@ -27,12 +29,20 @@ class Database extends Kysely {
     return this.#writes.add(work)
   }
 
+  // The same for changes to products, locations, levels and counts, which can be
+  // long. On PostgreSQL only other stock writes wait for it, until it calls
+  // `trx.takeCommonTurn()`, as it must before it changes any other table.
+  writeStock(work) {
+    return this.#stockWrites.add(work)
+  }
+
   // Starts hearing other processes. The topic "missed" follows a gap in that.
   listen() {
     return this.#engine.listen()
   }
 
   async close() {
+    await this.#stockWrites.settled()
     await this.#writes.settled()
     await this.#engine.close()
   }

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit'
+import { chunk, mapValues } from 'es-toolkit'
 import { sql } from 'kysely'
 
 export const ROWS_PER_STATEMENT = 5000
@@ -47,3 +47,15 @@ export const overTexts = (db, texts, build) =>
 // given row up in the table's index, and never the other way round.
 export const fromGiven = (db, given, table) =>
   db.selectFrom(given).crossJoin(table)
+
+// Sets the other columns of `types` in each row of `table` that has a given `id`.
+export function updateRows(trx, table, types, rows) {
+  const values = mapValues(types, (_type, name) => sql.id('given', name))
+  return overRows(trx, { id: 'text', ...types }, rows, (given) =>
+    trx
+      .updateTable(table)
+      .from(given)
+      .set(values)
+      .whereRef(`${table}.id`, '=', 'given.id')
+  )
+}

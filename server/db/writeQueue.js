@@ -1,3 +1,4 @@
+import { noop, once } from 'es-toolkit'
 import { CompiledQuery } from 'kysely'
 
 const MAX_GROUP = 64
@@ -21,13 +22,16 @@ function mergeSignals(signals) {
 // Writes take turns on both engines, so a write sees all earlier ones and `seq`
 // columns rise in commit order. Those that arrive together share one sync to
 // disk, each in its own savepoint, and none is answered before that sync.
-export function createWriteQueue(writer, engine) {
+export function createWriteQueue(writer, engine, lane = engine) {
   const waiting = []
   let draining = null
 
   async function runJob(trx, job) {
     const signals = []
     trx.signal = (topic, ids = []) => void signals.push([topic, ids])
+    trx.takeCommonTurn = lane.takeCommonTurn
+      ? once(() => lane.takeCommonTurn(trx))
+      : noop
     const result = await job.work(trx)
     return { signals, settle: () => job.resolve(result) }
   }
@@ -51,7 +55,7 @@ export function createWriteQueue(writer, engine) {
     // Under a savepoint, each statement of a long write is slower than the last on SQLite.
     const run = jobs.length > 1 ? runInSavepoint : runJob
     try {
-      await engine.begin(trx)
+      await lane.begin(trx)
       const outcomes = []
       for (const job of jobs) outcomes.push(await run(trx, job))
       const signals = outcomes.flatMap((outcome) => outcome.signals)

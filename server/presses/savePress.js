@@ -1,50 +1,62 @@
+import { partition } from 'es-toolkit'
 import { found, refusal } from '#rules/errors.js'
 import { searchTextOf } from '#rules/text.js'
-import { recordChange } from '../audit/recordChange.js'
-import { codeColumns, refuseTakenCode } from '../db/codes.js'
+import { recordChanges } from '../audit/recordChange.js'
+import { codeColumns, codeTypes, refuseTakenCode } from '../db/codes.js'
+import { updateRows } from '../db/given.js'
 import { newId } from '../db/ids.js'
+import { insertRows } from '../db/insertRows.js'
 import { editPress } from './editPress.js'
 import { announcePresses } from './grid.js'
 import { findPress } from './records.js'
 
-const columnsOf = ({ code, line, retired = false }) => ({
+const columnTypes = {
+  ...codeTypes,
+  line: 'text',
+  retired: 'integer',
+  searchText: 'text',
+}
+
+const rowOf = ({ after: { id, code, line, retired } }) => ({
+  id,
   ...codeColumns(code),
   line,
   retired: Number(retired),
   searchText: searchTextOf(code, line),
 })
 
-async function announce(trx, admin, id, before) {
-  const after = await findPress(trx, id)
-  const fields = ['code', 'line', 'retired']
-  await recordChange(trx, admin, {
+// Saves each `{ before?, after }`, whose codes the caller has checked. Gives their ids.
+export async function savePresses(trx, admin, asked) {
+  if (asked.length === 0) return []
+  const changes = asked.map(({ before, after }) => ({
     kind: 'press',
     label: after.code,
+    fields: ['code', 'line', 'retired'],
     before,
-    after,
-    fields,
-  })
-  await announcePresses(trx, [id])
-  return after
-}
-
-export async function insertPress(trx, admin, input) {
-  const id = newId()
+    after: { retired: false, ...after, id: before?.id ?? newId() },
+  }))
+  const [updated, created] = partition(changes, ({ before }) => before)
   const now = Date.now()
-  await refuseTakenCode(trx, 'presses', input)
-  await trx
-    .insertInto('presses')
-    .values({
-      id,
-      ...columnsOf(input),
+  await updateRows(trx, 'presses', columnTypes, updated.map(rowOf))
+  await insertRows(trx, 'presses', created.map(rowOf), {
+    shared: {
       status: 'idle',
       statusSince: now,
       createdAt: now,
       updatedAt: now,
       updatedBy: admin.id,
-    })
-    .execute()
-  return announce(trx, admin, id)
+    },
+  })
+  await recordChanges(trx, admin, changes)
+  const ids = changes.map(({ after }) => after.id)
+  await announcePresses(trx, ids)
+  return ids
+}
+
+export async function insertPress(trx, admin, input) {
+  await refuseTakenCode(trx, 'presses', input)
+  const [id] = await savePresses(trx, admin, [{ after: input }])
+  return findPress(trx, id)
 }
 
 // A retired press is empty and idle, so that no stop of it goes on for ever.
@@ -64,10 +76,6 @@ export async function updatePress(trx, admin, id, changes) {
   const press = { ...before, ...changes }
   await refuseTakenCode(trx, 'presses', press)
   if (press.retired && !before.retired) await standDown(trx, admin, before)
-  await trx
-    .updateTable('presses')
-    .set(columnsOf(press))
-    .where('id', '=', id)
-    .execute()
-  return announce(trx, admin, id, before)
+  await savePresses(trx, admin, [{ before, after: press }])
+  return findPress(trx, id)
 }

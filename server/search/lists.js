@@ -6,14 +6,15 @@ function listOf(name, table, id, columns) {
   const here = sql`(${sql.join(by.map(sql.ref))})`
   const at = (place) =>
     sql`(${sql.join(Object.keys(columns).map((part) => place[part]))})`
-  const partOr = (part, otherwise) =>
-    columns[part] ? sql.id(table, columns[part]) : sql.lit(otherwise)
   return {
     name,
     table,
     id,
     by,
-    place: { key: partOr('key', ''), seq: partOr('seq', 0) },
+    placeOf: (row) => ({
+      key: row[columns.key] ?? '',
+      seq: row[columns.seq] ?? 0,
+    }),
     between: (first, end) =>
       sql`${here} >= ${at(first)} and ${here} < ${at(end)}`,
   }

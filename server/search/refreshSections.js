@@ -10,11 +10,12 @@ const add = (trx, section) =>
 
 // Its successors get new numbers, by which a search that is under way notices the change.
 async function refresh(trx, { seq: former, ...section }) {
+  const list = lists[section.list]
   const rows = await readRows(trx, section)
   if (rows.length > MOST_ROWS) {
-    const [{ firstKey, firstSeq }] = rows.splice(USUAL_ROWS)
-    await add(trx, { ...section, firstKey, firstSeq })
-    Object.assign(section, { endKey: firstKey, endSeq: firstSeq })
+    const { key, seq } = list.placeOf(rows.splice(USUAL_ROWS)[0])
+    await add(trx, { ...section, firstKey: key, firstSeq: seq })
+    Object.assign(section, { endKey: key, endSeq: seq })
   }
   const { seq: rowid } = await add(trx, { ...section, stale: 0 })
   await trx.deleteFrom('sections').where('seq', '=', former).execute()
@@ -26,19 +27,21 @@ async function refresh(trx, { seq: former, ...section }) {
     .insertInto('sectionDigests')
     .values({ rowid, ...digest })
     .execute()
-  await indexSection(trx, lists[section.list], rowid, digest.searchText)
+  await indexSection(trx, list, rowid, digest.searchText)
 }
 
 const anyStale = (db) => selectStale(db).selectAll().limit(1).executeTakeFirst()
 
+async function refreshSome(trx) {
+  for (let done = 0; done < SECTIONS_PER_STEP; done++) {
+    const section = await anyStale(trx)
+    if (!section) return
+    await refresh(trx, section)
+  }
+}
+
 export const staleSections = {
   postgresIndex: 'sections_by_text',
   hasWork: anyStale,
-  async step(trx) {
-    for (let done = 0; done < SECTIONS_PER_STEP; done++) {
-      const section = await anyStale(trx)
-      if (!section) return
-      await refresh(trx, section)
-    }
-  },
+  step: (db) => db.write(refreshSome),
 }

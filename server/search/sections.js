@@ -2,11 +2,16 @@
 // rows' texts, and an index tells which pieces of words it holds. So a search can
 // leap to its matches in order. A stale section has changed since its digest was made.
 import { sql } from 'kysely'
+import { overRows } from '../db/given.js'
 import { lists } from './lists.js'
 
 export const MOST_ROWS = 600
 
 export const firstPlace = sql`("firstKey", "firstSeq")`
+
+const placeTypes = { key: 'text', seq: 'bigint' }
+// Given a bare column, SQLite would seek by the key alone.
+const givenPlace = { key: sql`given.key`, seq: sql`given.seq + 0` }
 
 export const selectStale = (db) =>
   db.selectFrom('sections').where(sql`stale = 1`)
@@ -25,11 +30,10 @@ export const sectionAt = (db, list, { key, seq }) =>
 
 // Of a section that has outgrown MOST_ROWS, it gives one more than that.
 export function readRows(db, { list, firstKey, firstSeq, endKey, endSeq }) {
-  const { table, id, by, place, between } = lists[list]
+  const { table, id, by, between } = lists[list]
   return by
     .reduce((rows, column) => rows.orderBy(column), db.selectFrom(table))
-    .select([`${id} as rowId`, 'searchText'])
-    .select([place.key.as('firstKey'), place.seq.as('firstSeq')])
+    .select([`${id} as rowId`, 'searchText', ...by])
     .where(
       between({ key: firstKey, seq: firstSeq }, { key: endKey, seq: endSeq })
     )
@@ -51,16 +55,20 @@ export function idsHolding({ ids, searchText }, words) {
   return JSON.parse(ids).filter((_id, at) => holdsAll(texts[at]))
 }
 
-// Call it in every write that gives rows of `table` a new text or place. `which` narrows a query to them.
-export async function outdateSections(trx, table, which) {
+// Call it in every write that gives rows of `table` a new text or place, with the
+// `rows` as they are and as they were.
+export async function outdateSections(trx, table, rows) {
+  if (rows.length === 0) return
+  await trx.takeCommonTurn()
   for (const list of Object.values(lists)) {
     if (list.table !== table) continue
-    const section = sectionAt(trx, list, list.place).select('sections.seq')
-    await trx
-      .updateTable('sections')
-      .set({ stale: 1 })
-      .where('stale', '=', 0)
-      .where('seq', 'in', which(trx.selectFrom(table).select(section.as('at'))))
-      .execute()
+    const section = sectionAt(trx, list, givenPlace).select('sections.seq')
+    await overRows(trx, placeTypes, rows.map(list.placeOf), (given) =>
+      trx
+        .updateTable('sections')
+        .set({ stale: 1 })
+        .where('stale', '=', 0)
+        .where('seq', 'in', trx.selectFrom(given).select(section.as('at')))
+    )
   }
 }

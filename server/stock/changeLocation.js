@@ -2,7 +2,7 @@ import { FEW_ROWS, runTask } from '../tasks/runTask.js'
 import { keepsMoreThan, updateLocation } from './locations.js'
 
 export default function change(db, { user, id, changes }) {
-  return db.write((trx) => updateLocation(trx, user, id, changes))
+  return db.writeStock((trx) => updateLocation(trx, user, id, changes))
 }
 
 // A change reaches every product that is kept there.

@@ -60,5 +60,5 @@ async function postNewMovements(trx, items) {
 }
 
 export default function feedMovements(db, items) {
-  return db.write((trx) => postNewMovements(trx, items))
+  return db.writeStock((trx) => postNewMovements(trx, items))
 }

@@ -1,3 +1,4 @@
+import { zipObject } from 'es-toolkit'
 import { holdsWords, withoutIndex } from '../db/filters.js'
 import {
   beyondCursor,
@@ -40,10 +41,8 @@ const rowsAmong = (db, { scope, words, page }, candidates) =>
     { ...page, after: null }
   )
 
-function placeOf({ after, by }) {
-  const values = decodeCursor(after, by.length)
-  return { key: values.at(-2) ?? '', seq: values.at(-1) }
-}
+const placeOf = (list, { after, by }) =>
+  list.placeOf(zipObject(by, decodeCursor(after, by.length)))
 
 const rowsWith = async (db, request, seqs) =>
   seqs.length > 0 ? rowsAmong(db, request, (eb) => eb('seq', 'in', seqs)) : []
@@ -53,7 +52,7 @@ const bySections = (db, request, patience) =>
   request.isIndexed &&
   findBySections(db, lists[request.list], {
     words: request.words,
-    from: request.page.after && placeOf(request.page),
+    from: request.page.after && placeOf(lists[request.list], request.page),
     order: request.page.order,
     wanted: request.page.limit + 1,
     read: (seqs) => rowsWith(db, request, seqs),

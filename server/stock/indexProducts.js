@@ -5,6 +5,8 @@ import { addToIndex } from './searchIndex.js'
 
 const PRODUCTS_PER_STEP = 500
 
+export const indexedColumns = ['searchText', 'sortKey', 'nameKey']
+
 // `which` narrows a query to the products whose text or place is new.
 export const queueForIndex = (trx, which = (all) => all) =>
   trx
@@ -29,22 +31,28 @@ const readQueue = prepared((db, slot) =>
     .limit(slot('limit'))
 )
 
-export const hasUnindexed = async (db) =>
-  (await readQueue(db, { limit: 1 })).length > 0
+export const hasUnindexed = async (db, moreThan = 0) =>
+  (await readQueue(db, { limit: moreThan + 1 })).length > moreThan
+
+async function indexSome(trx) {
+  const queued = await readQueue(trx, { limit: PRODUCTS_PER_STEP })
+  if (queued.length === 0) return
+  const seqs = queued.map(({ seq }) => seq)
+  const products = await trx
+    .selectFrom('products')
+    .select(['seq', ...indexedColumns])
+    .where('seq', 'in', seqs)
+    .orderBy('seq')
+    .execute()
+  await addToIndex(trx, products)
+  await trx.deleteFrom('unindexedProducts').where('seq', 'in', seqs).execute()
+  await outdateSections(trx, 'products', products)
+  // Their sections are next.
+  if (!(await hasUnindexed(trx))) trx.signal('backlog')
+}
 
 export const unindexedProducts = {
   postgresIndex: 'products_by_text',
   hasWork: hasUnindexed,
-  async step(trx) {
-    const queued = await readQueue(trx, { limit: PRODUCTS_PER_STEP })
-    if (queued.length === 0) return
-    const seqs = queued.map(({ seq }) => seq)
-    const these = (query) => query.where('seq', 'in', seqs)
-    const products = trx.selectFrom('products').select(['seq', 'searchText'])
-    await addToIndex(trx, await these(products).orderBy('seq').execute())
-    await outdateSections(trx, 'products', these)
-    await these(trx.deleteFrom('unindexedProducts')).execute()
-    // Their sections are next.
-    if (!(await hasUnindexed(trx))) trx.signal('backlog')
-  },
+  step: (db) => db.writeStock(indexSome),
 }

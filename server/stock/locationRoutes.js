@@ -38,7 +38,10 @@ export default async function locationRoutes(app, { db }) {
     config: { permission: 'plant.manage' },
     schema: { body: newLocationInput, response: { 201: locationSchema } },
     handler: async ({ user, body }, reply) =>
-      created(reply, await db.write((trx) => insertLocation(trx, user, body))),
+      created(
+        reply,
+        await db.writeStock((trx) => insertLocation(trx, user, body))
+      ),
   })
 
   app.patch('/locations/:id', {

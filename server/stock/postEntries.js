@@ -46,25 +46,24 @@ const dropLevel = (trx, { productId, locationId }) =>
     .where((eb) => eb.and({ productId, locationId }))
     .execute()
 
-const alertLowStock = (trx, product, location, qty, at) =>
-  raiseAlert(trx, 'low_stock', {
-    refId: product.id,
-    at,
-    params: {
-      productName: product.name,
-      productCode: product.code,
-      locationName: location.name,
-      qty: fromThousandths(qty),
-      minLevel: fromThousandths(product.minLevel),
-      unit: product.unit,
-    },
-  })
+const lowStockAlert = (product, location, qty, at) => ({
+  refId: product.id,
+  at,
+  params: {
+    productName: product.name,
+    productCode: product.code,
+    locationName: location.name,
+    qty: fromThousandths(qty),
+    minLevel: fromThousandths(product.minLevel),
+    unit: product.unit,
+  },
+})
 
 // The one way into the ledger. Each entry is `{ kind, productId, locationId, at }`
 // with a movement's `change` or a checkpoint's `qty` in thousandths, and any of
-// `clientId`, `refId`, `reason` and `userId`. Gives each entry's level
-// `{ before, after }`, with null for a level that is not kept.
-export async function postEntries(trx, entries, now = Date.now()) {
+// `clientId`, `refId`, `reason` and `userId`. Gives the `alerts` to raise, and
+// each entry's level `{ before, after }`, with null for a level that is not kept.
+export async function writeEntries(trx, entries, now = Date.now()) {
   const { books, bookOf } = await openBooks(trx, entries)
   const products = await readById(
     trx,
@@ -82,6 +81,7 @@ export async function postEntries(trx, entries, now = Date.now()) {
   const rows = []
   const levels = []
   const changedIds = []
+  const alerts = []
   for (const entry of entries) {
     const book = bookOf(entry)
     const before = book.isKept ? book.qty : null
@@ -113,7 +113,7 @@ export async function postEntries(trx, entries, now = Date.now()) {
     const { minLevel } = product
     const isWatched = book.isKept && !product.retired
     if (isWatched && raisesLowStock({ kind, before, after, minLevel })) {
-      await alertLowStock(trx, product, location, after, now)
+      alerts.push(lowStockAlert(product, location, after, now))
     }
   }
 
@@ -125,5 +125,16 @@ export async function postEntries(trx, entries, now = Date.now()) {
     { columns: levelColumns, unique: placeColumns }
   )
   await summariseProducts(trx, changedIds, now)
+  return { levels, alerts }
+}
+
+export async function alertLowStock(trx, alerts) {
+  for (const alert of alerts) await raiseAlert(trx, 'low_stock', alert)
+}
+
+// Both of the above. Gives the levels.
+export async function postEntries(trx, entries, now) {
+  const { levels, alerts } = await writeEntries(trx, entries, now)
+  await alertLowStock(trx, alerts)
   return levels
 }

@@ -57,7 +57,10 @@ export default async function productRoutes(app, { db }) {
     config: { permission: 'plant.manage' },
     schema: { body: newProductInput, response: { 201: productDetailSchema } },
     handler: async ({ user, body }, reply) =>
-      created(reply, await db.write((trx) => insertProduct(trx, user, body))),
+      created(
+        reply,
+        await db.writeStock((trx) => insertProduct(trx, user, body))
+      ),
   })
 
   app.patch('/products/:id', {
@@ -68,6 +71,6 @@ export default async function productRoutes(app, { db }) {
       response: { 200: productDetailSchema },
     },
     handler: ({ user, params, body }) =>
-      db.write((trx) => updateProduct(trx, user, params.id, body)),
+      db.writeStock((trx) => updateProduct(trx, user, params.id, body)),
   })
 }

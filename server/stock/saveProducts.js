@@ -1,4 +1,4 @@
-import { chunk, noop } from 'es-toolkit'
+import { chunk, difference, keyBy, noop } from 'es-toolkit'
 import { found, refusal } from '#rules/errors.js'
 import { barcodeKey } from '#rules/barcodes.js'
 import { searchKeys } from '#rules/productSearch.js'
@@ -10,12 +10,11 @@ import { overTexts } from '../db/given.js'
 import { newId } from '../db/ids.js'
 import { insertPacked, packRows } from '../db/insertRows.js'
 import { outdateSections } from '../search/sections.js'
-import { queueForIndex } from './indexProducts.js'
+import { indexedColumns, queueForIndex } from './indexProducts.js'
 import { findProduct } from './records.js'
 import { nextVersion, summariseProducts } from './summarise.js'
 
 const PRODUCTS_PER_DRAFT = 1000
-const indexedColumns = ['searchText', 'sortKey', 'nameKey']
 
 // Gives `{ index, error }` for each product whose barcode would be another's once
 // all were saved. Two products may swap theirs.
@@ -60,27 +59,41 @@ const rowOf = (product) => ({
   ...searchKeys(product),
 })
 
+const idsOf = (rows) => rows.map(({ id }) => id)
+
+const summarisedColumns = ['minLevel', 'retired']
+
 async function draftOf(db, products) {
   const storedIds = products.map(({ id }) => id).filter(Boolean)
   const stored = await overTexts(db, storedIds, (ids) =>
     db
       .selectFrom('products')
-      .select(['id', ...indexedColumns])
+      .select([
+        'id',
+        'seq',
+        'barcodeKey',
+        ...indexedColumns,
+        ...summarisedColumns,
+      ])
       .where('id', 'in', ids)
   )
-  const before = new Map(stored.map((row) => [row.id, row]))
   const rows = products.map(rowOf)
-  const unindexedIds = rows
-    .filter((row) =>
-      indexedColumns.some((name) => row[name] !== before.get(row.id)?.[name])
+  const rowWith = keyBy(rows, ({ id }) => id)
+  const changedIn = (columns) =>
+    stored.filter((old) =>
+      columns.some((name) => old[name] !== rowWith[old.id][name])
     )
-    .map(({ id }) => id)
+  const renamed = changedIn(indexedColumns)
   return {
-    ids: rows.map(({ id }) => id),
-    storedIds,
+    ids: idsOf(rows),
     packed: packRows(db, rows),
-    unindexedIds,
-    renamedIds: unindexedIds.filter((id) => before.has(id)),
+    renamed,
+    unindexedIds: [
+      ...difference(idsOf(rows), idsOf(stored)),
+      ...idsOf(renamed),
+    ],
+    newBarcodeIds: idsOf(changedIn(['barcodeKey'])),
+    unsummarisedIds: idsOf(changedIn(summarisedColumns)),
   }
 }
 
@@ -95,10 +108,10 @@ export async function draftProducts(db, products) {
 const withIds = (ids) => (products) => products.where('id', 'in', ids)
 
 export async function saveDrafts(trx, drafts, onSaved = noop) {
-  // All give up their barcodes first, as they may swap them.
+  // They give up their old barcodes first, as they may swap them.
   await overTexts(
     trx,
-    drafts.flatMap(({ storedIds }) => storedIds),
+    drafts.flatMap(({ newBarcodeIds }) => newBarcodeIds),
     (ids) =>
       trx
         .updateTable('products')
@@ -110,15 +123,17 @@ export async function saveDrafts(trx, drafts, onSaved = noop) {
     unique: ['id'],
   }
   const savedIds = []
-  for (const { ids, storedIds, packed, unindexedIds, renamedIds } of drafts) {
-    // The sections that they leave no longer hold their words.
-    if (renamedIds.length > 0)
-      await outdateSections(trx, 'products', withIds(renamedIds))
+  for (const { ids, packed, unindexedIds, unsummarisedIds } of drafts) {
     await insertPacked(trx, 'products', packed, options)
     if (unindexedIds.length > 0) await queueForIndex(trx, withIds(unindexedIds))
-    await summariseProducts(trx, storedIds)
+    await summariseProducts(trx, unsummarisedIds)
     onSaved(savedIds.push(...ids))
   }
+  await outdateSections(
+    trx,
+    'products',
+    drafts.flatMap(({ renamed }) => renamed)
+  )
   return savedIds
 }
 

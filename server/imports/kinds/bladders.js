@@ -4,7 +4,7 @@ import { pressEditProblem } from '#rules/presses.js'
 import { code } from '#rules/schemas/fields.js'
 import { newBladderInput } from '#rules/schemas/presses.js'
 import { identityKey } from '#rules/text.js'
-import { insertBladders, updateBladder } from '../../bladders/saveBladder.js'
+import { insertBladders, updateBladders } from '../../bladders/saveBladder.js'
 import { overTexts } from '../../db/given.js'
 import { editPress } from '../../presses/editPress.js'
 import { findPress } from '../../presses/records.js'
@@ -16,7 +16,6 @@ import {
 } from '../planning/compareRecords.js'
 import { lookUpBy, reportingUnknown } from '../planning/lookUp.js'
 import { repeatChecker } from '../planning/repeats.js'
-import { saveEach } from '../planning/saveInParts.js'
 import { pressesByCode } from './presses.js'
 
 const schema = newBladderInput.extend({ pressCode: code.optional() })
@@ -78,9 +77,7 @@ export default async function planBladders(db, records, job) {
   checkInstalls(created, pressOf, problems)
 
   async function save(trx) {
-    await saveEach(aftersOf(updated), job, (bladder) =>
-      updateBladder(trx, admin, bladder.id, pick(bladder, changeable))
-    )
+    await updateBladders(trx, admin, updated)
     const bladders = aftersOf(created)
     const ids = await insertBladders(trx, admin, bladders)
     for (const [index, { pressCode }] of bladders.entries()) {

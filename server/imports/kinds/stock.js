@@ -10,7 +10,7 @@ import { cappedAt, isTooFarAhead, isoTime } from '#rules/time.js'
 import { openBooks } from '../../stock/books.js'
 import { locationsByCode, productsByCode } from '../../stock/byCode.js'
 import { saveLocations } from '../../stock/locations.js'
-import { postEntries } from '../../stock/postEntries.js'
+import { alertLowStock, writeEntries } from '../../stock/postEntries.js'
 import { newId } from '../../db/ids.js'
 import { valuesIn } from '../planning/compareRecords.js'
 import { lookUpBy, reportingUnknown } from '../planning/lookUp.js'
@@ -137,17 +137,17 @@ export default async function planStock(db, records, job) {
       .onConflict((clash) => clash.doNothing())
       .execute()
     await saveLocations(trx, locations.added)
-    await saveInParts(checkpoints, job, (part) =>
-      postEntries(
-        trx,
-        part.map(({ entry }) => entry)
-      )
-    )
+    const alerts = []
+    await saveInParts(checkpoints, job, async (part) => {
+      const entries = part.map(({ entry }) => entry)
+      alerts.push(...(await writeEntries(trx, entries)).alerts)
+    })
+    await alertLowStock(trx, alerts)
   }
   const notes = {
     asOf: isoTime(stated),
     newLocations: locations.added.length,
     superseded,
   }
-  return { ...changes, notes, save }
+  return { ...changes, notes, save, isStock: true }
 }

@@ -71,12 +71,15 @@ export default async function planUsers(db, records, job) {
   checkUsers(stored, changes, problems)
 
   async function save(trx) {
-    await saveUsers(trx, changes, job)
+    await saveUsers(trx, job.admin, { stored, updated, created })
     if (!options.invite) return
     const saved = await readUsers(trx, records)
-    for (const user of waitingForInvitation(records, saved)) {
-      await mailCode(trx, settings, 'invitation', user)
-    }
+    await mailCode(
+      trx,
+      settings,
+      'invitation',
+      ...waitingForInvitation(records, saved)
+    )
   }
   const waiting = waitingForInvitation(records, [
     ...stored,

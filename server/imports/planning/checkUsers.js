@@ -5,10 +5,9 @@ import { aftersOf } from './compareRecords.js'
 import { lookUpBy } from './lookUp.js'
 import { repeatChecker } from './repeats.js'
 
-export const isActiveAdmin = (user) => user?.role === 'admin' && user.active
+const isActiveAdmin = (user) => user?.role === 'admin' && user.active
 
-// Saving a user enforces the same. This finds every such row for the preview,
-// judging by the staff as the whole file would leave it.
+// What saving one user enforces, judged by the staff as the whole file would leave it.
 export function checkUsers(stored, changes, problems) {
   const replaced = new Set(changes.map(({ before }) => before))
   const staff = [
