@@ -1,5 +1,7 @@
+import { sortBy } from 'es-toolkit'
 import { isRunning } from '#rules/counts.js'
 import { fromThousandths } from '#rules/quantities.js'
+import { readInTurns } from '../db/paging.js'
 import { bookLevelsAt } from '../stock/books.js'
 import { readLateEntries } from './lateEntries.js'
 import {
@@ -12,14 +14,14 @@ import { readSession } from './sessions.js'
 
 async function readUncounted(db, session, lines) {
   const counted = new Set(lines.map(({ productId }) => productId))
-  const kept = await db
+  const kept = db
     .selectFrom('stockLevels')
     .leftJoin('products', 'products.id', 'productId')
-    .select(['productId', 'locationId', 'qty', ...productColumns])
+    .select(['productId', 'locationId', 'qty', 'sortKey', ...productColumns])
     .where('locationId', '=', session.locationId)
-    .orderBy('sortKey')
-    .execute()
-  const rows = kept.filter(({ productId }) => !counted.has(productId))
+  const rows = sortBy(await readInTurns(kept, ['productId']), [
+    'sortKey',
+  ]).filter(({ productId }) => !counted.has(productId))
   const at = Date.parse(session.closedAt)
   const levels = isRunning(session)
     ? rows.map(({ qty }) => qty)

@@ -1,7 +1,10 @@
-import { orderBy } from 'es-toolkit'
+import { setImmediate as letOthersRun } from 'node:timers/promises'
+import { identity, orderBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import * as z from 'zod'
 import { refusal } from '#rules/errors.js'
+
+const ROWS_PER_TURN = 200
 
 const cursorValue = z.union([z.number(), z.string().regex(/^[^\0]*$/)])
 
@@ -57,4 +60,22 @@ export async function readNewestOf(queries, { seq, ...asked }) {
     queries.map((query) => rowsAfter(query, page))
   )
   return toPage(orderBy(heads.flat(), ['cursor0'], ['desc']), page)
+}
+
+// All rows, for a query that may wait long for the disk. Other requests run in between.
+export async function readInTurns(query, by) {
+  const rows = []
+  let after
+  do {
+    await letOthersRun()
+    const page = await readPage(query, {
+      limit: ROWS_PER_TURN,
+      after,
+      by,
+      toItem: identity,
+    })
+    rows.push(...page.items)
+    after = page.next
+  } while (after)
+  return rows
 }

@@ -7,7 +7,7 @@ import { settleIndex } from './settleIndex.js'
 
 export const PAUSE_FOR_OTHERS_MS = 10
 
-const backlogs = [unindexedProducts, staleSections]
+export const backlogs = [unindexedProducts, staleSections]
 
 // They follow from the other tables, so a backup leaves them out.
 export const searchTables = [

@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises'
-import { chunk, keyBy } from 'es-toolkit'
+import { chunk, identity, keyBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import { withoutIndex } from '../db/filters.js'
 import { selectProposedSections } from './sectionIndex.js'
@@ -14,7 +14,7 @@ import {
   selectStale,
 } from './sections.js'
 
-const USUAL_PATIENCE = 8
+const ENDLESS = 1_000_000
 const SECTIONS_PER_READ = 4
 const IDS_PER_READ = 100
 
@@ -50,16 +50,17 @@ async function readDigests(db, proposed) {
     const rows = await readRows(db, section)
     if (rows.length > MOST_ROWS) return null
     Object.assign(section, digestOf(rows))
+    await letOthersRun()
   }
   const bySeq = keyBy(sections, ({ seq }) => seq)
   return seqs.map((seq) => bySeq[seq])
 }
 
-// The first `wanted` rows that hold all `words`, in the `order` of `list` and
-// from the place `from`. `read(ids)` gives the rows that count, in that order.
+// The ids of the first `wanted` rows that hold all `words`, in the `order` of `list` and
+// from the place `from`. `read(ids)` may turn them into those rows that count.
 // Gives null once each match has taken more than `patience` sections to find.
 export async function findBySections(db, list, search) {
-  const { words, order, wanted, read, patience = USUAL_PATIENCE } = search
+  const { words, order, wanted, read = identity, patience = ENDLESS } = search
   const most = wanted * patience
   const proposed = await readProposed(db, list, search, most)
   const idsIn = (digest) => {
@@ -75,9 +76,18 @@ export async function findBySections(db, list, search) {
     for (const ids of chunk(digests.flatMap(idsIn), IDS_PER_READ)) {
       if (rows.push(...(await read(ids))) >= wanted)
         return rows.slice(0, wanted)
+      await letOthersRun()
     }
     sectionsRead += sections.length
     await letOthersRun()
   }
   return proposed.length < most ? rows : null
+}
+
+// True if the sections show at once that no row holds all `words`.
+export async function noneHolds(db, list, words) {
+  if (await selectProposedSections(db, list, words).limit(1).executeTakeFirst())
+    return false
+  const search = { words, wanted: 1, patience: 2 * SECTIONS_PER_READ }
+  return (await findBySections(db, list, search))?.length === 0
 }

@@ -1,14 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { MINUTE } from '#rules/time.js'
-import { hasUnindexed } from '../stock/indexProducts.js'
+import { MINUTE, SECOND } from '#rules/time.js'
 import { runRecurring } from '../tasks/recurring.js'
-import { FEW_ROWS, runTask } from '../tasks/runTask.js'
-import { PAUSE_FOR_OTHERS_MS, takeStep } from './backlogs.js'
+import { runTask } from '../tasks/runTask.js'
+import { PAUSE_FOR_OTHERS_MS, backlogs, takeStep } from './backlogs.js'
 
-// Enough for what one save leaves, which is not worth a thread.
-const STEPS_WITHOUT_THREAD = 5
 // A server that is stopping waits for these.
 const STEPS_PER_TASK = 20
+
+async function isAnyDue(db) {
+  for (const { isDue } of backlogs) if (await isDue(db)) return true
+  return false
+}
 
 export default async function takeSteps(db) {
   for (let step = 0; step < STEPS_PER_TASK; step++) {
@@ -18,16 +20,17 @@ export default async function takeSteps(db) {
   return true
 }
 
+// Always on a thread, as any step may have to merge a large part of an index.
 export async function keepIndexing(app, { db }) {
-  let steps = 0
+  let hasMore = false
   const wake = runRecurring(app, MINUTE, async () => {
-    const isLong =
-      steps >= STEPS_WITHOUT_THREAD || (await hasUnindexed(db, FEW_ROWS))
-    const mayHaveMore = await (isLong
-      ? runTask(db, import.meta.url)
-      : takeStep(db))
-    steps = mayHaveMore ? steps + 1 : 0
-    if (mayHaveMore) setTimeout(wake, PAUSE_FOR_OTHERS_MS).unref()
+    hasMore =
+      (hasMore || (await isAnyDue(db))) && (await runTask(db, import.meta.url))
+    if (hasMore) wake()
   })
-  db.signals.on('backlog', wake)
+  let timer
+  db.signals.on('backlog', () => {
+    clearTimeout(timer)
+    timer = setTimeout(wake, SECOND).unref()
+  })
 }

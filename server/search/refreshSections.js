@@ -3,7 +3,9 @@ import { indexSection } from './sectionIndex.js'
 import { MOST_ROWS, digestOf, readRows, selectStale } from './sections.js'
 
 const USUAL_ROWS = 400
-const SECTIONS_PER_STEP = 2
+const SECTIONS_PER_STEP = 3
+// A search reads so few as they are, which costs less than a thread to refresh them.
+const MOST_LEFT_STALE = 5
 
 const add = (trx, section) =>
   trx.insertInto('sections').values(section).returning('seq').executeTakeFirst()
@@ -40,8 +42,20 @@ async function refreshSome(trx) {
   }
 }
 
+async function isDue(db) {
+  const stale = await selectStale(db)
+    .selectAll()
+    .limit(MOST_LEFT_STALE + 1)
+    .execute()
+  if (stale.length > MOST_LEFT_STALE) return true
+  for (const section of stale)
+    if ((await readRows(db, section)).length > MOST_ROWS) return true
+  return false
+}
+
 export const staleSections = {
   postgresIndex: 'sections_by_text',
+  isDue,
   hasWork: anyStale,
   step: (db) => db.write(refreshSome),
 }

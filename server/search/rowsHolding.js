@@ -2,37 +2,16 @@ import { holdingWords, wordsOf } from '../db/filters.js'
 import { findBySections } from './findBySections.js'
 import { lists } from './lists.js'
 
-const TRIGRAM_LENGTH = 3
 // With more matches than this, reading the list in its order soon fills a page.
 const MOST_PROPOSED = 500
-
-async function idsByTrigrams(db, table, words) {
-  // PostgreSQL turns to its index by itself.
-  if (db.engine === 'postgres') return null
-  const phrases = words.map((word) => `"${word.replaceAll('"', '""')}"`)
-  const rows = await db
-    .selectFrom(`${table}Text`)
-    .select('key')
-    .where('text', 'match', phrases.join(' '))
-    .limit(MOST_PROPOSED + 1)
-    .execute()
-  return rows.map(({ key }) => key)
-}
-
-const idsBySections = (db, table, words) =>
-  findBySections(db, lists[table], {
-    words,
-    wanted: MOST_PROPOSED + 1,
-    read: (ids) => ids,
-  })
 
 async function proposedIds(db, table, q) {
   const words = wordsOf(q)
   if (words.length === 0) return null
-  const long = words.filter((word) => [...word].length >= TRIGRAM_LENGTH)
-  const ids = await (long.length > 0
-    ? idsByTrigrams(db, table, long)
-    : idsBySections(db, table, words))
+  const ids = await findBySections(db, lists[table], {
+    words,
+    wanted: MOST_PROPOSED + 1,
+  })
   return ids?.length <= MOST_PROPOSED ? ids : null
 }
 

@@ -60,6 +60,7 @@ export function idsHolding({ ids, searchText }, words) {
 export async function outdateSections(trx, table, rows) {
   if (rows.length === 0) return
   await trx.takeCommonTurn()
+  trx.signal('backlog')
   for (const list of Object.values(lists)) {
     if (list.table !== table) continue
     const section = sectionAt(trx, list, givenPlace).select('sections.seq')

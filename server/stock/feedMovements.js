@@ -9,10 +9,10 @@ import { postEntries } from './postEntries.js'
 const identityOf = ({ productId, locationId, at, clientId }) =>
   [productId, locationId, at, clientId].join()
 
-async function toMovements(trx, items) {
+async function toMovements(db, items) {
   const codes = (field) => items.map((item) => item[field])
-  const productOf = await productsByCode(trx, codes('productCode'))
-  const locationOf = await locationsByCode(trx, codes('locationCode'))
+  const productOf = await productsByCode(db, codes('productCode'))
+  const locationOf = await locationsByCode(db, codes('locationCode'))
   const now = Date.now()
 
   return items.map((item, index) => {
@@ -38,8 +38,7 @@ async function toMovements(trx, items) {
   })
 }
 
-async function postNewMovements(trx, items) {
-  const movements = await toMovements(trx, items)
+async function postNewMovements(trx, movements) {
   const stored = await overRows(
     trx,
     { ...placeTypes, at: 'bigint', clientId: 'text' },
@@ -56,9 +55,10 @@ async function postNewMovements(trx, items) {
     return !seen.has(identity) && seen.add(identity)
   })
   await postEntries(trx, fresh)
-  return { created: fresh.length, repeated: items.length - fresh.length }
+  return { created: fresh.length, repeated: movements.length - fresh.length }
 }
 
-export default function feedMovements(db, items) {
-  return db.writeStock((trx) => postNewMovements(trx, items))
+export default async function feedMovements(db, items) {
+  const movements = await toMovements(db, items)
+  return db.writeStock((trx) => postNewMovements(trx, movements))
 }

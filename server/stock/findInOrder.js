@@ -10,10 +10,10 @@ import { findBySections } from '../search/findBySections.js'
 import { lists } from '../search/lists.js'
 import { FEW_ROWS_TO_READ, runTask } from '../tasks/runTask.js'
 import { searchedColumns, selectScope } from './scopes.js'
-import { isProposed, selectProposed } from './searchIndex.js'
+import { isProposed, longNumberIn, selectProposed } from './searchIndex.js'
 
 const ROWS_AT_A_GLANCE = 300
-const ENDLESS_PATIENCE = 1_000_000
+const SECTIONS_PER_MATCH = 8
 
 // Enough for a word that is common all along the list.
 async function atAGlance(db, { scope, words, page }) {
@@ -59,6 +59,9 @@ const bySections = (db, request, patience) =>
     patience,
   })
 
+const byNearSections = (db, request) =>
+  bySections(db, request, SECTIONS_PER_MATCH)
+
 async function sortIfFew(db, request) {
   const proposed = await selectProposed(db, request.words)
     .limit(FEW_ROWS_TO_READ + 1)
@@ -69,20 +72,23 @@ async function sortIfFew(db, request) {
 
 // Of a narrower scope, the many matches may all lie outside.
 const byAllSections = (db, request) =>
-  request.scope === 'current' && bySections(db, request, ENDLESS_PATIENCE)
+  request.scope === 'current' && bySections(db, request)
 
 export default function sortAll(db, request) {
   return rowsAmong(db, request, isProposed(db, request.words))
 }
 
-// Cheapest first. Each gives up early on a search that it does not suit.
-const ways = [atAGlance, bySections, sortIfFew, byAllSections]
+// Likeliest first. Each gives up early on a search that it does not suit.
+const waysFor = (words) =>
+  words.some(longNumberIn)
+    ? [sortIfFew, atAGlance, byAllSections]
+    : [atAGlance, byNearSections, sortIfFew, byAllSections]
 
 // The rows of a `page`, and one more, of the products in `scope` that hold all
 // `words`, in the order of `list`. `isIndexed` tells that none waits to be indexed.
 export async function findInOrder(db, { page, ...search }) {
   const request = { page: { by: lists[search.list].by, ...page }, ...search }
-  for (const way of ways) {
+  for (const way of waysFor(search.words)) {
     const rows = await way(db, request)
     if (rows) return rows
   }

@@ -31,7 +31,7 @@ const many = range(2400).map((number) => ({
 
 const texts = [
   ...['seal', 'red', 'e', 'qx', '胶', 'tyre', 'anchor', 'p-1', 'zinc', '%'],
-  ...['seal red', 'blue tyre', '205 55 16', '0036000291452', 'caf'],
+  ...['seal red', 'blue tyre', 'qx seal', '205 55 16', '0036000291452', 'caf'],
 ]
 
 const anyQuery = fc.record({

@@ -31,8 +31,8 @@ const readQueue = prepared((db, slot) =>
     .limit(slot('limit'))
 )
 
-export const hasUnindexed = async (db, moreThan = 0) =>
-  (await readQueue(db, { limit: moreThan + 1 })).length > moreThan
+export const hasUnindexed = async (db) =>
+  (await readQueue(db, { limit: 1 })).length > 0
 
 async function indexSome(trx) {
   const queued = await readQueue(trx, { limit: PRODUCTS_PER_STEP })
@@ -47,12 +47,11 @@ async function indexSome(trx) {
   await addToIndex(trx, products)
   await trx.deleteFrom('unindexedProducts').where('seq', 'in', seqs).execute()
   await outdateSections(trx, 'products', products)
-  // Their sections are next.
-  if (!(await hasUnindexed(trx))) trx.signal('backlog')
 }
 
 export const unindexedProducts = {
   postgresIndex: 'products_by_text',
+  isDue: hasUnindexed,
   hasWork: hasUnindexed,
   step: (db) => db.writeStock(indexSome),
 }

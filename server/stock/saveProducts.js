@@ -134,15 +134,14 @@ export async function saveDrafts(trx, drafts, onSaved = noop) {
     'products',
     drafts.flatMap(({ renamed }) => renamed)
   )
+  trx.signal('backlog')
   return savedIds
 }
 
 // Adds the products that have no `id`, and overwrites the others. Each is whole,
 // as the API takes it, with no clash of code or barcode. Gives their ids.
-export async function saveProducts(trx, products) {
-  trx.signal('backlog')
-  return saveDrafts(trx, await draftProducts(trx, products))
-}
+export const saveProducts = async (trx, products) =>
+  saveDrafts(trx, await draftProducts(trx, products))
 
 async function saveOne(trx, admin, product, before) {
   await refuseTakenCode(trx, 'products', product)

@@ -16,15 +16,15 @@ const sqlite = {
   isAmong: (seqs) => sql`seq in ${seqs}`,
 }
 
-// The rest of a code is shared by so many that its trigrams would only cost time.
-const rarestPart = (word) => word.match(/\d{5,}/)?.[0] ?? word
+// It is rare, whereas the rest of a code is shared by many.
+export const longNumberIn = (word) => word.match(/\d{5,}/)?.[0]
 
 const postgres = {
   entryOf: (searchText) => ({ searchText }),
   proposes(db, words) {
     const byTrigrams = words
       .filter((word) => word.length >= 3)
-      .map((word) => isLike('searchText', rarestPart(word)))
+      .map((word) => isLike('searchText', longNumberIn(word) ?? word))
     return sql.join([...byTrigrams, holdsWords(db, words)], sql` and `)
   },
   // With "in", the planner may read all products to join them.

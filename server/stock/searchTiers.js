@@ -4,6 +4,8 @@ import { sql } from 'kysely'
 import { tierOf } from '#rules/productSearch.js'
 import { encodeCursor } from '../db/paging.js'
 import { prepared } from '../db/prepared.js'
+import { noneHolds } from '../search/findBySections.js'
+import { lists } from '../search/lists.js'
 import { findInOrder } from './findInOrder.js'
 import { hasUnindexed } from './indexProducts.js'
 import { isSmall, scopes, searchedColumns, selectScope } from './scopes.js'
@@ -59,12 +61,13 @@ const alongSqliteIndex = reader((db, slot) =>
 
 async function readHolding(db, scope, { words, seq, limit }) {
   const isIndexed = !(await hasUnindexed(db))
-  if (isIndexed && db.engine === 'sqlite')
-    return alongSqliteIndex(db, scope, {
-      query: sqliteQueryOf(words),
-      seq,
-      limit,
-    })
+  if (isIndexed && db.engine === 'sqlite') {
+    // The index would run through the whole lists of two words that never meet.
+    if (words.length > 1 && (await noneHolds(db, lists.productsByName, words)))
+      return []
+    const query = sqliteQueryOf(words)
+    return alongSqliteIndex(db, scope, { query, seq, limit })
+  }
   const page = { limit: limit - 1, after: encodeCursor([seq]) }
   const list = 'productsByAge'
   return findInOrder(db, { scope, words, list, page, isIndexed })

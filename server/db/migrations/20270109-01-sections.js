@@ -1,8 +1,16 @@
 import { ddlFor } from '../ddl.js'
 
+// Sections take the place of their text indexes.
+const LONG_LISTS = ['auditLog', 'bladders']
+
 const sqlite = {
-  lists: ['productsByCode', 'productsByName', 'auditLog', 'bladders'],
+  lists: ['productsByCode', 'productsByName', ...LONG_LISTS],
   statements: [
+    ...LONG_LISTS.flatMap((table) => [
+      `drop trigger "${table}_text_added"`,
+      `drop trigger "${table}_text_changed"`,
+      `drop table "${table}Text"`,
+    ]),
     `create virtual table "sectionSearch" using fts5(
       text, content='', contentless_delete=1, detail=none, tokenize='ascii'
     )`,
@@ -15,6 +23,7 @@ const LONG_PENDING_LIST = `with (gin_pending_list_limit = ${2 ** 20})`
 const postgres = {
   lists: [...sqlite.lists, 'productsByAge'],
   statements: [
+    ...LONG_LISTS.map((table) => `drop index "${table}_by_text"`),
     `create table "sectionSearch" (
       rowid bigint primary key, text text collate "C" not null
     )`,
