@@ -26,7 +26,7 @@ export async function registerUser(
 
 export async function changeUser(db, admin, id, { password, ...changes }) {
   const passwordHash = password && (await hashPassword(password))
-  return db.write(async (trx) => {
+  return db.writeAlone(async (trx) => {
     const before = found(await findUser(trx, id))
     const user = await updateUser(trx, admin, before, changes)
     if (!passwordHash) return user

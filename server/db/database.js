@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events'
 import { Kysely } from 'kysely'
 import { createWriteQueue } from './writeQueue.js'
 
-// Queries on it read. Every change goes through `write` or `writeStock`.
+// Queries on it read. Every change goes through one of its writes.
 class Database extends Kysely {
   #engine
   #writes
@@ -34,6 +34,15 @@ class Database extends Kysely {
   // `trx.takeCommonTurn()`, as it must before it changes any other table.
   writeStock(work) {
     return this.#stockWrites.add(work)
+  }
+
+  // Waits for stock writes too. They lock the users that they refer to, so a
+  // plain `write` that overwrites a user could end in a deadlock.
+  writeAlone(work) {
+    return this.writeStock(async (trx) => {
+      await trx.takeCommonTurn()
+      return work(trx)
+    })
   }
 
   // Starts hearing other processes. The topic "missed" follows a gap in that.

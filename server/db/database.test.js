@@ -6,6 +6,7 @@ import { eventually } from '#test/eventually.js'
 import { anIssue, openPlant } from '#test/plant.js'
 import { raiseAlert } from '../alerts/raiseAlert.js'
 import { recordAction } from '../audit/recordChange.js'
+import { openCount } from '../counts/openCount.js'
 
 const skip = !engines.includes('postgres') && 'TEST_POSTGRES_URL is not set'
 
@@ -27,7 +28,7 @@ const untilOneWaits = (db) =>
     const waiting = await db
       .selectFrom('pg_stat_activity')
       .select('pid')
-      .where('wait_event', '=', 'advisory')
+      .where('wait_event_type', '=', 'Lock')
       .where('datname', '=', ({ fn }) => fn('current_database'))
       .execute()
     return waiting.length > 0
@@ -70,5 +71,25 @@ it(
       })
       await later
     }
+  }
+)
+
+it(
+  'A user can be renumbered while a stock write refers to them',
+  { skip },
+  async (t) => {
+    const { db, admin } = await openPlant(t, 'postgres')
+    const location = await admin.ok.post('/locations', {
+      code: 'A',
+      name: 'Rack',
+    })
+    let renumbering
+    await db.writeStock(async (trx) => {
+      await openCount(trx, admin, { locationId: location.id })
+      renumbering = admin.patch(`/users/${admin.id}`, { employeeNo: 'NEW-1' })
+      await untilOneWaits(db)
+      await trx.takeCommonTurn()
+    })
+    assert.equal((await renumbering).body.employeeNo, 'NEW-1')
   }
 )

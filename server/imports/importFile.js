@@ -45,16 +45,14 @@ export default async function importFile(db, request) {
   if (job.options.dryRun) return draft.counts
 
   await draft.prepare?.()
-  const { counts, tidy } = await db[draft.isStock ? 'writeStock' : 'write'](
-    async (trx) => {
-      const stillHolds = (await lastAuditEntry(trx)) === plannedAfter
-      const plan = stillHolds ? draft : await planJob(trx, records, job)
-      job.progress('saving')
-      await plan.save(trx)
-      await auditImport(trx, job, plan.counts)
-      return plan
-    }
-  )
+  const { counts, tidy } = await db[draft.savedBy ?? 'write'](async (trx) => {
+    const stillHolds = (await lastAuditEntry(trx)) === plannedAfter
+    const plan = stillHolds ? draft : await planJob(trx, records, job)
+    job.progress('saving')
+    await plan.save(trx)
+    await auditImport(trx, job, plan.counts)
+    return plan
+  })
   // The file is imported by now, whatever becomes of the tidying.
   await tidy?.(db).catch(noop)
   return counts

@@ -19,5 +19,5 @@ export default async function planLocations(db, records, job) {
     await saveLocations(trx, aftersOf([...updated, ...created]))
     await auditUpdates(trx, job, 'location', updated)
   }
-  return { created, updated, save, isStock: true }
+  return { created, updated, save, savedBy: 'writeStock' }
 }

@@ -41,5 +41,5 @@ export default async function planProducts(db, records, job) {
     await saveDrafts(trx, drafts, onSaved)
     await auditUpdates(trx, job, 'product', updated)
   }
-  return { created, updated, prepare, save, tidy, isStock: true }
+  return { created, updated, prepare, save, tidy, savedBy: 'writeStock' }
 }

@@ -149,5 +149,5 @@ export default async function planStock(db, records, job) {
     newLocations: locations.added.length,
     superseded,
   }
-  return { ...changes, notes, save, isStock: true }
+  return { ...changes, notes, save, savedBy: 'writeStock' }
 }

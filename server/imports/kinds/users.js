@@ -86,5 +86,5 @@ export default async function planUsers(db, records, job) {
     ...aftersOf(changes),
   ])
   const notes = settings.smtpUrl ? { invitations: waiting.length } : {}
-  return { created, updated, notes, save }
+  return { created, updated, notes, save, savedBy: 'writeAlone' }
 }
