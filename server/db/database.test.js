@@ -7,6 +7,7 @@ import { anIssue, openPlant } from '#test/plant.js'
 import { raiseAlert } from '../alerts/raiseAlert.js'
 import { recordAction } from '../audit/recordChange.js'
 import { openCount } from '../counts/openCount.js'
+import { openDatabase } from './database.js'
 
 const skip = !engines.includes('postgres') && 'TEST_POSTGRES_URL is not set'
 
@@ -84,12 +85,15 @@ it(
       name: 'Rack',
     })
     let renumbering
-    await db.writeStock(async (trx) => {
-      await openCount(trx, admin, { locationId: location.id })
-      renumbering = admin.patch(`/users/${admin.id}`, { employeeNo: 'NEW-1' })
-      await untilOneWaits(db)
-      await trx.takeCommonTurn()
-    })
+    const thread = await openDatabase(db.location)
+    await thread
+      .writeStock(async (trx) => {
+        await openCount(trx, admin, { locationId: location.id })
+        renumbering = admin.patch(`/users/${admin.id}`, { employeeNo: 'NEW-1' })
+        await untilOneWaits(db)
+        await trx.takeCommonTurn()
+      })
+      .finally(() => thread.close())
     assert.equal((await renumbering).body.employeeNo, 'NEW-1')
   }
 )
