@@ -1,6 +1,12 @@
 import { lists } from './lists.js'
 import { indexSection } from './sectionIndex.js'
-import { MOST_ROWS, digestOf, readRows, selectStale } from './sections.js'
+import {
+  MOST_ROWS,
+  digestOf,
+  isOvergrown,
+  readRows,
+  selectStale,
+} from './sections.js'
 
 const USUAL_ROWS = 400
 const SECTIONS_PER_STEP = 3
@@ -48,8 +54,7 @@ async function isDue(db) {
     .limit(MOST_LEFT_STALE + 1)
     .execute()
   if (stale.length > MOST_LEFT_STALE) return true
-  for (const section of stale)
-    if ((await readRows(db, section)).length > MOST_ROWS) return true
+  for (const section of stale) if (await isOvergrown(db, section)) return true
   return false
 }
 

@@ -28,18 +28,25 @@ export const sectionAt = (db, list, { key, seq }) =>
     .where(firstPlace, '<=', sql`(${key}, ${seq})`)
     .limit(1)
 
-// Of a section that has outgrown MOST_ROWS, it gives one more than that.
-export function readRows(db, { list, firstKey, firstSeq, endKey, endSeq }) {
-  const { table, id, by, between } = lists[list]
+function selectPlaces(db, { list, firstKey, firstSeq, endKey, endSeq }) {
+  const { table, by, between } = lists[list]
   return by
     .reduce((rows, column) => rows.orderBy(column), db.selectFrom(table))
-    .select([`${id} as rowId`, 'searchText', ...by])
+    .select(by)
     .where(
       between({ key: firstKey, seq: firstSeq }, { key: endKey, seq: endSeq })
     )
+}
+
+export const isOvergrown = (db, section) =>
+  selectPlaces(db, section).limit(1).offset(MOST_ROWS).executeTakeFirst()
+
+// Of an overgrown section, it gives one more than MOST_ROWS.
+export const readRows = (db, section) =>
+  selectPlaces(db, section)
+    .select([`${lists[section.list].id} as rowId`, 'searchText'])
     .limit(MOST_ROWS + 1)
     .execute()
-}
 
 export const digestOf = (rows) => ({
   ids: JSON.stringify(rows.map(({ rowId }) => rowId)),

@@ -28,7 +28,7 @@ const postgres = {
       rowid bigint primary key, text text collate "C" not null
     )`,
     // A high cost and no statistics keep the planner from ever splitting each row's text.
-    `create function grams_in(text) returns text[]
+    `create or replace function grams_in(text) returns text[]
       language plpgsql immutable cost 100000
       as 'begin return string_to_array($1, '' ''); end'`,
     `create index sections_by_text on "sectionSearch"
