@@ -60,6 +60,6 @@ async function seedCount(trx, { users, products, locations, now }, count) {
 }
 
 export const seedCounts = (plant) =>
-  plant.db.write(async (trx) => {
+  plant.db.writeStock(async (trx) => {
     for (const count of demoCounts) await seedCount(trx, plant, count)
   })

@@ -55,7 +55,7 @@ const withIds = (records, ids) =>
   )
 
 export const seedStock = ({ db, now }) =>
-  db.write(async (trx) => {
+  db.writeStock(async (trx) => {
     const locations = withIds(
       demoLocations,
       await saveLocations(trx, demoLocations)

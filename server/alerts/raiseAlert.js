@@ -1,5 +1,7 @@
+import { memoize } from 'es-toolkit'
 import { alertReaders, alertTypes } from '#rules/alerts.js'
 import { newId } from '../db/ids.js'
+import { insertRows } from '../db/insertRows.js'
 import { prepared, preparedInsert } from '../db/prepared.js'
 import { startTimers } from './startTimers.js'
 
@@ -23,39 +25,46 @@ const insertAlerts = preparedInsert('alerts', [
   'createdAt',
 ])
 
-async function possibleReaders(trx, type, { params, readerId }) {
-  const roles = alertTypes[type].roles?.(params)
-  if (!roles) return withId(trx, { id: readerId })
-  const staff = []
-  for (const role of new Set([...roles, 'manager'])) {
-    staff.push(...(await withRole(trx, { role })))
+function readerFinder(trx, type) {
+  const usersWith = memoize((role) => withRole(trx, { role }))
+  return async (event) => {
+    const roles = alertTypes[type].roles?.(event.params)
+    const staff = roles ? [] : await withId(trx, { id: event.readerId })
+    for (const role of new Set(roles && [...roles, 'manager'])) {
+      staff.push(...(await usersWith(role)))
+    }
+    return alertReaders(type, event, staff)
   }
-  return staff
 }
 
-// `event` is `{ refId, params, actorId?, readerId?, at? }`. Call it in the
+// Each event is `{ refId, params, actorId?, readerId?, at? }`. Call it in the
 // transaction of the change that it tells of. Gives the new alerts' ids.
-export async function raiseAlert(trx, type, event) {
+export async function raiseAlerts(trx, type, events) {
+  if (events.length === 0) return []
   await trx.takeCommonTurn()
-  const readers = alertReaders(
-    type,
-    event,
-    await possibleReaders(trx, type, event)
-  )
-  const alert = {
-    type,
-    refId: event.refId,
-    params: JSON.stringify(event.params),
-    createdAt: event.at ?? Date.now(),
+  const readersOf = readerFinder(trx, type)
+  const rows = []
+  for (const event of events) {
+    const alert = {
+      type,
+      refId: event.refId,
+      params: JSON.stringify(event.params),
+      createdAt: event.at ?? Date.now(),
+    }
+    const own = (await readersOf(event)).map((reader) => ({
+      id: newId(),
+      userId: reader.id,
+      ...alert,
+    }))
+    rows.push(...own)
+    const alertIds = own.map(({ id }) => id)
+    await startTimers(trx, { type, alertIds, ...event, at: alert.createdAt })
   }
-  const rows = readers.map((reader) => ({
-    id: newId(),
-    userId: reader.id,
-    ...alert,
-  }))
-  await insertAlerts(trx, ...rows)
-  const ids = rows.map(({ id }) => id)
-  await startTimers(trx, { type, alertIds: ids, ...event, at: alert.createdAt })
+  await (events.length > 1
+    ? insertRows(trx, 'alerts', rows)
+    : insertAlerts(trx, ...rows))
   trx.signal('alerts')
-  return ids
+  return rows.map(({ id }) => id)
 }
+
+export const raiseAlert = (trx, type, event) => raiseAlerts(trx, type, [event])

@@ -33,7 +33,9 @@ class Database extends Kysely {
   // long. On PostgreSQL only other stock writes wait for it, until it calls
   // `trx.takeCommonTurn()`, as it must before it changes any other table.
   writeStock(work) {
-    return this.#stockWrites.add(work)
+    return this.#stockWrites.add((trx) =>
+      work(Object.assign(trx, { mayChangeStock: true }))
+    )
   }
 
   // Waits for stock writes too. They lock the users that they refer to, so a

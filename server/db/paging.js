@@ -39,7 +39,7 @@ export function selectAfter(query, page) {
 
 export const rowsAfter = (query, page) => selectAfter(query, page).execute()
 
-export function toPage(rows, { limit, by, toItem }) {
+function toPage(rows, { limit, by, toItem }) {
   const last = rows.length > limit ? rows[limit - 1] : null
   return {
     items: rows.slice(0, limit).map((row) => toItem(row)),

@@ -19,7 +19,7 @@ function mergeSignals(signals) {
   return [...byTopic].map(([topic, ids]) => [topic, [...ids]])
 }
 
-// Writes take turns on both engines, so a write sees all earlier ones and `seq`
+// The writes of one lane take turns, so each sees all earlier ones and `seq`
 // columns rise in commit order. Those that arrive together share one sync to
 // disk, each in its own savepoint, and none is answered before that sync.
 export function createWriteQueue(writer, engine, lane = engine) {
@@ -32,6 +32,7 @@ export function createWriteQueue(writer, engine, lane = engine) {
     trx.takeCommonTurn = lane.takeCommonTurn
       ? once(() => lane.takeCommonTurn(trx))
       : noop
+    trx.mayChangeStock = false
     const result = await job.work(trx)
     return { signals, settle: () => job.resolve(result) }
   }

@@ -35,7 +35,7 @@ const auditImport = (trx, { admin, kind, filename = '' }, counts) =>
     })),
   })
 
-// Plans before the write, for which all other writes wait. It plans again
+// Plans before the write, for which other writes wait. It plans again
 // inside only if a record changed meanwhile.
 export default async function importFile(db, request) {
   const job = await startJob(db, request)

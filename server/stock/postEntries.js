@@ -1,12 +1,14 @@
+import { chunk } from 'es-toolkit'
 import { refusal } from '#rules/errors.js'
 import { fromThousandths, MAX_QUANTITY } from '#rules/quantities.js'
 import { enter, raisesLowStock } from '#rules/stock.js'
-import { raiseAlert } from '../alerts/raiseAlert.js'
+import { raiseAlerts } from '../alerts/raiseAlert.js'
 import { overTexts } from '../db/given.js'
 import { insertRows } from '../db/insertRows.js'
 import { openBooks, placeTypes } from './books.js'
 import { summariseProducts } from './summarise.js'
 
+const ALERTS_AT_ONCE = 1000
 const placeColumns = Object.keys(placeTypes)
 
 const entryColumns = [
@@ -129,7 +131,8 @@ export async function writeEntries(trx, entries, now = Date.now()) {
 }
 
 export async function alertLowStock(trx, alerts) {
-  for (const alert of alerts) await raiseAlert(trx, 'low_stock', alert)
+  for (const some of chunk(alerts, ALERTS_AT_ONCE))
+    await raiseAlerts(trx, 'low_stock', some)
 }
 
 // Both of the above. Gives the levels.

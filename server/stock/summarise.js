@@ -1,3 +1,4 @@
+import assert from 'node:assert'
 import { sql } from 'kysely'
 import { overTexts } from '../db/given.js'
 
@@ -7,6 +8,7 @@ export const isNews = sql`not (kind = 'import' and change = 0)`
 // Phones ask for the products whose version is above the last that they saw. It
 // follows the clock, so that it still rises after an older backup is restored.
 export async function nextVersion(trx) {
+  assert(trx.mayChangeStock, 'Stock changes through db.writeStock.')
   const { latest } = await trx
     .selectFrom('products')
     .select(sql`coalesce(max(version), 0)`.as('latest'))

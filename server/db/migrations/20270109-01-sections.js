@@ -48,7 +48,7 @@ const postgres = {
   ],
 }
 
-// No key is longer than 100 characters, so all sort before this.
+// No key repeats the last character so often, so all sort before this.
 const END = {
   endKey: '\u{10ffff}'.repeat(101),
   endSeq: Number.MAX_SAFE_INTEGER,

@@ -16,6 +16,7 @@ import {
 } from '../planning/compareRecords.js'
 import { lookUpBy, reportingUnknown } from '../planning/lookUp.js'
 import { repeatChecker } from '../planning/repeats.js'
+import { saveInParts } from '../planning/saveInParts.js'
 import { pressesByCode } from './presses.js'
 
 const schema = newBladderInput.extend({ pressCode: code.optional() })
@@ -77,7 +78,7 @@ export default async function planBladders(db, records, job) {
   checkInstalls(created, pressOf, problems)
 
   async function save(trx) {
-    await updateBladders(trx, admin, updated)
+    await saveInParts(updated, job, (part) => updateBladders(trx, admin, part))
     const bladders = aftersOf(created)
     const ids = await insertBladders(trx, admin, bladders)
     for (const [index, { pressCode }] of bladders.entries()) {
