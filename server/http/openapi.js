@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises'
+import { setTimeout as sleep } from 'node:timers/promises'
 import swagger from '@fastify/swagger'
 import { chunk, merge, noop, once, pick } from 'es-toolkit'
 import Fastify from 'fastify'
@@ -7,7 +7,8 @@ import { keyScopes, permissions } from '#rules/permissions.js'
 import { version } from '../version.js'
 import { checkSchemas } from './schemas.js'
 
-const ROUTES_AT_ONCE = 10
+const ROUTES_AT_ONCE = 5
+const PAUSE_FOR_OTHERS_MS = 10
 
 const refusalSchema = {
   type: 'object',
@@ -72,7 +73,7 @@ async function describeAll(routes) {
   const document = {}
   for (const some of chunk(routes, ROUTES_AT_ONCE)) {
     merge(document, await describeSome(some))
-    await letOthersRun()
+    await sleep(PAUSE_FOR_OTHERS_MS)
   }
   return Buffer.from(JSON.stringify(document))
 }

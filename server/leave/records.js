@@ -9,8 +9,10 @@ const ownerOfBox = {
 }
 
 // A demoted supervisor no longer reads what was sent to them.
-const boxesOf = (user) =>
-  may(user, 'leave.receive') ? ['sent', 'received'] : ['sent']
+const boxesOf = (user, only) =>
+  (may(user, 'leave.receive') ? ['sent', 'received'] : ['sent']).filter(
+    (box) => !only || box === only
+  )
 
 // What `user` may read: all of it, or one box.
 export const selectMessages = (db, user, box) =>
@@ -24,9 +26,8 @@ export const selectMessages = (db, user, box) =>
       'lead.displayName as supervisorName',
     ])
     .where((eb) =>
-      eb.or(boxesOf(user).map((own) => eb(ownerOfBox[own], '=', user.id)))
+      eb.or(boxesOf(user, box).map((own) => eb(ownerOfBox[own], '=', user.id)))
     )
-    .$if(Boolean(box), (query) => query.where(ownerOfBox[box], '=', user.id))
 
 export const toMessage = (row) => ({
   ...row,
@@ -43,6 +44,6 @@ export async function readMessage(db, user, id, box) {
 
 export const listMessages = (db, user, { box, ...page }) =>
   readNewestOf(
-    (box ? [box] : boxesOf(user)).map((each) => selectMessages(db, user, each)),
+    boxesOf(user, box).map((each) => selectMessages(db, user, each)),
     { seq: 'message.seq', toItem: toMessage, ...page }
   )

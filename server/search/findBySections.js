@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises'
-import { chunk, identity, keyBy } from 'es-toolkit'
+import { chunk, clamp, identity, keyBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import { withoutIndex } from '../db/filters.js'
 import { selectProposedSections } from './sectionIndex.js'
@@ -14,8 +14,9 @@ import {
   selectStale,
 } from './sections.js'
 
+export const SHORT_PATIENCE = 8
 const ENDLESS = 1_000_000
-const SECTIONS_PER_READ = 4
+const SECTIONS_PER_READ = { first: 4, most: 16 }
 const IDS_PER_READ = 100
 
 function readProposed(db, list, { words, from, order }, limit) {
@@ -69,8 +70,14 @@ export async function findBySections(db, list, search) {
   }
   const rows = []
   let sectionsRead = 0
-  for (const sections of chunk(proposed, SECTIONS_PER_READ)) {
+  while (proposed.length > sectionsRead) {
     if (sectionsRead >= patience * (rows.length + 1)) return null
+    const size = clamp(
+      sectionsRead,
+      SECTIONS_PER_READ.first,
+      SECTIONS_PER_READ.most
+    )
+    const sections = proposed.slice(sectionsRead, sectionsRead + size)
     const digests = await readDigests(db, sections)
     if (!digests) return null
     for (const ids of chunk(digests.flatMap(idsIn), IDS_PER_READ)) {
@@ -88,6 +95,6 @@ export async function findBySections(db, list, search) {
 export async function noneHolds(db, list, words) {
   if (await selectProposedSections(db, list, words).limit(1).executeTakeFirst())
     return false
-  const search = { words, wanted: 1, patience: 2 * SECTIONS_PER_READ }
+  const search = { words, wanted: 1, patience: SHORT_PATIENCE }
   return (await findBySections(db, list, search))?.length === 0
 }

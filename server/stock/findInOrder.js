@@ -6,14 +6,13 @@ import {
   rowsAfter,
   selectAfter,
 } from '../db/paging.js'
-import { findBySections } from '../search/findBySections.js'
+import { SHORT_PATIENCE, findBySections } from '../search/findBySections.js'
 import { lists } from '../search/lists.js'
 import { FEW_ROWS_TO_READ, runTask } from '../tasks/runTask.js'
 import { searchedColumns, selectScope } from './scopes.js'
 import { isProposed, longNumberIn, selectProposed } from './searchIndex.js'
 
 const ROWS_AT_A_GLANCE = 300
-const SECTIONS_PER_MATCH = 8
 
 // Enough for a word that is common all along the list.
 async function atAGlance(db, { scope, words, page }) {
@@ -59,8 +58,7 @@ const bySections = (db, request, patience) =>
     patience,
   })
 
-const byNearSections = (db, request) =>
-  bySections(db, request, SECTIONS_PER_MATCH)
+const byNearSections = (db, request) => bySections(db, request, SHORT_PATIENCE)
 
 async function sortIfFew(db, request) {
   const proposed = await selectProposed(db, request.words)
