@@ -21,7 +21,13 @@ export const MAX_EXPORT_ROWS = 500_000
 export const fileFormats = ['xlsx', 'csv']
 export const numberStyles = ['point', 'comma']
 export const dateStyles = ['dmy', 'mdy']
-export const importPhases = ['reading', 'checking', 'comparing', 'saving']
+export const importPhases = [
+  'reading',
+  'checking',
+  'comparing',
+  'saving',
+  'indexing',
+]
 
 export const encodings = [
   'utf-8',

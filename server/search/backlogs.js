@@ -1,6 +1,7 @@
 // A write only notes what is to be indexed, so that it stays short. That backlog
 // is worked off in small writes, and searches read through it meanwhile.
 import { setTimeout as sleep } from 'node:timers/promises'
+import { noop } from 'es-toolkit'
 import { unindexedProducts } from '../stock/indexProducts.js'
 import { staleSections } from './refreshSections.js'
 import { settleIndex } from './settleIndex.js'
@@ -29,6 +30,9 @@ export async function takeStep(db, among = backlogs) {
   return false
 }
 
-export async function workOff(db, among) {
-  while (await takeStep(db, among)) await sleep(PAUSE_FOR_OTHERS_MS)
+export async function workOff(db, among, onStep = noop) {
+  for (let steps = 1; await takeStep(db, among); steps++) {
+    onStep(steps)
+    await sleep(PAUSE_FOR_OTHERS_MS)
+  }
 }

@@ -6,27 +6,19 @@ const asToken = (word) =>
     String.fromCharCode(0x80 + (sign.codePointAt(0) % 0xd000))
   )
 
-function cutTo(length, tokens) {
-  const pieces = new Set()
-  for (const token of tokens) {
-    for (let at = 0; at === 0 || at + length <= token.length; at++)
-      pieces.add(token.slice(at, at + length))
-  }
-  return [...pieces]
-}
-
 // For an index that holds every piece of these `lengths` of every word, longest
 // first. A search asks for at `most` so many, which start `step` letters apart.
 export function gramsOf({ lengths, step, most }) {
   function toStore(text) {
-    let pieces = uniq(text.split(/\s/)).map(asToken)
-    const grams = []
-    // Cutting the last length's pieces is less work than cutting each word anew.
-    for (const length of lengths) {
-      pieces = cutTo(length, pieces)
-      grams.push(pieces.filter((piece) => piece.length === length))
+    const grams = new Set()
+    for (const token of uniq(text.split(/\s/)).map(asToken)) {
+      for (const length of lengths) {
+        for (let at = 0; at + length <= token.length; at++) {
+          grams.add(token.slice(at, at + length))
+        }
+      }
     }
-    return grams.flat().join(' ')
+    return [...grams].join(' ')
   }
 
   // The longest pieces that cover the word, from its end, where codes differ most.

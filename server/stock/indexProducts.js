@@ -3,7 +3,7 @@ import { prepared } from '../db/prepared.js'
 import { outdateSections } from '../search/sections.js'
 import { addToIndex } from './searchIndex.js'
 
-const PRODUCTS_PER_STEP = 500
+export const PRODUCTS_PER_STEP = 500
 
 export const indexedColumns = ['searchText', 'sortKey', 'nameKey']
 

@@ -31,7 +31,10 @@ export default function SaveStep({ job }) {
   if (!saving.data) {
     return (
       <Center h={260}>
-        <ProgressBar progress={job.progress} lastPhase="saving" />
+        <ProgressBar
+          progress={job.progress}
+          lastPhase={kind === 'products' ? 'indexing' : 'saving'}
+        />
       </Center>
     )
   }

@@ -174,6 +174,7 @@ export default {
       checking: 'Checking each row',
       comparing: 'Comparing with the plant',
       saving: 'Saving',
+      indexing: 'Saved. Updating the search',
     },
     progress: '%{done} of %{total} rows',
     done: {

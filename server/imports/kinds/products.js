@@ -3,7 +3,10 @@ import { fromThousandths } from '#rules/quantities.js'
 import { newProductInput } from '#rules/schemas/stock.js'
 import { workOff } from '../../search/backlogs.js'
 import { productsByCode } from '../../stock/byCode.js'
-import { unindexedProducts } from '../../stock/indexProducts.js'
+import {
+  PRODUCTS_PER_STEP,
+  unindexedProducts,
+} from '../../stock/indexProducts.js'
 import {
   barcodeClashes,
   draftProducts,
@@ -18,8 +21,6 @@ import {
 
 const asProduct = (row) =>
   row && { ...row, minLevel: fromThousandths(row.minLevel) }
-
-const tidy = (db) => workOff(db, [unindexedProducts])
 
 export default async function planProducts(db, records, job) {
   const rowOf = await productsByCode(db, valuesIn(records, 'code'))
@@ -41,5 +42,11 @@ export default async function planProducts(db, records, job) {
     await saveDrafts(trx, drafts, onSaved)
     await auditUpdates(trx, job, 'product', updated)
   }
+
+  const tidy = (db) =>
+    workOff(db, [unindexedProducts], (steps) => {
+      const done = Math.min(steps * PRODUCTS_PER_STEP, changes.length)
+      job.progress('indexing', done, changes.length)
+    })
   return { created, updated, prepare, save, tidy, savedBy: 'writeStock' }
 }
