@@ -55,17 +55,17 @@ async function runCoreJob(server) {
   return technician
 }
 
-async function installAndUse(t, prefix, source) {
-  const options = ['--install-links', '--allow-scripts=better-sqlite3']
-  await npm(
-    prefix,
-    'install',
+async function installAndUse(t, source) {
+  const prefix = await emptyFolder(t)
+  await npm(prefix, 'pack', source)
+  const [file] = await readdir(prefix)
+  const options = [
     '--global',
     '--prefix',
     prefix,
-    ...options,
-    source
-  )
+    '--allow-scripts=better-sqlite3',
+  ]
+  await npm(prefix, 'install', ...options, join(prefix, file))
   const installed = join(prefix, 'lib/node_modules/treadshift')
   const strays = (await readdir(installed, { recursive: true })).filter(
     (name) => /^(dev|test|bench)\b|^(?!node_modules).*\.test\.js$/.test(name)
@@ -91,14 +91,8 @@ async function installAndUse(t, prefix, source) {
 }
 
 describe('Installed outside the checkout, it runs the core job', () => {
-  it("from npm pack's file", async (t) => {
-    const folder = await emptyFolder(t)
-    await npm(fileURLToPath(checkout), 'pack', '--pack-destination', folder)
-    const [file] = await readdir(folder)
-    await installAndUse(t, folder, join(folder, file))
-  })
+  it('packed from a clone', (t) => installAndUse(t, fileURLToPath(checkout)))
 
-  it('from a git URL of the last commit', async (t) => {
-    await installAndUse(t, await emptyFolder(t), `git+${checkout}`)
-  })
+  it('packed from a git URL of the last commit', (t) =>
+    installAndUse(t, `git+${checkout}`))
 })
