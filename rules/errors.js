@@ -18,6 +18,8 @@ const statuses = {
   too_many_streams: 429,
   server_error: 500,
   database_unavailable: 503,
+  saving_paused: 503,
+  still_saving: 503,
   storage_full: 507,
 }
 

@@ -2,6 +2,7 @@ import Fastify from 'fastify'
 import { refusal } from '#rules/errors.js'
 import { MINUTE } from '#rules/time.js'
 import { api } from './api.js'
+import { resumeWrites } from './bulk/resumeWrites.js'
 import { answerError } from './http/errors.js'
 import { securityHeaders } from './http/securityHeaders.js'
 import { webApps } from './http/webApps.js'
@@ -26,6 +27,7 @@ export function buildApp(context, { beforeRoutes, ...fastifyOptions } = {}) {
   beforeRoutes?.(app)
   app.register(api, { prefix: '/api', context })
   app.register(webApps)
+  app.register(resumeWrites, context)
   app.register(keepIndexing, context)
   return app
 }

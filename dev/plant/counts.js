@@ -1,5 +1,6 @@
 import { MINUTE } from '#rules/time.js'
-import { advanceCount } from '#server/counts/advanceCount.js'
+import { saveAtOnce } from '#server/bulk/writeBulk.js'
+import { planStep } from '#server/counts/advanceCount.js'
 import { openCount } from '#server/counts/openCount.js'
 import { takeEntry } from '#server/counts/takeEntry.js'
 import { newId } from '#server/db/ids.js'
@@ -50,16 +51,12 @@ async function seedCount(trx, { users, products, locations, now }, count) {
   }
   for (const action of count.steps) {
     at += 10 * MINUTE
-    await advanceCount(
-      trx,
-      action === 'submit' ? employee : supervisor,
-      { id, action },
-      at
-    )
+    const user = action === 'submit' ? employee : supervisor
+    await saveAtOnce(trx, await planStep(trx, user, { id, action }, at))
   }
 }
 
 export const seedCounts = (plant) =>
-  plant.db.writeStock(async (trx) => {
+  plant.db.write(async (trx) => {
     for (const count of demoCounts) await seedCount(trx, plant, count)
   })

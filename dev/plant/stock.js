@@ -55,7 +55,7 @@ const withIds = (records, ids) =>
   )
 
 export const seedStock = ({ db, now }) =>
-  db.writeStock(async (trx) => {
+  db.write(async (trx) => {
     const locations = withIds(
       demoLocations,
       await saveLocations(trx, demoLocations)

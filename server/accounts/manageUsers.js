@@ -1,5 +1,6 @@
 import { found, refusal } from '#rules/errors.js'
 import { recordAction } from '../audit/recordChange.js'
+import { writeTo } from '../bulk/subjects.js'
 import { mailCode } from './oneTimeCodes.js'
 import { setPassword } from './passwords.js'
 import { findUser } from './records.js'
@@ -13,7 +14,7 @@ export async function registerUser(
   { password, ...input }
 ) {
   const passwordHash = password && (await hashPassword(password))
-  return db.write(async (trx) => {
+  return writeTo(db, 'user', async (trx) => {
     const user = await insertUser(trx, admin, input)
     if (passwordHash) {
       await setPassword(trx, user, passwordHash, { isStarting: true })
@@ -26,7 +27,7 @@ export async function registerUser(
 
 export async function changeUser(db, admin, id, { password, ...changes }) {
   const passwordHash = password && (await hashPassword(password))
-  return db.writeAlone(async (trx) => {
+  return writeTo(db, 'user', async (trx) => {
     const before = found(await findUser(trx, id))
     const user = await updateUser(trx, admin, before, changes)
     if (!passwordHash) return user

@@ -7,13 +7,7 @@ import { overTexts } from '../db/given.js'
 import { newId } from '../db/ids.js'
 import { insertRows } from '../db/insertRows.js'
 import { endCodes } from './oneTimeCodes.js'
-import {
-  findAccount,
-  findUser,
-  hasActiveAdmin,
-  selectUsers,
-  toUser,
-} from './records.js'
+import { findAccount, findUser, findUsers, hasActiveAdmin } from './records.js'
 import { endSessions } from './sessions.js'
 
 const audited = [
@@ -76,8 +70,8 @@ export async function asNewUsers(db, inputs) {
   const authUids = new Map(unused.map((row) => [row.emailKey, row.authUid]))
   return inputs.map((input, index) => ({
     active: true,
-    ...input,
     id: newId(),
+    ...input,
     authUid: authUids.get(emailKeys[index]) ?? newId(),
   }))
 }
@@ -103,12 +97,8 @@ export async function writeUsers(trx, actor, changes) {
   for (const change of changes.filter(({ before }) => before))
     await withdrawAccess(trx, change)
 
-  const rows = await overTexts(
-    trx,
-    users.map(({ id }) => id),
-    (ids) => selectUsers(trx).where('users.id', 'in', ids)
-  )
-  const stored = keyBy(rows.map(toUser), ({ id }) => id)
+  const ids = users.map(({ id }) => id)
+  const stored = keyBy(await findUsers(trx, ids), ({ id }) => id)
   await recordChanges(
     trx,
     actor,
@@ -120,7 +110,7 @@ export async function writeUsers(trx, actor, changes) {
       fields: audited,
     }))
   )
-  return users.map(({ id }) => stored[id])
+  return ids.map((id) => stored[id])
 }
 
 async function saveOne(trx, actor, after, before) {

@@ -41,7 +41,6 @@ function readerFinder(trx, type) {
 // transaction of the change that it tells of. Gives the new alerts' ids.
 export async function raiseAlerts(trx, type, events) {
   if (events.length === 0) return []
-  await trx.takeCommonTurn()
   const readersOf = readerFinder(trx, type)
   const rows = []
   for (const event of events) {

@@ -7,7 +7,6 @@ const atTheEnd = { seq: Number.MAX_SAFE_INTEGER }
 
 async function insertEntries(trx, actor, entries) {
   if (entries.length === 0) return
-  await trx.takeCommonTurn()
   await insertRows(
     trx,
     'auditLog',

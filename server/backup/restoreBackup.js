@@ -62,7 +62,7 @@ export async function restoreBackup(settings, file) {
       await migrateWithin(trx, heading.migrations.at(-1))
       await engineOf(trx).fill(trx, () => insertBatches(trx, archive))
       await migrateWithin(trx)
-      await queueForIndex(trx)
+      await queueForIndex(trx).execute()
     })
     .finally(() => db.close())
   await writeTlsFiles(settings, heading.tls)

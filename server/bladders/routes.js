@@ -24,6 +24,7 @@ import {
   newBladderInput,
   reasonInput,
 } from '#rules/schemas/presses.js'
+import { writeTo } from '../bulk/subjects.js'
 import { created } from '../http/replies.js'
 import { overAllPresses } from '../presses/overAllPresses.js'
 import { correctCount, scrapSpare, undoScrap } from './corrections.js'
@@ -108,7 +109,10 @@ export default async function bladderRoutes(app, { db }) {
     config: { permission: 'plant.manage' },
     schema: { body: newBladderInput, response: { 201: bladderRecordSchema } },
     handler: async ({ user, body }, reply) =>
-      created(reply, await db.write((trx) => insertBladder(trx, user, body))),
+      created(
+        reply,
+        await writeTo(db, 'bladder', (trx) => insertBladder(trx, user, body))
+      ),
   })
 
   app.patch('/bladders/:id', {
@@ -124,7 +128,9 @@ export default async function bladderRoutes(app, { db }) {
       response: { 200: bladderRecordSchema },
     },
     handler: ({ user, params, body }) =>
-      db.write((trx) => updateBladder(trx, user, params.id, body)),
+      writeTo(db, 'bladder', (trx) =>
+        updateBladder(trx, user, params.id, body)
+      ),
   })
 
   app.post('/bladders/batch', {
@@ -135,7 +141,10 @@ export default async function bladderRoutes(app, { db }) {
       response: { 201: z.object({ codes: z.array(z.string()) }) },
     },
     handler: async ({ user, body }, reply) =>
-      created(reply, await db.write((trx) => registerBatch(trx, user, body))),
+      created(
+        reply,
+        await writeTo(db, 'bladder', (trx) => registerBatch(trx, user, body))
+      ),
   })
 
   for (const [path, input, change] of [

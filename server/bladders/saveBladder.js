@@ -54,7 +54,7 @@ const audit = (trx, admin, changes) =>
 export async function insertBladders(trx, admin, inputs, at = Date.now()) {
   const spell = await sizeSpeller(trx)
   const rows = inputs.map((input) => ({
-    id: newId(),
+    id: input.id ?? newId(),
     ...columnsOf({ ...input, size: spell(input.size) }),
     cureCount: input.cureCount ?? 0,
     state: 'stock',

@@ -1,4 +1,5 @@
 import { stepAnswerSchema } from '#rules/schemas/counts.js'
+import { untilSaved } from '../bulk/subjects.js'
 import { serializerFor } from '../http/schemas.js'
 import { keepsMoreThan } from '../stock/locations.js'
 import { FEW_ROWS, FEW_ROWS_TO_READ, runTask } from '../tasks/runTask.js'
@@ -16,9 +17,8 @@ async function isLarge(db, { id, since, step }) {
 }
 
 export default async function answer(db, { id, since, user, step }) {
+  await (step ? advanceCount(db, user, { id, ...step }) : untilSaved(db, id))
   if (since !== undefined) return toJson(await readChanges(db, id, since))
-  if (step)
-    await db.writeStock((trx) => advanceCount(trx, user, { id, ...step }))
   const read = step && !step.withLines ? readSession : readCount
   return toJson(await read(db, id))
 }

@@ -100,7 +100,7 @@ onEachEngine('what a count posts', (engine) => {
     )
     await enter(45, { scannedAt: oClock(10) })
     const place = { productId: product.id, locationId: location.id }
-    await db.writeStock((trx) =>
+    await db.write((trx) =>
       postEntries(trx, [
         { ...place, kind: 'import', qty: 45_000, at: Date.now() },
       ])
@@ -267,7 +267,7 @@ onEachEngine('count lines', (engine) => {
     )
     assert.deepEqual(await read(), before)
 
-    await db.writeStock((trx) =>
+    await db.write((trx) =>
       trx
         .updateTable('countSessions')
         .set({ lineCount: MAX_COUNT_LINES })

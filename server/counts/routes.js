@@ -53,7 +53,7 @@ export default async function countRoutes(app, { db }) {
     config: { permission: 'counts.manage' },
     schema: { body: newCountInput, response: { 201: countSessionSchema } },
     handler: async ({ user, body }, reply) =>
-      created(reply, await db.writeStock((trx) => openCount(trx, user, body))),
+      created(reply, await db.write((trx) => openCount(trx, user, body))),
   })
 
   app.get('/count-sessions/:id', {
@@ -84,7 +84,7 @@ export default async function countRoutes(app, { db }) {
       handler: async ({ user, params, body }, reply) =>
         createdOrRepeated(
           reply,
-          await db.writeStock((trx) =>
+          await db.write((trx) =>
             takeEntry(trx, user, params.id, { ...body, ...fixed })
           )
         ),

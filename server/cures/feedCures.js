@@ -1,5 +1,6 @@
-import { recordCures } from './recordCures.js'
+import { writeFeed } from '../bulk/writeFeed.js'
+import { checkedEntries, entryParts } from './recordCures.js'
 
-export default function feedCures(db, items) {
-  return db.write((trx) => recordCures(trx, items))
+export default async function feedCures(db, items) {
+  return writeFeed(db, items, entryParts(await checkedEntries(db, items)))
 }

@@ -1,8 +1,9 @@
-import { groupBy, memoize, uniq } from 'es-toolkit'
+import { groupBy, keyBy, memoize, sortBy } from 'es-toolkit'
 import { periodsOf } from '#rules/curePeriods.js'
 import { cureProblem, negated, totalOf } from '#rules/cures.js'
 import { identityKey } from '#rules/text.js'
 import { stintsByPress } from '../bladders/stints.js'
+import { partsOf } from '../bulk/parts.js'
 import { overTexts } from '../db/given.js'
 import { flagIfUnexpected } from './flagIfUnexpected.js'
 import { itemRefusal } from './itemRefusal.js'
@@ -10,41 +11,37 @@ import { spansByPress } from './sheetSpans.js'
 import { ledgerRowsAt, momentOf } from './ledgerRowsAt.js'
 import { postCures } from './postCures.js'
 
-async function pressFinder(trx, items) {
-  const keys = uniq(items.map(({ pressCode }) => pressCode)).map(identityKey)
-  const rows = await overTexts(trx, keys, (wanted) =>
-    trx
+const ENTRIES_PER_PART = 500
+
+const pressesWith = (db, column, values) =>
+  overTexts(db, values, (wanted) =>
+    db
       .selectFrom('presses')
       .select(['id', 'codeKey', 'status', 'statusSince'])
-      .where('codeKey', 'in', wanted)
+      .where(column, 'in', wanted)
   )
-  const presses = new Map(rows.map((press) => [press.codeKey, press]))
-  return memoize((code) => presses.get(identityKey(code)))
-}
 
-async function checkedEntries(trx, items) {
-  const pressOf = await pressFinder(trx, items)
+// Turns `{ clientId?, pressCode, at, count, defects? }` items into entries, or refuses them all.
+export async function checkedEntries(db, items) {
+  const keyOf = memoize(identityKey)
+  const keys = items.map(({ pressCode }) => keyOf(pressCode))
+  const presses = await pressesWith(db, 'codeKey', keys)
+  const pressIds = new Map(presses.map(({ codeKey, id }) => [codeKey, id]))
   const now = Date.now()
   return items.map((item, index) => {
     const { clientId, pressCode, at, count, defects = 0 } = item
-    const press = pressOf(pressCode)
-    const problem = press
+    const pressId = pressIds.get(keys[index])
+    const problem = pressId
       ? cureProblem(item, now)
       : { code: 'unknown_press', field: 'pressCode' }
     if (problem) throw itemRefusal(problem, index, [clientId, pressCode])
-    return {
-      kind: 'entry',
-      press,
-      pressId: press.id,
-      clientId,
-      at,
-      count,
-      defects,
-      stint: null,
-      bladderId: null,
-    }
+    return { pressId, clientId, at, count, defects }
   })
 }
+
+// Press by press, so that the phones hear of each only a few times.
+export const entryParts = (entries) =>
+  partsOf('cures', sortBy(entries, ['pressId', 'at']), {}, ENTRIES_PER_PART)
 
 // An entry with no clientId repeats any entry of its press and time. Once stored,
 // it is repeated by a numbered one of the same count, as when a controller catches up.
@@ -92,27 +89,33 @@ function postingsOf(entries, periods, spans) {
   return [...entries, ...offsets]
 }
 
-// Records `{ clientId?, pressCode, at, count, defects? }` items, or refuses them all.
-export async function recordCures(trx, items) {
-  const sent = (await checkedEntries(trx, items)).sort((a, b) => a.at - b.at)
-  const entries = await withoutRepeats(trx, sent)
-  const counts = {
-    created: entries.length,
-    repeated: sent.length - entries.length,
-  }
-  if (entries.length === 0) return counts
+async function postEntries(trx, entries) {
   const byPress = groupBy(entries, ({ pressId }) => pressId)
+  const pressIds = Object.keys(byPress)
   const range = { from: entries[0].at, to: entries.at(-1).at + 1 }
-  const stints = await stintsByPress(trx, Object.keys(byPress), range)
-  const spans = await spansByPress(trx, Object.keys(byPress), range)
+  const presses = keyBy(await pressesWith(trx, 'id', pressIds), ({ id }) => id)
+  const stints = await stintsByPress(trx, pressIds, range)
+  const spans = await spansByPress(trx, pressIds, range)
 
   const postings = []
   for (const [pressId, fresh] of Object.entries(byPress)) {
     const periods = periodsOf(stints[pressId] ?? [], range)
     postings.push(postingsOf(fresh, periods, spans[pressId] ?? []))
     const latest = fresh.findLast(({ count }) => count > 0)
-    if (latest) await flagIfUnexpected(trx, latest.press, latest.at)
+    if (latest) await flagIfUnexpected(trx, presses[pressId], latest.at)
   }
   await postCures(trx, postings.flat())
-  return counts
 }
+
+// Gives the number of repeats.
+export async function recordEntries(trx, checked) {
+  const sent = checked
+    .map((entry) => ({ kind: 'entry', stint: null, bladderId: null, ...entry }))
+    .sort((a, b) => a.at - b.at)
+  const entries = await withoutRepeats(trx, sent)
+  if (entries.length > 0) await postEntries(trx, entries)
+  return sent.length - entries.length
+}
+
+export const recordCures = async (trx, items) =>
+  recordEntries(trx, await checkedEntries(trx, items))

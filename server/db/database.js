@@ -2,20 +2,16 @@ import { EventEmitter } from 'node:events'
 import { Kysely } from 'kysely'
 import { createWriteQueue } from './writeQueue.js'
 
-// Queries on it read. Every change goes through one of its writes.
+// Queries on it read. Every change goes through `write`.
 class Database extends Kysely {
   #engine
   #writes
-  #stockWrites
 
   constructor(location, engine, signals) {
     super({ dialect: engine.readDialect })
     this.#engine = engine
     const writer = new Kysely({ dialect: engine.writeDialect })
     this.#writes = createWriteQueue(writer, engine)
-    this.#stockWrites = engine.stockLane
-      ? createWriteQueue(writer, engine, engine.stockLane)
-      : this.#writes
     this.location = location
     this.engine = engine.name
     this.rowsAtOnce = engine.readDialect.rowsAtOnce
@@ -29,31 +25,12 @@ class Database extends Kysely {
     return this.#writes.add(work)
   }
 
-  // The same for changes to products, locations, levels and counts, which can be
-  // long. On PostgreSQL only other stock writes wait for it, until it calls
-  // `trx.takeCommonTurn()`, as it must before it changes any other table.
-  writeStock(work) {
-    return this.#stockWrites.add((trx) =>
-      work(Object.assign(trx, { mayChangeStock: true }))
-    )
-  }
-
-  // Waits for stock writes too. They lock the users that they refer to, so a
-  // plain `write` that overwrites a user could end in a deadlock.
-  writeAlone(work) {
-    return this.writeStock(async (trx) => {
-      await trx.takeCommonTurn()
-      return work(trx)
-    })
-  }
-
   // Starts hearing other processes. The topic "missed" follows a gap in that.
   listen() {
     return this.#engine.listen()
   }
 
   async close() {
-    await this.#stockWrites.settled()
     await this.#writes.settled()
     await this.#engine.close()
   }

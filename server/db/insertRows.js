@@ -17,21 +17,15 @@ const jsonForms = {
   },
 }
 
-// Rows as they travel to the database: their `columns`, or else all their fields.
-export function packRows(db, rows, columns = uniq(rows.flatMap(Object.keys))) {
-  const packed = rows.map((row) => jsonForms[db.engine].pack(columns, row))
-  const parts = chunk(packed, ROWS_PER_STATEMENT)
-  return { columns, parts: parts.map((part) => JSON.stringify(part)) }
-}
-
-// Each row also gets the values in `shared`. A stored row with the same values in
-// the `unique` columns is overwritten, or gets `merge(stored, given)` in each other
-// column.
-export async function insertPacked(trx, table, packed, options) {
+// Inserts any number of rows: their `columns`, or else all their fields, and the
+// values in `shared`. A stored row with the same values in the `unique` columns is
+// overwritten, or gets `merge(stored, given)` in each other column.
+export async function insertRows(trx, table, rows, options = {}) {
   const { shared = {}, unique, merge = (_stored, given) => given } = options
-  const { value, source } = jsonForms[trx.engine]
-  const columns = [...packed.columns, ...Object.keys(shared)]
-  const values = [...packed.columns.map(value), ...Object.values(shared)]
+  const own = options.columns ?? uniq(rows.flatMap(Object.keys))
+  const { pack, value, source } = jsonForms[trx.engine]
+  const columns = [...own, ...Object.keys(shared)]
+  const values = [...own.map(value), ...Object.values(shared)]
   let insert = trx.insertInto(table).columns(columns)
   if (unique) {
     const merged = difference(columns, unique).map((name) => [
@@ -42,12 +36,9 @@ export async function insertPacked(trx, table, packed, options) {
       clash.columns(unique).doUpdateSet(Object.fromEntries(merged))
     )
   }
-  for (const json of packed.parts) {
-    const rows = sql`select ${sql.join(values)} from ${source(table, json)}`
-    await insert.expression(rows).execute()
+  for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
+    const json = JSON.stringify(some.map((row) => pack(own, row)))
+    const given = sql`select ${sql.join(values)} from ${source(table, json)}`
+    await insert.expression(given).execute()
   }
 }
-
-// Inserts any number of rows. It takes the options of both of the above.
-export const insertRows = (trx, table, rows, options = {}) =>
-  insertPacked(trx, table, packRows(trx, rows, options.columns), options)

@@ -45,7 +45,7 @@ export async function migrateWithin(trx, last) {
 }
 
 export const migrate = (db) =>
-  db.writeAlone(async (trx) => {
+  db.write(async (trx) => {
     await refuseNewerData(await appliedMigrations(trx))
     await migrateWithin(trx)
   })

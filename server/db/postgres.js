@@ -3,8 +3,7 @@ import { PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
 
 const CHANNEL = 'treadshift'
-const COMMON_LOCK = 7_420_001
-const STOCK_LOCK = 7_420_002
+const WRITE_LOCK = 7_420_001
 // A notification holds at most 8,000 bytes.
 const IDS_PER_NOTIFICATION = 150
 const RECONNECT_MS = 1000
@@ -12,14 +11,6 @@ const RECONNECT_MS = 1000
 // Times, quantities and their sums all fit a double exactly.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number)
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number)
-
-const take = (lock) => (trx) =>
-  sql`select pg_advisory_xact_lock(${lock})`.execute(trx)
-
-const beginWith = (lock) => async (trx) => {
-  await sql`begin`.execute(trx)
-  await take(lock)(trx)
-}
 
 export function postgresEngine(connectionString, deliver) {
   const config = {
@@ -61,10 +52,9 @@ export function postgresEngine(connectionString, deliver) {
     name: 'postgres',
     readDialect: dialect,
     writeDialect: dialect,
-    begin: beginWith(COMMON_LOCK),
-    stockLane: {
-      begin: beginWith(STOCK_LOCK),
-      takeCommonTurn: take(COMMON_LOCK),
+    async begin(trx) {
+      await sql`begin`.execute(trx)
+      await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(trx)
     },
     async commit(trx, signals) {
       for (const [topic, ids] of signals) {

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import Sqlite from 'better-sqlite3'
 import { PreparedSqliteDialect } from './sqliteDialect.js'
 
-const LOCK_POLL_MS = 5
+const LOCK_POLL_MS = 2
 const CACHE_KB = { reader: 3000, writer: 8000 }
 
 export function sqliteEngine(file, deliver) {

@@ -1,4 +1,3 @@
-import { noop, once } from 'es-toolkit'
 import { CompiledQuery } from 'kysely'
 
 const MAX_GROUP = 64
@@ -19,20 +18,16 @@ function mergeSignals(signals) {
   return [...byTopic].map(([topic, ids]) => [topic, [...ids]])
 }
 
-// The writes of one lane take turns, so each sees all earlier ones and `seq`
+// Writes take turns, so each sees all earlier ones and `seq`
 // columns rise in commit order. Those that arrive together share one sync to
 // disk, each in its own savepoint, and none is answered before that sync.
-export function createWriteQueue(writer, engine, lane = engine) {
+export function createWriteQueue(writer, engine) {
   const waiting = []
   let draining = null
 
   async function runJob(trx, job) {
     const signals = []
     trx.signal = (topic, ids = []) => void signals.push([topic, ids])
-    trx.takeCommonTurn = lane.takeCommonTurn
-      ? once(() => lane.takeCommonTurn(trx))
-      : noop
-    trx.mayChangeStock = false
     const result = await job.work(trx)
     return { signals, settle: () => job.resolve(result) }
   }
@@ -56,7 +51,7 @@ export function createWriteQueue(writer, engine, lane = engine) {
     // Under a savepoint, each statement of a long write is slower than the last on SQLite.
     const run = jobs.length > 1 ? runInSavepoint : runJob
     try {
-      await lane.begin(trx)
+      await engine.begin(trx)
       const outcomes = []
       for (const job of jobs) outcomes.push(await run(trx, job))
       const signals = outcomes.flatMap((outcome) => outcome.signals)

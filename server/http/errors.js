@@ -12,13 +12,14 @@ const LOST_CONNECTION =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/
 
 function faultCode({ code, message }) {
+  if (code === 'SAVING_PAUSED') return 'saving_paused'
   if (NO_ROOM.test(code)) return 'storage_full'
   return NO_DATABASE.test(code) || LOST_CONNECTION.test(message)
     ? 'database_unavailable'
     : 'server_error'
 }
 
-function asRefusal(error, request) {
+export function asRefusal(error, request) {
   if (error instanceof Refusal) return error
   if (error.statusCode === 413) {
     const limit = megabytes(request.routeOptions.bodyLimit)

@@ -13,9 +13,8 @@ export const startJob = async (db, { bytes, gauge, ...request }) => ({
 })
 
 // Each file in kinds/ compares records with the plant and gives a plan: the
-// `{ row, before?, after }` that are `created` and `updated`, and `save(trx)`.
-// To keep that write short, it may `prepare()` before it and `tidy(db)` after it.
-// `savedBy` names the database's kind of write, if it is not the plain one.
+// `{ row, before?, after }` that are `created` and `updated`, and `toParts()`, which
+// gives the parts that save them. It may also have `accept(trx)` and `tidy(db)`.
 export async function planJob(db, records, job) {
   job.progress('comparing')
   const { default: planKind } = await import(`./kinds/${job.kind}.js`)

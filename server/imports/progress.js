@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream'
-import { Refusal, refusal } from '#rules/errors.js'
 import { importPhases } from '#rules/imports.js'
+import { asRefusal } from '../http/errors.js'
 
 const REPORT_EVERY_MS = 200
 
@@ -21,11 +21,7 @@ export function sendProgress(reply, gauge, work) {
     const [phase, done, total] = gauge
     send({ progress: { phase: importPhases[phase], done, total } })
   }
-  function fail(error) {
-    if (error instanceof Refusal) return send({ error: error.body })
-    reply.log.error(error)
-    send({ error: refusal('server_error').body })
-  }
+  const fail = (error) => send({ error: asRefusal(error, reply.request).body })
 
   report()
   const timer = setInterval(report, REPORT_EVERY_MS)

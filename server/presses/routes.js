@@ -18,6 +18,7 @@ import {
   pressSchema,
 } from '#rules/schemas/presses.js'
 import { lastSizeIn } from '../bladders/stints.js'
+import { writeTo } from '../bulk/subjects.js'
 import { created } from '../http/replies.js'
 import { listOpenIssuesOnPress } from '../issues/records.js'
 import { editPress } from './editPress.js'
@@ -74,7 +75,10 @@ export default async function pressRoutes(app, { db }) {
     config: { permission: 'plant.manage' },
     schema: { body: newPressInput, response: { 201: pressSchema } },
     handler: async ({ user, body }, reply) =>
-      created(reply, await db.write((trx) => insertPress(trx, user, body))),
+      created(
+        reply,
+        await writeTo(db, 'press', (trx) => insertPress(trx, user, body))
+      ),
   })
 
   app.patch('/presses/:id', {
@@ -85,7 +89,7 @@ export default async function pressRoutes(app, { db }) {
       response: { 200: pressSchema },
     },
     handler: ({ user, params, body }) =>
-      db.write((trx) => updatePress(trx, user, params.id, body)),
+      writeTo(db, 'press', (trx) => updatePress(trx, user, params.id, body)),
   })
 
   app.put('/presses/:id', {

@@ -1,12 +1,10 @@
 // A write only notes what is to be indexed, so that it stays short. That backlog
 // is worked off in small writes, and searches read through it meanwhile.
-import { setTimeout as sleep } from 'node:timers/promises'
 import { noop } from 'es-toolkit'
+import { letOthersWrite } from '../db/shortWrites.js'
 import { unindexedProducts } from '../stock/indexProducts.js'
 import { staleSections } from './refreshSections.js'
 import { settleIndex } from './settleIndex.js'
-
-export const PAUSE_FOR_OTHERS_MS = 10
 
 export const backlogs = [unindexedProducts, staleSections]
 
@@ -33,6 +31,6 @@ export async function takeStep(db, among = backlogs) {
 export async function workOff(db, among, onStep = noop) {
   for (let steps = 1; await takeStep(db, among); steps++) {
     onStep(steps)
-    await sleep(PAUSE_FOR_OTHERS_MS)
+    await letOthersWrite()
   }
 }

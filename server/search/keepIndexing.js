@@ -1,8 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises'
 import { MINUTE, SECOND } from '#rules/time.js'
+import { letOthersWrite } from '../db/shortWrites.js'
 import { runRecurring } from '../tasks/recurring.js'
 import { runTask } from '../tasks/runTask.js'
-import { PAUSE_FOR_OTHERS_MS, backlogs, takeStep } from './backlogs.js'
+import { backlogs, takeStep } from './backlogs.js'
 
 // A server that is stopping waits for these.
 const STEPS_PER_TASK = 20
@@ -15,7 +15,7 @@ async function isAnyDue(db) {
 export default async function takeSteps(db) {
   for (let step = 0; step < STEPS_PER_TASK; step++) {
     if (!(await takeStep(db))) return false
-    await sleep(PAUSE_FOR_OTHERS_MS)
+    await letOthersWrite()
   }
   return true
 }

@@ -19,7 +19,7 @@ onEachEngine('the server', (engine) => {
       unit: 'pc',
       minLevel: 0,
     }))
-    await db.writeStock((trx) => saveProducts(trx, products))
+    await db.write((trx) => saveProducts(trx, products))
     await eventually(
       async () =>
         !(await hasUnindexed(db)) && !(await staleSections.hasWork(db))

@@ -66,7 +66,6 @@ export function idsHolding({ ids, searchText }, words) {
 // `rows` as they are and as they were.
 export async function outdateSections(trx, table, rows) {
   if (rows.length === 0) return
-  await trx.takeCommonTurn()
   trx.signal('backlog')
   for (const list of Object.values(lists)) {
     if (list.table !== table) continue

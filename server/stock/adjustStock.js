@@ -2,6 +2,7 @@ import { found, refusal } from '#rules/errors.js'
 import { fromThousandths, toThousandths } from '#rules/quantities.js'
 import { recordAction } from '../audit/recordChange.js'
 import { findLocation } from './locations.js'
+import { refuseOverflow } from './overflow.js'
 import { postEntries } from './postEntries.js'
 import { findProduct } from './records.js'
 import { summariseProducts } from './summarise.js'
@@ -38,6 +39,7 @@ export async function adjustStock(trx, admin, productId, input) {
       at: Date.now(),
     },
   ])
+  refuseOverflow(level.after, product.code, location.code)
   return audit(trx, admin, product, location, {
     reason: input.reason,
     ...level,

@@ -47,7 +47,7 @@ onEachEngine('the catalogue after a restore', (engine) => {
 
       // A write that is undone stands for what the backup did not hold.
       let cursor
-      const lostWrite = store.db.writeStock(async (trx) => {
+      const lostWrite = store.db.write(async (trx) => {
         await change(trx, store, other)
         await change(trx, store, store.product)
         cursor = (await readCatalogue(trx, { limit: 10, room: 10 })).cursor

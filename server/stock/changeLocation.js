@@ -1,12 +1,25 @@
+import { untilSaved } from '../bulk/subjects.js'
+import { writeBulk } from '../bulk/writeBulk.js'
 import { FEW_ROWS, runTask } from '../tasks/runTask.js'
 import { keepsMoreThan, updateLocation } from './locations.js'
+import { resendParts } from './resendProducts.js'
 
-export default function change(db, { user, id, changes }) {
-  return db.writeStock((trx) => updateLocation(trx, user, id, changes))
+export default async function change(db, { user, id, changes }) {
+  let location
+  await writeBulk(db, {
+    subject: 'location',
+    parts: await resendParts(db, [id]),
+    async accept(trx) {
+      location = await updateLocation(trx, user, id, changes)
+    },
+  })
+  return location
 }
 
 // A change reaches every product that is kept there.
-export const changeLocation = async (db, request) =>
-  (await keepsMoreThan(db, request.id, FEW_ROWS))
+export async function changeLocation(db, request) {
+  await untilSaved(db, 'location')
+  return (await keepsMoreThan(db, request.id, FEW_ROWS))
     ? runTask(db, import.meta.url, request)
     : change(db, request)
+}

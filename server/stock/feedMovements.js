@@ -1,13 +1,13 @@
 import { refusal } from '#rules/errors.js'
 import { toThousandths } from '#rules/quantities.js'
+import { enter } from '#rules/stock.js'
 import { MAX_MINUTES_AHEAD, isTooFarAhead } from '#rules/time.js'
-import { overRows } from '../db/given.js'
-import { atGivenPlaces, placeTypes } from './books.js'
+import { writeFeed } from '../bulk/writeFeed.js'
+import { openBooks } from './books.js'
 import { locationsByCode, productsByCode } from './byCode.js'
-import { postEntries } from './postEntries.js'
-
-const identityOf = ({ productId, locationId, at, clientId }) =>
-  [productId, locationId, at, clientId].join()
+import { withoutRepeats } from './newMovements.js'
+import { refuseOverflow } from './overflow.js'
+import { entryParts } from './postEntries.js'
 
 async function toMovements(db, items) {
   const codes = (field) => items.map((item) => item[field])
@@ -30,7 +30,9 @@ async function toMovements(db, items) {
     return {
       kind: 'movement',
       productId: product.id,
+      productCode: product.code,
       locationId: location.id,
+      locationCode: location.code,
       change: toThousandths(item.change),
       at: item.at,
       clientId: item.clientId,
@@ -38,27 +40,13 @@ async function toMovements(db, items) {
   })
 }
 
-async function postNewMovements(trx, movements) {
-  const stored = await overRows(
-    trx,
-    { ...placeTypes, at: 'bigint', clientId: 'text' },
-    movements,
-    (given) =>
-      atGivenPlaces(trx, given, 'stockMovements')
-        .whereRef('stockMovements.at', '=', 'given.at')
-        .whereRef('stockMovements.clientId', '=', 'given.clientId')
-        .select(['given.at', 'given.clientId'])
-  )
-  const seen = new Set(stored.map(identityOf))
-  const fresh = movements.filter((movement) => {
-    const identity = identityOf(movement)
-    return !seen.has(identity) && seen.add(identity)
-  })
-  await postEntries(trx, fresh)
-  return { created: fresh.length, repeated: movements.length - fresh.length }
-}
-
 export default async function feedMovements(db, items) {
-  const movements = await toMovements(db, items)
-  return db.writeStock((trx) => postNewMovements(trx, movements))
+  const movements = await withoutRepeats(db, await toMovements(db, items))
+  const { bookOf } = await openBooks(db, movements)
+  for (const movement of movements) {
+    const book = bookOf(movement)
+    enter(book, movement)
+    refuseOverflow(book.qty, movement.productCode, movement.locationCode)
+  }
+  return writeFeed(db, items, entryParts('movements', movements))
 }

@@ -83,7 +83,7 @@ onEachEngine('a search among thousands of products', (engine) => {
     t.after(() => db.close().then(remove))
     await migrate(db)
     const products = [...many, ...awkwardProducts]
-    const ids = await db.writeStock((trx) => saveProducts(trx, products))
+    const ids = await db.write((trx) => saveProducts(trx, products))
     await workOff(db)
     await assertFindsAll(db)
 
@@ -93,7 +93,7 @@ onEachEngine('a search among thousands of products', (engine) => {
       code: `P-${number}-${number}`,
       name: number % 2 ? 'Sea meal, zinc seal' : 'Zinc tyre qx seal',
     }))
-    await db.writeStock((trx) => saveProducts(trx, changed))
+    await db.write((trx) => saveProducts(trx, changed))
     await assertFindsAll(db)
     await workOff(db, [unindexedProducts])
     await assertFindsAll(db)

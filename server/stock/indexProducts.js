@@ -21,7 +21,6 @@ export const queueForIndex = (trx, which = (all) => all) =>
       )
     )
     .onConflict((clash) => clash.doNothing())
-    .execute()
 
 const readQueue = prepared((db, slot) =>
   db
@@ -53,5 +52,5 @@ export const unindexedProducts = {
   postgresIndex: 'products_by_text',
   isDue: hasUnindexed,
   hasWork: hasUnindexed,
-  step: (db) => db.writeStock(indexSome),
+  step: (db) => db.write(indexSome),
 }

@@ -57,7 +57,7 @@ onEachEngine('the stock ledger', (engine) => {
       const product = await addProduct()
       const place = { productId: product.id, locationId: location.id }
       for (const batch of arrivals) {
-        await db.writeStock((trx) =>
+        await db.write((trx) =>
           postEntries(
             trx,
             batch.map((entry) => ({ ...entry, ...place }))
@@ -205,8 +205,8 @@ onEachEngine('the stock ledger', (engine) => {
       qty: 50_000,
       at: yesterday + HOUR,
     }
-    await db.writeStock((trx) => postEntries(trx, [entry]))
-    await db.writeStock((trx) => postEntries(trx, [entry]))
+    await db.write((trx) => postEntries(trx, [entry]))
+    await db.write((trx) => postEntries(trx, [entry]))
     assert.deepEqual(await detail(), before)
     assert.equal((await erp.ok.get('/stock-movements')).items.length, 2)
   })

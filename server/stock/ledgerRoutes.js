@@ -61,7 +61,7 @@ export default async function ledgerRoutes(app, { db }) {
       response: { 200: productDetailSchema },
     },
     handler: ({ user, params, body }) =>
-      db.writeStock((trx) => adjustStock(trx, user, params.id, body)),
+      db.write((trx) => adjustStock(trx, user, params.id, body)),
   })
 
   app.delete('/products/:id/stock/:locationId', {
@@ -71,8 +71,6 @@ export default async function ledgerRoutes(app, { db }) {
       response: { 200: productDetailSchema },
     },
     handler: ({ user, params }) =>
-      db.writeStock((trx) =>
-        stopKeeping(trx, user, params.id, params.locationId)
-      ),
+      db.write((trx) => stopKeeping(trx, user, params.id, params.locationId)),
   })
 }

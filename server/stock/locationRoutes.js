@@ -5,6 +5,7 @@ import {
   locationSchema,
   newLocationInput,
 } from '#rules/schemas/stock.js'
+import { writeTo } from '../bulk/subjects.js'
 import { created } from '../http/replies.js'
 import { changeLocation } from './changeLocation.js'
 import {
@@ -40,7 +41,7 @@ export default async function locationRoutes(app, { db }) {
     handler: async ({ user, body }, reply) =>
       created(
         reply,
-        await db.writeStock((trx) => insertLocation(trx, user, body))
+        await writeTo(db, 'location', (trx) => insertLocation(trx, user, body))
       ),
   })
 

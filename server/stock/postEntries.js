@@ -1,14 +1,14 @@
-import { chunk } from 'es-toolkit'
-import { refusal } from '#rules/errors.js'
-import { fromThousandths, MAX_QUANTITY } from '#rules/quantities.js'
+import { sortBy } from 'es-toolkit'
+import { fromThousandths } from '#rules/quantities.js'
 import { enter, raisesLowStock } from '#rules/stock.js'
 import { raiseAlerts } from '../alerts/raiseAlert.js'
+import { partsOf } from '../bulk/parts.js'
 import { overTexts } from '../db/given.js'
 import { insertRows } from '../db/insertRows.js'
 import { openBooks, placeTypes } from './books.js'
 import { summariseProducts } from './summarise.js'
 
-const ALERTS_AT_ONCE = 1000
+const ENTRIES_PER_PART = 160
 const placeColumns = Object.keys(placeTypes)
 
 const entryColumns = [
@@ -63,9 +63,9 @@ const lowStockAlert = (product, location, qty, at) => ({
 
 // The one way into the ledger. Each entry is `{ kind, productId, locationId, at }`
 // with a movement's `change` or a checkpoint's `qty` in thousandths, and any of
-// `clientId`, `refId`, `reason` and `userId`. Gives the `alerts` to raise, and
-// each entry's level `{ before, after }`, with null for a level that is not kept.
-export async function writeEntries(trx, entries, now = Date.now()) {
+// `clientId`, `refId`, `reason` and `userId`. The caller refuses an overflow.
+// Gives each entry's level `{ before, after }`, with null for one that is not kept.
+export async function postEntries(trx, entries, now = Date.now()) {
   const { books, bookOf } = await openBooks(trx, entries)
   const products = await readById(
     trx,
@@ -99,11 +99,6 @@ export async function writeEntries(trx, entries, now = Date.now()) {
     if (location.retired && book.qty === 0) book.isKept = false
     const after = book.isKept ? book.qty : null
     if (before !== null && after === null) await dropLevel(trx, book)
-    if (Math.abs(fromThousandths(book.qty)) > MAX_QUANTITY) {
-      throw refusal('level_too_large', {
-        params: { product: product.code, location: location.code },
-      })
-    }
     if (after !== before) book.updatedAt = now
     if (after !== before || row.change !== 0 || row.kind !== 'import') {
       changedIds.push(product.id)
@@ -127,17 +122,10 @@ export async function writeEntries(trx, entries, now = Date.now()) {
     { columns: levelColumns, unique: placeColumns }
   )
   await summariseProducts(trx, changedIds, now)
-  return { levels, alerts }
-}
-
-export async function alertLowStock(trx, alerts) {
-  for (const some of chunk(alerts, ALERTS_AT_ONCE))
-    await raiseAlerts(trx, 'low_stock', some)
-}
-
-// Both of the above. Gives the levels.
-export async function postEntries(trx, entries, now) {
-  const { levels, alerts } = await writeEntries(trx, entries, now)
-  await alertLowStock(trx, alerts)
+  await raiseAlerts(trx, 'low_stock', alerts)
   return levels
 }
+
+// Neighbouring products share pages of the database, and each is summed up once.
+export const entryParts = (saver, entries) =>
+  partsOf(saver, sortBy(entries, ['productId']), {}, ENTRIES_PER_PART)

@@ -7,6 +7,7 @@ import {
   productDetailSchema,
   productSchema,
 } from '#rules/schemas/stock.js'
+import { writeTo } from '../bulk/subjects.js'
 import { created } from '../http/replies.js'
 import { listProducts } from './listProducts.js'
 import { findProduct, findScannedProduct } from './records.js'
@@ -59,7 +60,7 @@ export default async function productRoutes(app, { db }) {
     handler: async ({ user, body }, reply) =>
       created(
         reply,
-        await db.writeStock((trx) => insertProduct(trx, user, body))
+        await writeTo(db, 'product', (trx) => insertProduct(trx, user, body))
       ),
   })
 
@@ -71,6 +72,8 @@ export default async function productRoutes(app, { db }) {
       response: { 200: productDetailSchema },
     },
     handler: ({ user, params, body }) =>
-      db.writeStock((trx) => updateProduct(trx, user, params.id, body)),
+      writeTo(db, 'product', (trx) =>
+        updateProduct(trx, user, params.id, body)
+      ),
   })
 }

@@ -20,7 +20,7 @@ const codesOf = ({ items }) => items.map(({ code }) => code)
 onEachEngine('products', (engine) => {
   async function setUp(t, products = awkwardProducts) {
     const plant = await openPlant(t, engine)
-    const ids = await plant.db.writeStock((trx) => saveProducts(trx, products))
+    const ids = await plant.db.write((trx) => saveProducts(trx, products))
     const list = (query) =>
       plant.admin.ok.get(`/products?${new URLSearchParams(query)}`)
     return {
@@ -161,7 +161,7 @@ onEachEngine('products', (engine) => {
       { ...saved['BL-1'], barcode: saved['V-1'].barcode },
     ]
     assert.deepEqual(await barcodeClashes(db, swapped), [])
-    await db.writeStock((trx) => saveProducts(trx, swapped))
+    await db.write((trx) => saveProducts(trx, swapped))
     assert.equal((await scan('036000291452')).body.code, 'BL-1')
   })
 

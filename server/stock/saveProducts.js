@@ -1,4 +1,4 @@
-import { chunk, difference, keyBy, noop } from 'es-toolkit'
+import { compact, difference, keyBy } from 'es-toolkit'
 import { found, refusal } from '#rules/errors.js'
 import { barcodeKey } from '#rules/barcodes.js'
 import { searchKeys } from '#rules/productSearch.js'
@@ -8,13 +8,11 @@ import { recordChange } from '../audit/recordChange.js'
 import { refuseTakenCode } from '../db/codes.js'
 import { overTexts } from '../db/given.js'
 import { newId } from '../db/ids.js'
-import { insertPacked, packRows } from '../db/insertRows.js'
+import { insertRows } from '../db/insertRows.js'
 import { outdateSections } from '../search/sections.js'
 import { indexedColumns, queueForIndex } from './indexProducts.js'
 import { findProduct } from './records.js'
 import { nextVersion, summariseProducts } from './summarise.js'
-
-const PRODUCTS_PER_DRAFT = 1000
 
 // Gives `{ index, error }` for each product whose barcode would be another's once
 // all were saved. Two products may swap theirs.
@@ -63,9 +61,8 @@ const idsOf = (rows) => rows.map(({ id }) => id)
 
 const summarisedColumns = ['minLevel', 'retired']
 
-async function draftOf(db, products) {
-  const storedIds = products.map(({ id }) => id).filter(Boolean)
-  const stored = await overTexts(db, storedIds, (ids) =>
+const readStored = (db, products) =>
+  overTexts(db, compact(idsOf(products)), (ids) =>
     db
       .selectFrom('products')
       .select([
@@ -77,6 +74,20 @@ async function draftOf(db, products) {
       ])
       .where('id', 'in', ids)
   )
+
+// Products may swap barcodes, so whoever still holds one gives it up first.
+const freeBarcodes = (trx, keys) =>
+  overTexts(trx, compact(keys), (wanted) =>
+    trx
+      .updateTable('products')
+      .set({ barcodeKey: null })
+      .where('barcodeKey', 'in', wanted)
+  )
+
+// Overwrites the products whose `id` is stored, and adds the others. Each is whole,
+// as the API takes it, with no clash of code or barcode. Gives their ids.
+export async function saveProducts(trx, products) {
+  const stored = await readStored(trx, products)
   const rows = products.map(rowOf)
   const rowWith = keyBy(rows, ({ id }) => id)
   const changedIn = (columns) =>
@@ -84,64 +95,25 @@ async function draftOf(db, products) {
       columns.some((name) => old[name] !== rowWith[old.id][name])
     )
   const renamed = changedIn(indexedColumns)
-  return {
-    ids: idsOf(rows),
-    packed: packRows(db, rows),
-    renamed,
-    unindexedIds: [
-      ...difference(idsOf(rows), idsOf(stored)),
-      ...idsOf(renamed),
-    ],
-    newBarcodeIds: idsOf(changedIn(['barcodeKey'])),
-    unsummarisedIds: idsOf(changedIn(summarisedColumns)),
-  }
-}
+  const addedIds = difference(idsOf(rows), idsOf(stored))
 
-// The part of saving that needs no write. The drafts hold until a product is changed.
-export async function draftProducts(db, products) {
-  const drafts = []
-  for (const part of chunk(products, PRODUCTS_PER_DRAFT))
-    drafts.push(await draftOf(db, part))
-  return drafts
-}
-
-const withIds = (ids) => (products) => products.where('id', 'in', ids)
-
-export async function saveDrafts(trx, drafts, onSaved = noop) {
-  // They give up their old barcodes first, as they may swap them.
-  await overTexts(
+  const relabelledIds = [...addedIds, ...idsOf(changedIn(['barcodeKey']))]
+  await freeBarcodes(
     trx,
-    drafts.flatMap(({ newBarcodeIds }) => newBarcodeIds),
-    (ids) =>
-      trx
-        .updateTable('products')
-        .set({ barcodeKey: null })
-        .where('id', 'in', ids)
+    relabelledIds.map((id) => rowWith[id].barcodeKey)
   )
-  const options = {
+  await insertRows(trx, 'products', rows, {
     shared: { version: await nextVersion(trx) },
     unique: ['id'],
-  }
-  const savedIds = []
-  for (const { ids, packed, unindexedIds, unsummarisedIds } of drafts) {
-    await insertPacked(trx, 'products', packed, options)
-    if (unindexedIds.length > 0) await queueForIndex(trx, withIds(unindexedIds))
-    await summariseProducts(trx, unsummarisedIds)
-    onSaved(savedIds.push(...ids))
-  }
-  await outdateSections(
-    trx,
-    'products',
-    drafts.flatMap(({ renamed }) => renamed)
+  })
+  await overTexts(trx, [...addedIds, ...idsOf(renamed)], (ids) =>
+    queueForIndex(trx, (all) => all.where('id', 'in', ids))
   )
+  await summariseProducts(trx, idsOf(changedIn(summarisedColumns)))
+  await outdateSections(trx, 'products', renamed)
   trx.signal('backlog')
-  return savedIds
+  return idsOf(rows)
 }
-
-// Adds the products that have no `id`, and overwrites the others. Each is whole,
-// as the API takes it, with no clash of code or barcode. Gives their ids.
-export const saveProducts = async (trx, products) =>
-  saveDrafts(trx, await draftProducts(trx, products))
 
 async function saveOne(trx, admin, product, before) {
   await refuseTakenCode(trx, 'products', product)

@@ -15,7 +15,7 @@ export const anEntry = (productId, countedQty, fields) => ({
 
 // Adds the products PART-1, PART-2 and so on, with 50 of each in the location. Gives their ids.
 export const stockParts = (db, locationId, count) =>
-  db.writeStock(async (trx) => {
+  db.write(async (trx) => {
     const ids = await saveProducts(
       trx,
       range(1, count + 1).map((number) => ({
@@ -66,7 +66,7 @@ export async function openLongCount(
   const { id } = await supervisor.ok.post('/count-sessions', {
     locationId: store.id,
   })
-  await db.writeStock(async (trx) => {
+  await db.write(async (trx) => {
     const rows = productIds
       .slice(0, lines)
       .map((productId, index) => storedLine(id, supervisor, productId, index))

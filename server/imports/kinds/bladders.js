@@ -4,20 +4,16 @@ import { pressEditProblem } from '#rules/presses.js'
 import { code } from '#rules/schemas/fields.js'
 import { newBladderInput } from '#rules/schemas/presses.js'
 import { identityKey } from '#rules/text.js'
-import { insertBladders, updateBladders } from '../../bladders/saveBladder.js'
+import { partsOf } from '../../bulk/parts.js'
 import { overTexts } from '../../db/given.js'
-import { editPress } from '../../presses/editPress.js'
-import { findPress } from '../../presses/records.js'
+import { newId } from '../../db/ids.js'
 import { exportQueries } from '../exports/queries.js'
-import {
-  aftersOf,
-  compareRecords,
-  valuesIn,
-} from '../planning/compareRecords.js'
+import { compareRecords, valuesIn } from '../planning/compareRecords.js'
 import { lookUpBy, reportingUnknown } from '../planning/lookUp.js'
 import { repeatChecker } from '../planning/repeats.js'
-import { saveInParts } from '../planning/saveInParts.js'
 import { pressesByCode } from './presses.js'
+
+const INSTALLS_PER_PART = 4
 
 const schema = newBladderInput.extend({ pressCode: code.optional() })
 // A registered bladder's count and press follow the floor, not a file.
@@ -34,30 +30,27 @@ const bladdersByCode = async (db, codes) =>
     )
   )
 
-function checkInstalls(created, presses, problems) {
+// Gives a `{ pressId, bladderId }` for each new bladder that names its press.
+async function checkedInstalls(db, created, problems) {
+  const asking = created.filter(({ after }) => after.pressCode)
   const pressOf = reportingUnknown(
-    presses,
+    await pressesByCode(
+      db,
+      asking.map(({ after }) => after.pressCode)
+    ),
     problems,
     'pressCode',
     'unknown_press'
   )
   const isFirst = repeatChecker(problems, 'pressCode')
-  for (const { row, after } of created) {
-    const press = after.pressCode && pressOf(row, after.pressCode)
-    if (!press || !isFirst(row, press.id, press.code)) continue
-    const edit = { status: press.status, bladderInId: 'new' }
+  return asking.flatMap(({ row, after }) => {
+    const press = pressOf(row, after.pressCode)
+    if (!press || !isFirst(row, press.id, press.code)) return []
+    const edit = { status: press.status, bladderInId: after.id }
     const problem = pressEditProblem(press, edit, { ...after, state: 'stock' })
     if (problem)
       problems.addRefusal(row, 'pressCode', refusal(problem.code, problem))
-  }
-}
-
-async function install(trx, admin, pressId, bladderInId) {
-  const { status, updatedAt } = await findPress(trx, pressId)
-  await editPress(trx, admin, pressId, {
-    status,
-    updatedAt: Date.parse(updatedAt),
-    bladderInId,
+    return { pressId: press.id, bladderId: after.id }
   })
 }
 
@@ -74,17 +67,17 @@ export default async function planBladders(db, records, job) {
     storedOf,
     schema,
   })
-  const pressOf = await pressesByCode(db, valuesIn(applying, 'pressCode'))
-  checkInstalls(created, pressOf, problems)
+  for (const { after } of created) after.id = newId()
+  const installs = await checkedInstalls(db, created, problems)
 
-  async function save(trx) {
-    await saveInParts(updated, job, (part) => updateBladders(trx, admin, part))
-    const bladders = aftersOf(created)
-    const ids = await insertBladders(trx, admin, bladders)
-    for (const [index, { pressCode }] of bladders.entries()) {
-      if (pressCode)
-        await install(trx, admin, pressOf(pressCode).id, ids[index])
-    }
+  // The floor may have filled one of the presses meanwhile.
+  async function accept(trx) {
+    await checkedInstalls(trx, created, problems)
+    problems.refuseIfAny()
   }
-  return { created, updated, save }
+  const toParts = () => [
+    ...partsOf('bladders', [...updated, ...created], { admin }),
+    ...partsOf('installs', installs, { admin }, INSTALLS_PER_PART),
+  ]
+  return { created, updated, accept, toParts }
 }

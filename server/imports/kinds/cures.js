@@ -5,12 +5,11 @@ import { cureEntryInput } from '#rules/schemas/cures.js'
 import { isoTime } from '#rules/time.js'
 import { findOverlaps } from '../../cures/findOverlaps.js'
 import { ledgerRowsAt, momentOf } from '../../cures/ledgerRowsAt.js'
-import { recordCures } from '../../cures/recordCures.js'
+import { checkedEntries, entryParts } from '../../cures/recordCures.js'
 import { entryNumberOf, outputKinds } from '../exports/cureRows.js'
 import { aftersOf, valuesIn } from '../planning/compareRecords.js'
 import { reportingUnknown } from '../planning/lookUp.js'
 import { repeatChecker } from '../planning/repeats.js'
-import { saveInParts } from '../planning/saveInParts.js'
 import { pressesByCode } from './presses.js'
 
 const schema = cureEntryInput.partial({ clientId: true })
@@ -86,8 +85,7 @@ export default async function planCures(db, records, job) {
     : fresh
   const counts = rows.size > 0 && { overlapping: rows.size }
 
-  const inTimeOrder = aftersOf(created).sort((a, b) => a.at - b.at)
-  const save = (trx) =>
-    saveInParts(inTimeOrder, job, (part) => recordCures(trx, part))
-  return { created, updated: [], counts, notes: { overlaps }, save }
+  const toParts = async () =>
+    entryParts(await checkedEntries(db, aftersOf(created)))
+  return { created, updated: [], counts, notes: { overlaps }, toParts }
 }

@@ -1,12 +1,8 @@
 import { newLocationInput } from '#rules/schemas/stock.js'
+import { partsOf } from '../../bulk/parts.js'
 import { locationsByCode } from '../../stock/byCode.js'
-import { saveLocations } from '../../stock/locations.js'
-import { auditUpdates } from '../planning/auditUpdates.js'
-import {
-  aftersOf,
-  compareRecords,
-  valuesIn,
-} from '../planning/compareRecords.js'
+import { resendParts } from '../../stock/resendProducts.js'
+import { compareRecords, valuesIn } from '../planning/compareRecords.js'
 
 export default async function planLocations(db, records, job) {
   const { created, updated } = compareRecords(records, job, {
@@ -15,9 +11,12 @@ export default async function planLocations(db, records, job) {
     schema: newLocationInput,
   })
 
-  async function save(trx) {
-    await saveLocations(trx, aftersOf([...updated, ...created]))
-    await auditUpdates(trx, job, 'location', updated)
-  }
-  return { created, updated, save, savedBy: 'writeStock' }
+  const toParts = async () => [
+    ...partsOf('locations', [...updated, ...created], { admin: job.admin }),
+    ...(await resendParts(
+      db,
+      updated.map(({ before }) => before.id)
+    )),
+  ]
+  return { created, updated, toParts }
 }

@@ -1,8 +1,8 @@
 import { newPressInput } from '#rules/schemas/presses.js'
 import { identityKey } from '#rules/text.js'
+import { partsOf } from '../../bulk/parts.js'
 import { overTexts } from '../../db/given.js'
 import { selectPresses, toPress } from '../../presses/records.js'
-import { savePresses } from '../../presses/savePress.js'
 import { compareRecords, valuesIn } from '../planning/compareRecords.js'
 import { lookUpBy } from '../planning/lookUp.js'
 
@@ -20,6 +20,7 @@ export default async function planPresses(db, records, job) {
     schema: newPressInput,
   })
 
-  const save = (trx) => savePresses(trx, job.admin, [...updated, ...created])
-  return { created, updated, save }
+  const { admin } = job
+  const toParts = () => partsOf('presses', [...updated, ...created], { admin })
+  return { created, updated, toParts }
 }

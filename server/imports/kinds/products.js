@@ -1,18 +1,13 @@
-import { once } from 'es-toolkit'
 import { fromThousandths } from '#rules/quantities.js'
 import { newProductInput } from '#rules/schemas/stock.js'
+import { partsOf } from '../../bulk/parts.js'
 import { workOff } from '../../search/backlogs.js'
 import { productsByCode } from '../../stock/byCode.js'
 import {
   PRODUCTS_PER_STEP,
   unindexedProducts,
 } from '../../stock/indexProducts.js'
-import {
-  barcodeClashes,
-  draftProducts,
-  saveDrafts,
-} from '../../stock/saveProducts.js'
-import { auditUpdates } from '../planning/auditUpdates.js'
+import { barcodeClashes } from '../../stock/saveProducts.js'
 import {
   aftersOf,
   compareRecords,
@@ -34,19 +29,11 @@ export default async function planProducts(db, records, job) {
     job.problems.addRefusal(changes[index].row, 'barcode', error)
   }
 
-  const prepare = once(() => draftProducts(db, aftersOf(changes)))
-
-  async function save(trx) {
-    const drafts = await prepare()
-    const onSaved = (done) => job.progress('saving', done, changes.length)
-    await saveDrafts(trx, drafts, onSaved)
-    await auditUpdates(trx, job, 'product', updated)
-  }
-
+  const toParts = () => partsOf('products', changes, { admin: job.admin })
   const tidy = (db) =>
     workOff(db, [unindexedProducts], (steps) => {
       const done = Math.min(steps * PRODUCTS_PER_STEP, changes.length)
       job.progress('indexing', done, changes.length)
     })
-  return { created, updated, prepare, save, tidy, savedBy: 'writeStock' }
+  return { created, updated, toParts, tidy }
 }

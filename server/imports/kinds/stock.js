@@ -7,15 +7,15 @@ import { code, signedQuantity } from '#rules/schemas/fields.js'
 import { enter } from '#rules/stock.js'
 import { identityKey } from '#rules/text.js'
 import { cappedAt, isTooFarAhead, isoTime } from '#rules/time.js'
+import { partsOf } from '../../bulk/parts.js'
+import { newId } from '../../db/ids.js'
 import { openBooks } from '../../stock/books.js'
 import { locationsByCode, productsByCode } from '../../stock/byCode.js'
-import { saveLocations } from '../../stock/locations.js'
-import { alertLowStock, writeEntries } from '../../stock/postEntries.js'
-import { newId } from '../../db/ids.js'
+import { overflowOf } from '../../stock/overflow.js'
+import { entryParts } from '../../stock/postEntries.js'
 import { valuesIn } from '../planning/compareRecords.js'
 import { lookUpBy, reportingUnknown } from '../planning/lookUp.js'
 import { repeatChecker } from '../planning/repeats.js'
-import { saveInParts } from '../planning/saveInParts.js'
 
 const schema = z.object({
   productCode: code,
@@ -114,6 +114,8 @@ async function changesFrom(db, checkpoints, problems) {
         before: level(before),
         after: level(book.qty),
       })
+    const overflow = overflowOf(book.qty, values.productCode, location.code)
+    if (overflow) problems.addRefusal(row, 'qty', overflow)
   }
   return changes
 }
@@ -130,24 +132,27 @@ export default async function planStock(db, records, job) {
     job.problems
   )
 
-  async function save(trx) {
-    await trx
+  const accept = (trx) =>
+    trx
       .insertInto('stockFiles')
       .values({ fileHash, asOf })
       .onConflict((clash) => clash.doNothing())
       .execute()
-    await saveLocations(trx, locations.added)
-    const alerts = []
-    await saveInParts(checkpoints, job, async (part) => {
-      const entries = part.map(({ entry }) => entry)
-      alerts.push(...(await writeEntries(trx, entries)).alerts)
-    })
-    await alertLowStock(trx, alerts)
-  }
+  const toParts = () => [
+    ...partsOf(
+      'locations',
+      locations.added.map((after) => ({ after })),
+      { admin: job.admin }
+    ),
+    ...entryParts(
+      'levels',
+      checkpoints.map(({ entry }) => entry)
+    ),
+  ]
   const notes = {
     asOf: isoTime(stated),
     newLocations: locations.added.length,
     superseded,
   }
-  return { ...changes, notes, save, savedBy: 'writeStock' }
+  return { ...changes, notes, accept, toParts }
 }

@@ -5,8 +5,9 @@ import { newUserInput } from '#rules/schemas/accounts.js'
 import { code } from '#rules/schemas/fields.js'
 import { identityKey } from '#rules/text.js'
 import { toUser } from '../../accounts/records.js'
-import { mailCode } from '../../accounts/oneTimeCodes.js'
+import { partsOf } from '../../bulk/parts.js'
 import { overTexts } from '../../db/given.js'
+import { newId } from '../../db/ids.js'
 import { exportQueries } from '../exports/queries.js'
 import { checkUsers } from '../planning/checkUsers.js'
 import {
@@ -15,7 +16,8 @@ import {
   valuesIn,
 } from '../planning/compareRecords.js'
 import { lookUpBy } from '../planning/lookUp.js'
-import { saveUsers } from '../planning/saveUsers.js'
+import { userParts } from '../planning/userParts.js'
+import { awaitsInvitation } from '../saving/users.js'
 
 const schema = newUserInput
   .pick({ email: true, employeeNo: true, displayName: true, role: true })
@@ -47,11 +49,6 @@ const withoutBlankActive = ({ row, values: { active, ...values } }) => ({
   values: active == null ? values : { ...values, active },
 })
 
-const waitingForInvitation = (records, users) =>
-  valuesIn(records, 'email')
-    .map(lookUpBy('email', users))
-    .filter((user) => user?.active && !user.hasPassword)
-
 export default async function planUsers(db, records, job) {
   const { options, settings, problems } = job
   if (options.invite && !settings.smtpUrl) throw refusal('mail_not_set')
@@ -69,22 +66,18 @@ export default async function planUsers(db, records, job) {
   problems.refuseIfAny()
   const changes = [...updated, ...created]
   checkUsers(stored, changes, problems)
+  for (const { after } of created) after.id = newId()
 
-  async function save(trx) {
-    await saveUsers(trx, job.admin, { stored, updated, created })
-    if (!options.invite) return
-    const saved = await readUsers(trx, records)
-    await mailCode(
-      trx,
-      settings,
-      'invitation',
-      ...waitingForInvitation(records, saved)
-    )
-  }
-  const waiting = waitingForInvitation(records, [
-    ...stored,
-    ...aftersOf(changes),
-  ])
-  const notes = settings.smtpUrl ? { invitations: waiting.length } : {}
-  return { created, updated, notes, save, savedBy: 'writeAlone' }
+  const waitingIds = valuesIn(records, 'email')
+    .map(lookUpBy('email', [...stored, ...aftersOf(changes)]))
+    .filter(awaitsInvitation)
+    .map(({ id }) => id)
+  const toParts = () => [
+    ...userParts(job.admin, stored, changes),
+    ...partsOf('invitations', options.invite ? waitingIds : [], {
+      publicUrl: settings.publicUrl,
+    }),
+  ]
+  const notes = settings.smtpUrl ? { invitations: waitingIds.length } : {}
+  return { created, updated, notes, toParts }
 }
