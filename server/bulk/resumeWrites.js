@@ -3,7 +3,7 @@ import { runRecurring } from '../tasks/recurring.js'
 import { runTask } from '../tasks/runTask.js'
 import { deleteUnaccepted, saveStoredParts } from './storedParts.js'
 
-const STALLED_AFTER = 10 * SECOND
+const STALLED_AFTER = 5 * SECOND
 const ABANDONED_AFTER = 10 * MINUTE
 
 export default saveStoredParts

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit'
+import { pick, sortBy } from 'es-toolkit'
 import { countSteps, differs } from '#rules/counts.js'
 import { refusal } from '#rules/errors.js'
 import { raiseAlert } from '../alerts/raiseAlert.js'
@@ -13,7 +13,7 @@ import { unsettled } from './settleLines.js'
 const lineParts = (session, rows, closed) =>
   partsOf(
     'countLines',
-    rows.map(({ productId }) => productId),
+    sortBy(rows, ['productId']).map(({ seq }) => seq),
     { session: pick(session, ['id', 'locationId']), closed }
   )
 

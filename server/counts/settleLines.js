@@ -1,4 +1,3 @@
-import { overTexts } from '../db/given.js'
 import { insertRows } from '../db/insertRows.js'
 import { postEntries } from '../stock/postEntries.js'
 import { againstBooks, checkpointOf, lineColumns, lineKey } from './lines.js'
@@ -13,16 +12,13 @@ export const unsettled = (stored, rows) =>
 
 // Brings the lines' stored figures up to date with the books. If the count is
 // `closed`, as `{ userId, at }`, it also posts them.
-export async function settleLines(trx, productIds, { session, closed }) {
-  const stored = await overTexts(trx, productIds, (ids) =>
-    trx
-      .selectFrom('countLines')
-      .selectAll()
-      .where('sessionId', '=', session.id)
-      .where('productId', 'in', ids)
-      .where('removed', '=', 0)
-  )
-  stored.sort((a, b) => a.revision - b.revision)
+export async function settleLines(trx, seqs, { session, closed }) {
+  const stored = await trx
+    .selectFrom('countLines')
+    .selectAll()
+    .where('seq', 'in', seqs)
+    .orderBy('revision')
+    .execute()
   const rows = await againstBooks(trx, session, stored)
   await insertRows(trx, 'countLines', unsettled(stored, rows), {
     columns: lineColumns,

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
 const TURN_MS = 25
-// Longer than the wait between two tries for SQLite's lock.
-const PAUSE_MS = 6
+// Long enough for a waiting request to try for SQLite's lock.
+const PAUSE_MS = 4
 
 export const letOthersWrite = () => sleep(PAUSE_MS)
 

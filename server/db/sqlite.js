@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import { isMainThread } from 'node:worker_threads'
 import Sqlite from 'better-sqlite3'
 import { PreparedSqliteDialect } from './sqliteDialect.js'
 
-const LOCK_POLL_MS = 2
+// So that a request's write nearly always comes before a thread's long work.
+const LOCK_POLL_MS = isMainThread ? 1 : 10
 const CACHE_KB = { reader: 3000, writer: 8000 }
 
 export function sqliteEngine(file, deliver) {
