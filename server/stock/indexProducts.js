@@ -1,9 +1,10 @@
 import { sql } from 'kysely'
 import { prepared } from '../db/prepared.js'
 import { outdateSections } from '../search/sections.js'
+import { mergeIndex } from './mergeIndex.js'
 import { addToIndex } from './searchIndex.js'
 
-export const PRODUCTS_PER_STEP = 500
+export const PRODUCTS_PER_STEP = 250
 
 export const indexedColumns = ['searchText', 'sortKey', 'nameKey']
 
@@ -52,5 +53,8 @@ export const unindexedProducts = {
   postgresIndex: 'products_by_text',
   isDue: hasUnindexed,
   hasWork: hasUnindexed,
-  step: (db) => db.write(indexSome),
+  async step(db) {
+    await db.write(indexSome)
+    await mergeIndex(db)
+  },
 }
