@@ -1,6 +1,6 @@
 import { barcodeKey, scanKeys } from './barcodes.js'
 import { foldText, identityKey, searchWords } from './text.js'
-import { tyreSizesIn } from './tyreSizes.js'
+import { tyreSizesIn, widthTokensIn } from './tyreSizes.js'
 
 const MAX_QUERY_LENGTH = 200
 const NAME_KEY_LENGTH = 100
@@ -22,6 +22,7 @@ export function searchKeys({ code, name, barcode }) {
       foldedName,
       foldText(barcode ?? ''),
       ...sizes.map(({ token }) => token),
+      ...[foldedCode, foldedName].flatMap(widthTokensIn),
     ].join(' '),
   }
 }
@@ -32,10 +33,13 @@ export function parseSearch(typed = '') {
   const phrase = phraseOf(text.replace(/\p{Cc}/gu, ' '))
   if (!phrase) return null
   const [size] = tyreSizesIn(phrase)
+  const words = phrase.split(' ')
+  // Else "205 55 16" would find every barcode that has those digits somewhere.
+  const width = words.includes(size?.width) ? widthTokensIn(size.width) : []
   return {
     phrase,
     ...scanKeys(text),
-    words: phrase.split(' '),
+    words: [...width, ...words],
     sizeWords: size && [
       size.token,
       ...searchWords(

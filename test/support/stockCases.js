@@ -19,6 +19,8 @@ export const awkwardProducts = [
   product('CH-1', 'Silica 50% blend'),
   product('CH-2', 'Silica 500 blend'),
   product('CH_3', 'Zinc oxide\\pellets'),
+  product('GA-1', 'Gasket 150x25x12'),
+  product('GA-2', 'Gasket', '2015025001200'),
   product('TY-1', 'Tyre 205/55R16 91V'),
   product('TY-2', 'Tyre 205/55 R16 94W'),
   product('TY-3', 'Tyre 205/55 R17'),
@@ -41,6 +43,8 @@ export const searchCases = [
     ['205/55R16', '205/55 r16', '205 55 16', '2055516', 'tyre 2055516'],
     ['TY-1', 'TY-2']
   ),
+  ['150 25 12', ['GA-1']],
+  ['gasket 150', ['GA-1', 'GA-2']],
   ['94w 205/55r16', ['TY-2']],
   ['205/55r1', ['TY-1', 'TY-2', 'TY-3']],
   ...each(['315/80r22,5', '31580225'], ['TY-4']),
