@@ -1,8 +1,13 @@
+import { range } from 'es-toolkit'
 import { found } from '#rules/errors.js'
 import {
   issueAsSeenBy,
+  issueCategories,
+  issueStatuses,
   mayReadIssue,
+  severities,
   unresolvedStatuses,
+  urgencyOf,
 } from '#rules/issues.js'
 import { may } from '#rules/permissions.js'
 import { isoTime } from '#rules/time.js'
@@ -72,19 +77,31 @@ const amongUnresolved = (db) => (query) =>
     db.selectFrom('issues').select('seq').where('urgency', '>', 0)
   )
 
+// Given every value of each column, SQLite takes the newest of each mix from one index.
+const anyKind = {
+  severity: severities,
+  status: issueStatuses,
+  category: issueCategories,
+  urgency: range(urgencyOf({ status: 'open', severity: 'critical' }) + 1),
+}
+
 export async function listIssues(
   db,
   user,
-  { limit, after, sort, status, ...filters }
+  { limit, after, sort, pressId, ...kind }
 ) {
   const reporterId = may(user, 'issues.readAll') ? undefined : user.id
-  const onlyUnresolved = status?.every((status) =>
+  const onlyUnresolved = kind.status?.every((status) =>
     unresolvedStatuses.includes(status)
   )
+  const byKindAlone =
+    !(pressId || reporterId || onlyUnresolved) && Object.keys(kind).length > 0
   const query = db
     .selectFrom('issues')
     .select('seq')
-    .$call(matching({ ...filters, 'issues.status': status, reporterId }))
+    .$call(
+      matching({ pressId, reporterId, ...(byKindAlone && anyKind), ...kind })
+    )
     .$if(Boolean(onlyUnresolved), amongUnresolved(db))
   // The page is chosen first, so that a sort over years of issues joins nothing.
   const { items: seqs, next } = await readPage(query, {
