@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit'
+import { sql } from 'kysely'
 import { found } from '#rules/errors.js'
 import {
   issueAsSeenBy,
@@ -77,7 +78,6 @@ const amongUnresolved = (db) => (query) =>
     db.selectFrom('issues').select('seq').where('urgency', '>', 0)
   )
 
-// Given every value of each column, SQLite takes the newest of each mix from one index.
 const anyKind = {
   severity: severities,
   status: issueStatuses,
@@ -85,24 +85,30 @@ const anyKind = {
   urgency: range(urgencyOf({ status: 'open', severity: 'critical' }) + 1),
 }
 
-export async function listIssues(
-  db,
-  user,
-  { limit, after, sort, pressId, ...kind }
-) {
-  const reporterId = may(user, 'issues.readAll') ? undefined : user.id
+const byKind = {
+  sqlite: sql`(select * from issues indexed by issues_by_kind)`.as('issues'),
+  postgres: 'issues',
+}
+
+// Given every value of each column, SQLite takes the first few of each mix from the index.
+const selectKind = (db, kind) =>
+  db.selectFrom(byKind[db.engine]).$call(matching({ ...anyKind, ...kind }))
+
+function selectFiltered(db, { pressId, reporterId, ...kind }) {
   const onlyUnresolved = kind.status?.every((status) =>
     unresolvedStatuses.includes(status)
   )
-  const byKindAlone =
-    !(pressId || reporterId || onlyUnresolved) && Object.keys(kind).length > 0
-  const query = db
+  const isNarrow = pressId || reporterId || onlyUnresolved
+  if (!isNarrow && Object.keys(kind).length > 0) return selectKind(db, kind)
+  return db
     .selectFrom('issues')
-    .select('seq')
-    .$call(
-      matching({ pressId, reporterId, ...(byKindAlone && anyKind), ...kind })
-    )
+    .$call(matching({ pressId, reporterId, ...kind }))
     .$if(Boolean(onlyUnresolved), amongUnresolved(db))
+}
+
+export async function listIssues(db, user, { limit, after, sort, ...filters }) {
+  const reporterId = may(user, 'issues.readAll') ? undefined : user.id
+  const query = selectFiltered(db, { reporterId, ...filters }).select('seq')
   // The page is chosen first, so that a sort over years of issues joins nothing.
   const { items: seqs, next } = await readPage(query, {
     limit,
