@@ -1,8 +1,8 @@
-import { groupBy, sumBy, uniq } from 'es-toolkit'
+import { groupBy, keyBy, sumBy, uniq } from 'es-toolkit'
 import { stillAlertedWear, wearToAlert } from '#rules/bladders.js'
 import { totalOf } from '#rules/cures.js'
-import { raiseAlert } from '../alerts/raiseAlert.js'
-import { overRows } from '../db/given.js'
+import { raiseAlerts } from '../alerts/raiseAlert.js'
+import { overRows, overTexts, updateRows } from '../db/given.js'
 import { announcePresses } from '../presses/grid.js'
 import { addToOutput } from './addToOutput.js'
 import { appendToLedger } from './appendToLedger.js'
@@ -27,27 +27,39 @@ const adderTo = (table, column, key, keyType) => (trx, credits) =>
 const addToStints = adderTo('bladderStints', 'cures', 'seq', 'bigint')
 const addToBladders = adderTo('bladders', 'cureCount', 'id', 'text')
 
-const noteAlerted = (trx, id, alertedWear) =>
-  trx
-    .updateTable('bladders')
-    .set({ alertedWear })
-    .where('id', '=', id)
-    .execute()
+const noteAlerted = (trx, rows) =>
+  updateRows(trx, 'bladders', { alertedWear: 'text' }, rows)
 
-async function alertOfWear(trx, bladder, wear) {
-  const { id, code: bladderCode, cureCount, cureLimit } = bladder
-  const { pressId, ...press } = await trx
-    .selectFrom('presses')
-    .select(['id as pressId', 'code as pressCode', 'line'])
-    .where('installedBladderId', '=', id)
-    .executeTakeFirstOrThrow()
-  await noteAlerted(trx, id, wear)
-  await raiseAlert(trx, 'bladder_due', {
-    refId: pressId,
-    params: { wear, bladderCode, ...press, cureCount, cureLimit },
-  })
+// Each of `bladders` has the `alertedWear` to tell of.
+async function alertOfWear(trx, bladders) {
+  const presses = await overTexts(
+    trx,
+    bladders.map(({ id }) => id),
+    (ids) =>
+      trx
+        .selectFrom('presses')
+        .select(['id', 'code', 'line', 'installedBladderId'])
+        .where('installedBladderId', 'in', ids)
+  )
+  const pressOf = keyBy(presses, (press) => press.installedBladderId)
+  const events = bladders.map(
+    ({ id, code, alertedWear, cureCount, cureLimit }) => ({
+      refId: pressOf[id].id,
+      params: {
+        wear: alertedWear,
+        bladderCode: code,
+        pressCode: pressOf[id].code,
+        line: pressOf[id].line,
+        cureCount,
+        cureLimit,
+      },
+    })
+  )
+  await noteAlerted(trx, bladders)
+  await raiseAlerts(trx, 'bladder_due', events)
 }
 
+// Gives the wear to alert of, if any.
 async function reviewBladder(trx, bladder, { count }) {
   const { id } = bladder
   // An admin's correction had already taken off the cures that now leave.
@@ -58,9 +70,8 @@ async function reviewBladder(trx, bladder, { count }) {
   }
   const told = stillAlertedWear(bladder)
   if (count < 0 && told !== bladder.alertedWear)
-    await noteAlerted(trx, id, told)
-  const wear = bladder.state === 'installed' && wearToAlert(bladder, count)
-  if (wear) await alertOfWear(trx, bladder, wear)
+    await noteAlerted(trx, [{ id, alertedWear: told }])
+  return bladder.state === 'installed' && wearToAlert(bladder, count)
 }
 
 async function creditBladders(trx, postings) {
@@ -74,8 +85,16 @@ async function creditBladders(trx, postings) {
     credits.map(({ bladderId, count }) => ({ key: bladderId, count }))
   )
   const creditsOf = groupBy(credits, ({ bladderId }) => bladderId)
-  for (const bladder of bladders)
-    await reviewBladder(trx, bladder, totalOf(creditsOf[bladder.id]))
+  const worn = []
+  for (const bladder of bladders) {
+    const wear = await reviewBladder(
+      trx,
+      bladder,
+      totalOf(creditsOf[bladder.id])
+    )
+    if (wear) worn.push({ ...bladder, alertedWear: wear })
+  }
+  await alertOfWear(trx, worn)
 }
 
 // The one way in for a press's cures: it keeps the ledger, the bladders' counts
