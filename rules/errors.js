@@ -17,9 +17,10 @@ const statuses = {
   too_many_requests: 429,
   too_many_streams: 429,
   server_error: 500,
+  // Not 503, after which a phone holds back its whole outbox.
+  saving_paused: 500,
+  still_saving: 500,
   database_unavailable: 503,
-  saving_paused: 503,
-  still_saving: 503,
   storage_full: 507,
 }
 

@@ -4,6 +4,7 @@ import { writeTo } from '../bulk/subjects.js'
 import { mailCode } from './oneTimeCodes.js'
 import { setPassword } from './passwords.js'
 import { findUser } from './records.js'
+import { refuseFormerAdmin } from './refuseFormerAdmin.js'
 import { insertUser, updateUser } from './saveUser.js'
 import { hashPassword } from './secrets.js'
 
@@ -14,7 +15,8 @@ export async function registerUser(
   { password, ...input }
 ) {
   const passwordHash = password && (await hashPassword(password))
-  return writeTo(db, 'user', async (trx) => {
+  return writeTo(db, 'users', async (trx) => {
+    await refuseFormerAdmin(trx, admin)
     const user = await insertUser(trx, admin, input)
     if (passwordHash) {
       await setPassword(trx, user, passwordHash, { isStarting: true })
@@ -27,7 +29,8 @@ export async function registerUser(
 
 export async function changeUser(db, admin, id, { password, ...changes }) {
   const passwordHash = password && (await hashPassword(password))
-  return writeTo(db, 'user', async (trx) => {
+  return writeTo(db, 'users', async (trx) => {
+    await refuseFormerAdmin(trx, admin)
     const before = found(await findUser(trx, id))
     const user = await updateUser(trx, admin, before, changes)
     if (!passwordHash) return user

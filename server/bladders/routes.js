@@ -111,7 +111,7 @@ export default async function bladderRoutes(app, { db }) {
     handler: async ({ user, body }, reply) =>
       created(
         reply,
-        await writeTo(db, 'bladder', (trx) => insertBladder(trx, user, body))
+        await writeTo(db, 'bladders', (trx) => insertBladder(trx, user, body))
       ),
   })
 
@@ -128,7 +128,7 @@ export default async function bladderRoutes(app, { db }) {
       response: { 200: bladderRecordSchema },
     },
     handler: ({ user, params, body }) =>
-      writeTo(db, 'bladder', (trx) =>
+      writeTo(db, 'bladders', (trx) =>
         updateBladder(trx, user, params.id, body)
       ),
   })
@@ -143,7 +143,7 @@ export default async function bladderRoutes(app, { db }) {
     handler: async ({ user, body }, reply) =>
       created(
         reply,
-        await writeTo(db, 'bladder', (trx) => registerBatch(trx, user, body))
+        await writeTo(db, 'bladders', (trx) => registerBatch(trx, user, body))
       ),
   })
 

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '#rules/time.js'
 import { runRecurring } from '../tasks/recurring.js'
-import { runTask } from '../tasks/runTask.js'
+import { runLoneTask } from '../tasks/runTask.js'
 import { deleteUnaccepted, saveStoredParts } from './storedParts.js'
 
 const STALLED_AFTER = 5 * SECOND
@@ -30,7 +30,7 @@ export async function resumeWrites(app, { db }) {
     const writes = await db.selectFrom('acceptedWrites').selectAll().execute()
     for (const { id, advancedAt } of writes) {
       if (hasStarted && advancedAt > Date.now() - STALLED_AFTER) continue
-      await runTask(db, import.meta.url, id).catch((error) =>
+      await runLoneTask(db, import.meta.url, id).catch((error) =>
         app.log.error(error)
       )
     }

@@ -8,8 +8,8 @@ const outdated = new Error('The plan is out of date.')
 // and again if `markOf(db)` shows that what it relied on has changed meanwhile.
 export async function writeAsPlanned(db, { subject, markOf, plan }) {
   for (let tried = 0; tried < TRIES; tried++) {
-    await untilSaved(db, subject)
     const mark = await markOf(db)
+    await untilSaved(db, subject)
     const bulk = await plan(db)
     async function accept(trx) {
       if ((await markOf(trx)) !== mark) throw outdated

@@ -13,12 +13,13 @@ import {
 import { writeTo } from './subjects.js'
 
 const MOST_WEIGHT_AT_ONCE = 1.25
-const AMPLE_BYTES = 2 ** 30
+// Several times what one takes, with its indexes and its share of the log.
+const AMPLE_BYTES_PER_PART = 2 * 2 ** 20
 
-async function isShortOfRoom({ engine, location }) {
+async function isShortOfRoom({ engine, location }, parts) {
   if (engine !== 'sqlite' || location === ':memory:') return false
   const { bavail, bsize } = await statfs(location)
-  return bavail * bsize < AMPLE_BYTES
+  return bavail * bsize < parts.length * AMPLE_BYTES_PER_PART
 }
 
 export async function saveAtOnce(trx, { parts, accept, onSaved = noop }) {
@@ -48,7 +49,7 @@ export async function writeBulk(db, bulk) {
   const isSmall =
     sumBy(bulk.parts, (part) => part.weight) <= MOST_WEIGHT_AT_ONCE
   // A disk that fills up must refuse the whole, and not stop it half way.
-  if (isSmall || (await isShortOfRoom(db)))
+  if (isSmall || (await isShortOfRoom(db, bulk.parts)))
     return writeTo(db, bulk.subject, (trx) => saveAtOnce(trx, bulk))
 
   const id = newId()

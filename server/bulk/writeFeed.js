@@ -1,12 +1,20 @@
 import { sumBy } from 'es-toolkit'
-import { writeBulk } from './writeBulk.js'
+import { FEW_ROWS } from '../tasks/runTask.js'
+import { saveAtOnce, writeBulk } from './writeBulk.js'
 
-// For savers that give their number of repeats. Any of `items` that is in no part is one too.
-export async function writeFeed(db, items, parts) {
-  let created = sumBy(parts, ({ rows }) => rows.length)
-  await writeBulk(db, {
-    parts,
-    onSaved: (_place, repeats) => (created -= repeats),
-  })
-  return { created, repeated: items.length - created }
+// `plan(db)` gives the parts for those of `items` that are new. Their saver gives
+// the number that another batch has brought meanwhile.
+export function writeFeed(db, items, plan) {
+  async function planAnd(save, db) {
+    const parts = await plan(db)
+    let created = sumBy(parts, ({ rows }) => rows.length)
+    await save(db, {
+      parts,
+      onSaved: (_place, repeats) => (created -= repeats),
+    })
+    return { created, repeated: items.length - created }
+  }
+  return items.length > FEW_ROWS
+    ? planAnd(writeBulk, db)
+    : db.write((trx) => planAnd(saveAtOnce, trx))
 }

@@ -17,15 +17,17 @@ async function isLarge(db, { id, since, step }) {
 }
 
 export default async function answer(db, { id, since, user, step }) {
-  await (step ? advanceCount(db, user, { id, ...step }) : untilSaved(db, id))
   if (since !== undefined) return toJson(await readChanges(db, id, since))
+  if (step) await advanceCount(db, user, { id, ...step })
   const read = step && !step.withLines ? readSession : readCount
   return toJson(await read(db, id))
 }
 
 // For the requests whose work grows with the count: reading it, reading what
 // changed `since` a revision, or a `step` by `user`. Gives the answer as JSON.
-export const answerWholeCount = async (db, request) =>
-  (await isLarge(db, request))
+export async function answerWholeCount(db, request) {
+  await untilSaved(db, request.id)
+  return (await isLarge(db, request))
     ? runTask(db, import.meta.url, request)
     : answer(db, request)
+}

@@ -1,6 +1,6 @@
 import { writeFeed } from '../bulk/writeFeed.js'
-import { checkedEntries, entryParts } from './recordCures.js'
+import { cureParts } from './recordCures.js'
 
-export default async function feedCures(db, items) {
-  return writeFeed(db, items, entryParts(await checkedEntries(db, items)))
+export default function feedCures(db, items) {
+  return writeFeed(db, items, (db) => cureParts(db, items))
 }

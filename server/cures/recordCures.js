@@ -21,8 +21,7 @@ const pressesWith = (db, column, values) =>
       .where(column, 'in', wanted)
   )
 
-// Turns `{ clientId?, pressCode, at, count, defects? }` items into entries, or refuses them all.
-export async function checkedEntries(db, items) {
+async function checkedEntries(db, items) {
   const keyOf = memoize(identityKey)
   const keys = items.map(({ pressCode }) => keyOf(pressCode))
   const presses = await pressesWith(db, 'codeKey', keys)
@@ -39,18 +38,14 @@ export async function checkedEntries(db, items) {
   })
 }
 
-// Press by press, so that the phones hear of each only a few times.
-export const entryParts = (entries) =>
-  partsOf('cures', sortBy(entries, ['pressId', 'at']), {}, ENTRIES_PER_PART)
-
 // An entry with no clientId repeats any entry of its press and time. Once stored,
 // it is repeated by a numbered one of the same count, as when a controller catches up.
-async function withoutRepeats(trx, entries) {
+async function withoutRepeats(db, entries) {
   const seen = new Set()
   const identityOf = (entry) => `${momentOf(entry)} ${entry.clientId ?? ''}`
   const see = (entry) => seen.add(momentOf(entry)).add(identityOf(entry))
   const unnumberedCounts = new Map()
-  for (const stored of await ledgerRowsAt(trx, entries, ['entry'])) {
+  for (const stored of await ledgerRowsAt(db, entries, ['entry'])) {
     see(stored)
     if (!stored.clientId) unnumberedCounts.set(momentOf(stored), stored.count)
   }
@@ -61,6 +56,18 @@ async function withoutRepeats(trx, entries) {
     see(entry)
     return !isRepeat
   })
+}
+
+// The parts that record `{ clientId?, pressCode, at, count, defects? }` items. They
+// go press by press, so that the phones hear of each only a few times.
+export async function cureParts(db, items) {
+  const entries = sortBy(await checkedEntries(db, items), ['pressId', 'at'])
+  return partsOf(
+    'cures',
+    await withoutRepeats(db, entries),
+    {},
+    ENTRIES_PER_PART
+  )
 }
 
 // Pairs each range with the entries in it, in one pass: both are in time order.
@@ -89,7 +96,7 @@ function postingsOf(entries, periods, spans) {
   return [...entries, ...offsets]
 }
 
-async function postEntries(trx, entries) {
+async function postFresh(trx, entries) {
   const byPress = groupBy(entries, ({ pressId }) => pressId)
   const pressIds = Object.keys(byPress)
   const range = { from: entries[0].at, to: entries.at(-1).at + 1 }
@@ -113,7 +120,7 @@ export async function recordEntries(trx, checked) {
     .map((entry) => ({ kind: 'entry', stint: null, bladderId: null, ...entry }))
     .sort((a, b) => a.at - b.at)
   const entries = await withoutRepeats(trx, sent)
-  if (entries.length > 0) await postEntries(trx, entries)
+  if (entries.length > 0) await postFresh(trx, entries)
   return sent.length - entries.length
 }
 

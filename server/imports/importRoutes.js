@@ -6,9 +6,11 @@ import {
   importResultSchema,
 } from '#rules/schemas/imports.js'
 import { invalidFields, validate } from '#rules/validation.js'
+import { untilSaved } from '../bulk/subjects.js'
 import { readUpload } from '../http/upload.js'
 import { createGauge, sendProgress } from './progress.js'
 import { runFileTask } from './runFileTask.js'
+import { subjectOf } from './subjectOf.js'
 
 const importTask = new URL('./importFile.js', import.meta.url)
 const previewTask = new URL('./previewFile.js', import.meta.url)
@@ -29,6 +31,7 @@ export default async function importRoutes(app, { db, settings }) {
         const inForm = validate(optionsSchema, fields)
         if (inForm.fields) throw invalidFields(inForm.fields)
         const options = { ...inForm.value, ...request.query }
+        await untilSaved(db, subjectOf(kind))
         const gauge = createGauge()
         const work = runFileTask(db, task, {
           ...file,

@@ -77,7 +77,7 @@ export default async function pressRoutes(app, { db }) {
     handler: async ({ user, body }, reply) =>
       created(
         reply,
-        await writeTo(db, 'press', (trx) => insertPress(trx, user, body))
+        await writeTo(db, 'presses', (trx) => insertPress(trx, user, body))
       ),
   })
 
@@ -89,7 +89,7 @@ export default async function pressRoutes(app, { db }) {
       response: { 200: pressSchema },
     },
     handler: ({ user, params, body }) =>
-      writeTo(db, 'press', (trx) => updatePress(trx, user, params.id, body)),
+      writeTo(db, 'presses', (trx) => updatePress(trx, user, params.id, body)),
   })
 
   app.put('/presses/:id', {

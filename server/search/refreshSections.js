@@ -1,3 +1,4 @@
+import { writeBriefly } from '../db/shortWrites.js'
 import { lists } from './lists.js'
 import { indexSection } from './sectionIndex.js'
 import {
@@ -9,7 +10,6 @@ import {
 } from './sections.js'
 
 const USUAL_ROWS = 400
-const SECTIONS_PER_STEP = 3
 // A search reads so few as they are, which costs less than a thread to refresh them.
 const MOST_LEFT_STALE = 5
 
@@ -40,12 +40,10 @@ async function refresh(trx, { seq: former, ...section }) {
 
 const anyStale = (db) => selectStale(db).selectAll().limit(1).executeTakeFirst()
 
-async function refreshSome(trx) {
-  for (let done = 0; done < SECTIONS_PER_STEP; done++) {
-    const section = await anyStale(trx)
-    if (!section) return
-    await refresh(trx, section)
-  }
+async function refreshOne(trx) {
+  const section = await anyStale(trx)
+  if (section) await refresh(trx, section)
+  return Boolean(section)
 }
 
 async function isDue(db) {
@@ -62,5 +60,5 @@ export const staleSections = {
   postgresIndex: 'sections_by_text',
   isDue,
   hasWork: anyStale,
-  step: (db) => db.write(refreshSome),
+  step: (db) => writeBriefly(db, refreshOne),
 }

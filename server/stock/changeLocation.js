@@ -7,7 +7,7 @@ import { resendParts } from './resendProducts.js'
 export default async function change(db, { user, id, changes }) {
   let location
   await writeBulk(db, {
-    subject: 'location',
+    subject: 'locations',
     parts: await resendParts(db, [id]),
     async accept(trx) {
       location = await updateLocation(trx, user, id, changes)
@@ -18,7 +18,7 @@ export default async function change(db, { user, id, changes }) {
 
 // A change reaches every product that is kept there.
 export async function changeLocation(db, request) {
-  await untilSaved(db, 'location')
+  await untilSaved(db, 'locations')
   return (await keepsMoreThan(db, request.id, FEW_ROWS))
     ? runTask(db, import.meta.url, request)
     : change(db, request)

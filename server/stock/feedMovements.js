@@ -40,13 +40,21 @@ async function toMovements(db, items) {
   })
 }
 
-export default async function feedMovements(db, items) {
-  const movements = await withoutRepeats(db, await toMovements(db, items))
-  const { bookOf } = await openBooks(db, movements)
-  for (const movement of movements) {
+async function movementParts(db, movements) {
+  const fresh = await withoutRepeats(db, movements)
+  const { bookOf } = await openBooks(db, fresh)
+  for (const movement of fresh) {
     const book = bookOf(movement)
+    const before = book.qty
     enter(book, movement)
-    refuseOverflow(book.qty, movement.productCode, movement.locationCode)
+    // Two large batches at once can pass the limit, and the way back must stay open.
+    if (Math.abs(book.qty) > Math.abs(before))
+      refuseOverflow(book.qty, movement.productCode, movement.locationCode)
   }
-  return writeFeed(db, items, entryParts('movements', movements))
+  return entryParts('movements', fresh)
+}
+
+export default async function feedMovements(db, items) {
+  const movements = await toMovements(db, items)
+  return writeFeed(db, items, (db) => movementParts(db, movements))
 }

@@ -41,7 +41,7 @@ export default async function locationRoutes(app, { db }) {
     handler: async ({ user, body }, reply) =>
       created(
         reply,
-        await writeTo(db, 'location', (trx) => insertLocation(trx, user, body))
+        await writeTo(db, 'locations', (trx) => insertLocation(trx, user, body))
       ),
   })
 

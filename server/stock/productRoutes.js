@@ -60,7 +60,7 @@ export default async function productRoutes(app, { db }) {
     handler: async ({ user, body }, reply) =>
       created(
         reply,
-        await writeTo(db, 'product', (trx) => insertProduct(trx, user, body))
+        await writeTo(db, 'products', (trx) => insertProduct(trx, user, body))
       ),
   })
 
@@ -72,7 +72,7 @@ export default async function productRoutes(app, { db }) {
       response: { 200: productDetailSchema },
     },
     handler: ({ user, params, body }) =>
-      writeTo(db, 'product', (trx) =>
+      writeTo(db, 'products', (trx) =>
         updateProduct(trx, user, params.id, body)
       ),
   })

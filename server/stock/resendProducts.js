@@ -17,7 +17,7 @@ export async function resendParts(db, locationIds) {
   const productIds = uniq(levels.map(({ productId }) => productId)).sort()
   return [
     // These may have come there since.
-    ...partsOf('productsChanged', [version]),
+    ...partsOf('productsChanged', [version], { locationIds }),
     ...partsOf('productsToResend', productIds),
   ]
 }
@@ -38,14 +38,18 @@ export async function resendProducts(trx, productIds) {
   await summariseProducts(trx, productIds)
 }
 
-export async function resendChanged(trx, [version]) {
-  const changed = await trx
+export async function resendChanged(trx, [version], { locationIds }) {
+  const wanted = new Set(locationIds)
+  const levels = await trx
     .selectFrom('products')
-    .select('id')
+    .crossJoin('stockLevels')
+    .select(['productId', 'locationId'])
     .where('version', '>', version)
+    .whereRef('productId', '=', 'products.id')
     .execute()
+  const there = levels.filter(({ locationId }) => wanted.has(locationId))
   await resendProducts(
     trx,
-    changed.map(({ id }) => id)
+    there.map(({ productId }) => productId)
   )
 }

@@ -24,6 +24,7 @@ export default {
       created: 'Registered',
       changed: 'Changed',
       password_set: 'Starting password given',
+      not_installed: 'Not installed by the import',
       revoked: 'Revoked',
       corrected: 'Count corrected',
       scrapped: 'Scrapped',

@@ -5,7 +5,7 @@ export default {
     saving_paused:
       'This was accepted, but a fault on the plant server paused its saving. The rest is saved as soon as the fault is cleared. Tell the information department.',
     still_saving:
-      'An earlier import or count is not saved to its end yet, so this must wait. Tell the information department.',
+      'An earlier import or count is still being saved. Try again in a moment. If this goes on, tell the information department.',
     storage_full:
       "The plant server's disk is full, so this was not saved. Tell the information department.",
   },

@@ -15,6 +15,10 @@ export async function up(db) {
       id ${key} primary key,
       subject ${key},
       "advancedAt" bigint not null
+    )`,
+    `create table "subjectWrites" (
+      subject ${key} primary key,
+      count bigint not null
     )`
   )
 }

@@ -77,7 +77,12 @@ export default async function planBladders(db, records, job) {
   }
   const toParts = () => [
     ...partsOf('bladders', [...updated, ...created], { admin }),
-    ...partsOf('installs', installs, { admin }, INSTALLS_PER_PART),
+    ...partsOf(
+      'installs',
+      installs,
+      { admin, at: Date.now() },
+      INSTALLS_PER_PART
+    ),
   ]
   return { created, updated, accept, toParts }
 }

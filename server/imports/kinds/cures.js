@@ -5,7 +5,7 @@ import { cureEntryInput } from '#rules/schemas/cures.js'
 import { isoTime } from '#rules/time.js'
 import { findOverlaps } from '../../cures/findOverlaps.js'
 import { ledgerRowsAt, momentOf } from '../../cures/ledgerRowsAt.js'
-import { checkedEntries, entryParts } from '../../cures/recordCures.js'
+import { cureParts } from '../../cures/recordCures.js'
 import { entryNumberOf, outputKinds } from '../exports/cureRows.js'
 import { aftersOf, valuesIn } from '../planning/compareRecords.js'
 import { reportingUnknown } from '../planning/lookUp.js'
@@ -85,7 +85,6 @@ export default async function planCures(db, records, job) {
     : fresh
   const counts = rows.size > 0 && { overlapping: rows.size }
 
-  const toParts = async () =>
-    entryParts(await checkedEntries(db, aftersOf(created)))
+  const toParts = () => cureParts(db, aftersOf(created))
   return { created, updated: [], counts, notes: { overlaps }, toParts }
 }

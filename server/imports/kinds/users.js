@@ -5,6 +5,7 @@ import { newUserInput } from '#rules/schemas/accounts.js'
 import { code } from '#rules/schemas/fields.js'
 import { identityKey } from '#rules/text.js'
 import { toUser } from '../../accounts/records.js'
+import { refuseFormerAdmin } from '../../accounts/refuseFormerAdmin.js'
 import { partsOf } from '../../bulk/parts.js'
 import { overTexts } from '../../db/given.js'
 import { newId } from '../../db/ids.js'
@@ -79,5 +80,6 @@ export default async function planUsers(db, records, job) {
     }),
   ]
   const notes = settings.smtpUrl ? { invitations: waitingIds.length } : {}
-  return { created, updated, notes, toParts }
+  const accept = (trx) => refuseFormerAdmin(trx, job.admin)
+  return { created, updated, notes, accept, toParts }
 }

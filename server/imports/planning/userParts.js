@@ -19,8 +19,11 @@ function withSupervisors(stored, changes) {
   })
 }
 
+const changesAccess = ({ before, after }) =>
+  before && (before.role !== after.role || before.active !== after.active)
+
 // The first part holds the supervisors, who may refer to each other, and the
-// admins, so that the plant is never without one.
+// admins, so that the plant is never without one. Changes of access come next.
 export function userParts(admin, stored, asked) {
   const changes = withSupervisors(stored, asked)
   const supervisorIds = new Set(changes.map(({ after }) => after.supervisorId))
@@ -28,7 +31,7 @@ export function userParts(admin, stored, asked) {
     changes,
     ({ after }) => after.role === 'admin' || supervisorIds.has(after.id)
   )
-  const inOrder = [...first, ...others]
+  const inOrder = [...first, ...partition(others, changesAccess).flat()]
   const size = Math.max(first.length, USERS_PER_PART)
   return [
     ...partsOf('users', inOrder.slice(0, size), { admin }, size),
