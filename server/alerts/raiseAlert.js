@@ -1,9 +1,13 @@
 import { memoize } from 'es-toolkit'
 import { alertReaders, alertTypes } from '#rules/alerts.js'
+import { partsOf } from '../bulk/parts.js'
+import { saveAfterCommit } from '../bulk/saveAfterCommit.js'
 import { newId } from '../db/ids.js'
 import { insertRows } from '../db/insertRows.js'
 import { prepared, preparedInsert } from '../db/prepared.js'
 import { startTimers } from './startTimers.js'
+
+const ALERTS_PER_WRITE = 500
 
 const activeUsersBy = (column) =>
   prepared((db, slot) =>
@@ -38,10 +42,16 @@ function readerFinder(trx, type) {
 }
 
 // Each event is `{ refId, params, actorId?, readerId?, at? }`. Call it in the
-// transaction of the change that it tells of. Gives the new alerts' ids.
+// transaction of the change that it tells of. For one event, it gives the alerts' ids.
 export async function raiseAlerts(trx, type, events) {
   if (events.length === 0) return []
   const readersOf = readerFinder(trx, type)
+  const atOnce = Math.ceil(
+    ALERTS_PER_WRITE / (await readersOf(events[0])).length
+  )
+  if (events.length > atOnce)
+    return saveAfterCommit(trx, partsOf('alerts', events, { type }, atOnce))
+
   const rows = []
   for (const event of events) {
     const alert = {

@@ -10,7 +10,7 @@ import { importerOf } from '#test/imports.js'
 import { newKey, openPlant, savePressEdit } from '#test/plant.js'
 import { openStore } from '#test/stock.js'
 import { changeUser } from '../accounts/manageUsers.js'
-import { saveStoredParts } from './storedParts.js'
+import saveStoredParts from './saveStoredParts.js'
 import { countWritesTo } from './subjects.js'
 
 async function resume(db, clearFault) {

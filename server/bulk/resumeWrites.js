@@ -1,12 +1,12 @@
 import { MINUTE, SECOND } from '#rules/time.js'
 import { runRecurring } from '../tasks/recurring.js'
 import { runLoneTask } from '../tasks/runTask.js'
-import { deleteUnaccepted, saveStoredParts } from './storedParts.js'
+import { deleteUnaccepted } from './storedParts.js'
 
 const STALLED_AFTER = 5 * SECOND
 const ABANDONED_AFTER = 10 * MINUTE
 
-export default saveStoredParts
+const savingTask = new URL('./saveStoredParts.js', import.meta.url)
 
 async function dropAbandonedParts(db) {
   const isOld = ['storedAt', '<', Date.now() - ABANDONED_AFTER]
@@ -30,7 +30,7 @@ export async function resumeWrites(app, { db }) {
     const writes = await db.selectFrom('acceptedWrites').selectAll().execute()
     for (const { id, advancedAt } of writes) {
       if (hasStarted && advancedAt > Date.now() - STALLED_AFTER) continue
-      await runLoneTask(db, import.meta.url, id).catch((error) =>
+      await runLoneTask(db, savingTask, id).catch((error) =>
         app.log.error(error)
       )
     }

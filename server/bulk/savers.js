@@ -1,3 +1,4 @@
+import { raiseAlerts } from '../alerts/raiseAlert.js'
 import { recordAction } from '../audit/recordChange.js'
 import { settleLines } from '../counts/settleLines.js'
 import { recordEntries } from '../cures/recordCures.js'
@@ -26,6 +27,7 @@ const savers = {
   movements: postNewMovements,
   cures: recordEntries,
   countLines: settleLines,
+  alerts: (trx, events, { type }) => raiseAlerts(trx, type, events),
   audit: (trx, [entry], { admin }) => recordAction(trx, admin, entry),
 }
 

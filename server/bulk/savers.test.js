@@ -135,6 +135,26 @@ onEachEngine('work of several parts', (engine) => {
     assert.deepEqual(await levelsIn(db), range(51, 51 + ROWS))
   })
 
+  it('gives each reader every one of a great many alerts before it answers', async (t) => {
+    const { db, manager, addUser, location, aMovement, feed } = await openStore(
+      t,
+      engine
+    )
+    const readers = [manager]
+    while (readers.length < 7) readers.push(await addUser('manager'))
+    const ids = await stockParts(db, location.id, 160)
+    await db.write((trx) =>
+      trx.updateTable('products').set({ minLevel: 1000 }).execute()
+    )
+    await feed(
+      ...ids.map((_id, at) => aMovement(-50, { productCode: `PART-${at + 1}` }))
+    )
+    for (const reader of readers) {
+      const { items } = await reader.ok.get('/alerts?limit=500')
+      assert.deepEqual(items.map(({ refId }) => refId).sort(), ids.toSorted())
+    }
+  })
+
   it('posts every line of a count, against the level before it', async (t) => {
     const plant = await openPlant(t, engine)
     const supervisor = await plant.addUser('supervisor')

@@ -1,8 +1,6 @@
 import assert from 'node:assert'
-import { noop } from 'es-toolkit'
-import { prepared, preparedInsert } from '../db/prepared.js'
+import { preparedInsert } from '../db/prepared.js'
 import { inShortWrites } from '../db/shortWrites.js'
-import { savePart } from './savers.js'
 
 const insertPart = preparedInsert('bulkParts', [
   'writeId',
@@ -11,33 +9,21 @@ const insertPart = preparedInsert('bulkParts', [
   'part',
 ])
 
-const partsIn = (db, id) => db.selectFrom('bulkParts').where('writeId', '=', id)
+export const partsIn = (db, id) =>
+  db.selectFrom('bulkParts').where('writeId', '=', id)
 
-const takeNextPart = prepared((db, slot) =>
-  db
-    .deleteFrom('bulkParts')
-    .where('writeId', '=', slot('id'))
-    .where(
-      'place',
-      '=',
-      partsIn(db, slot('id')).select('place').orderBy('place').limit(1)
-    )
-    .returning(['place', 'part'])
-)
+export const storePart = (trx, writeId, parts, place) =>
+  insertPart(trx, {
+    writeId,
+    place,
+    storedAt: Date.now(),
+    part: JSON.stringify(parts[place]),
+  })
 
-const noteAdvance = prepared((db, slot) =>
-  db
-    .updateTable('acceptedWrites')
-    .set({ advancedAt: slot('now') })
-    .where('id', '=', slot('id'))
-)
-
-export function storeParts(db, writeId, parts) {
-  const storedAt = Date.now()
+export function storeParts(db, id, parts) {
   let place = 0
   return inShortWrites(db, async (trx) => {
-    const part = JSON.stringify(parts[place])
-    await insertPart(trx, { writeId, place, storedAt, part })
+    await storePart(trx, id, parts, place)
     return ++place < parts.length
   })
 }
@@ -56,16 +42,3 @@ export const deleteUnaccepted = (trx) =>
   trx
     .deleteFrom('bulkParts')
     .where('writeId', 'not in', trx.selectFrom('acceptedWrites').select('id'))
-
-// Saves the parts that are left, in order. Any number of servers may do so at once.
-export const saveStoredParts = (db, id, onSaved = noop) =>
-  inShortWrites(db, async (trx) => {
-    const [next] = await takeNextPart(trx, { id })
-    if (next) {
-      onSaved(next.place, await savePart(trx, JSON.parse(next.part)))
-      await noteAdvance(trx, { id, now: Date.now() })
-    } else {
-      await trx.deleteFrom('acceptedWrites').where('id', '=', id).execute()
-    }
-    return Boolean(next)
-  })

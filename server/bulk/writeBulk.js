@@ -3,13 +3,9 @@
 import { statfs } from 'node:fs/promises'
 import { noop, sumBy } from 'es-toolkit'
 import { newId } from '../db/ids.js'
+import saveStoredParts from './saveStoredParts.js'
 import { savePart } from './savers.js'
-import {
-  acceptParts,
-  deleteUnaccepted,
-  saveStoredParts,
-  storeParts,
-} from './storedParts.js'
+import { acceptParts, deleteUnaccepted, storeParts } from './storedParts.js'
 import { writeTo } from './subjects.js'
 
 const MOST_WEIGHT_AT_ONCE = 1.25

@@ -7,11 +7,12 @@ import {
   sheetSchema,
 } from '#rules/schemas/cures.js'
 import { overAllPresses } from '../presses/overAllPresses.js'
-import { runBatch } from '../tasks/runTask.js'
+import { runBatch, runTask } from '../tasks/runTask.js'
 
 const sheetTask = new URL('./answerSheet.js', import.meta.url)
 const feedTask = new URL('./feedCures.js', import.meta.url)
 
+const FEW_TOTALS = 50
 // Room for a full batch with long clientIds.
 const bodyLimit = 4 * 2 ** 20
 
@@ -50,7 +51,9 @@ export default async function cureRoutes(app, { db }) {
       body: sheetInput,
       response: { 200: savedSheetSchema },
     },
-    handler: ({ user, params, body }) =>
-      overAllPresses(db, sheetTask, { params, user, body }),
+    handler({ user, params, body }) {
+      const run = body.items.length > FEW_TOTALS ? runTask : overAllPresses
+      return run(db, sheetTask, { params, user, body })
+    },
   })
 }

@@ -21,8 +21,15 @@ class Database extends Kysely {
   // Runs `work(trx)` all or nothing. Other writes wait for it, so do slow work
   // first, and never call `write` inside it. After the commit, each
   // `trx.signal(topic, ids)` is emitted by `signals` in every server process.
-  write(work) {
-    return this.#writes.add(work)
+  // Then each `trx.followWith(db => …)` runs, before the result is given.
+  async write(work) {
+    const followUps = []
+    const result = await this.#writes.add((trx) => {
+      trx.followWith = (followUp) => followUps.push(followUp)
+      return work(trx)
+    })
+    for (const followUp of followUps) await followUp(this)
+    return result
   }
 
   // Starts hearing other processes. The topic "missed" follows a gap in that.

@@ -1,3 +1,4 @@
+import { isMainThread } from 'node:worker_threads'
 import { once } from 'es-toolkit'
 import { Refusal } from '#rules/errors.js'
 import { SECOND } from '#rules/time.js'
@@ -27,7 +28,8 @@ export const runHere = async (db, url, input) =>
 // another thread, so that long work holds up no request.
 export async function runTask(db, url, input, ownPool) {
   // No other thread can open a database that lives in this one's memory.
-  if (db.location === ':memory:') return runHere(db, url, input)
+  if (db.location === ':memory:' || !isMainThread)
+    return runHere(db, url, input)
 
   const pool = ownPool ?? (await sharedPool())
   const task = { location: db.location, url: String(url), input }
