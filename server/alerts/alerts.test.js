@@ -75,6 +75,13 @@ onEachEngine('alerts', (engine) => {
     assert.equal((await supervisor.ok.post(`/alerts/${id}/read`)).read, true)
   })
 
+  it('marks hundreds of alerts read at once', async (t) => {
+    const { supervisor, report } = await setUp(t)
+    await Promise.all(Array.from({ length: 210 }, () => report()))
+    await supervisor.ok.post('/alerts/read')
+    assert.deepEqual(await supervisor.ok.get('/alerts/unread'), { seqs: [] })
+  })
+
   it('says who dealt with an issue, a worn bladder, a count and each stop of a press', async (t) => {
     const {
       as,

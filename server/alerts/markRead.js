@@ -1,20 +1,27 @@
 import { found } from '#rules/errors.js'
 import { matching } from '../db/filters.js'
-import { selectAlerts, toHandledAlerts, visibleTo } from './records.js'
+import {
+  inTypeIndex,
+  selectAlerts,
+  toHandledAlerts,
+  visibleTo,
+} from './records.js'
 
-// Marks the user's alerts with this `id` or `refId`, those `upTo` a seq, or all of them.
-export async function markAlertsRead(trx, userId, { upTo, ...columns }) {
-  await trx
+function markRead(trx, userId, columns) {
+  trx.signal('alertsRead', [userId])
+  return trx
     .updateTable('alerts')
     .set({ read: 1 })
-    .$call(matching({ ...columns, userId, read: false }))
-    .$if(upTo !== undefined, (query) => query.where('seq', '<=', upTo))
-    .execute()
-  trx.signal('alertsRead', [userId])
+    .$call(matching({ userId, read: false, ...columns }))
 }
 
+export const markLeaveAlertRead = (trx, userId, refId) =>
+  markRead(trx, userId, { type: 'leave_message', refId })
+    .where(inTypeIndex)
+    .execute()
+
 export async function markAlertRead(trx, user, id) {
-  await markAlertsRead(trx, user.id, { id })
+  await markRead(trx, user.id, { id }).execute()
   const row = await selectAlerts(trx)
     .$call(matching({ id, 'alerts.userId': user.id }))
     .$call(visibleTo(user.role))

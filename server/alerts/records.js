@@ -69,7 +69,7 @@ export const toHandledAlerts = (db, rows, language) =>
     rows.map((row) => toAlert(row, language))
   )
 
-const inTypeIndex = sql`type <> 'issue_new'`
+export const inTypeIndex = sql`type <> 'issue_new'`
 
 // The indexes keep read and unread alerts apart, and each type but new issues.
 function partsOf({ unread, topic }) {

@@ -15,7 +15,8 @@ import { noContent } from '../http/replies.js'
 import { runRecurring } from '../tasks/recurring.js'
 import { changeAlertSettings, readAlertSettings } from './alertSettings.js'
 import { fireDueTimers } from './fireDueTimers.js'
-import { markAlertRead, markAlertsRead } from './markRead.js'
+import { markAllRead } from './markAllRead.js'
+import { markAlertRead } from './markRead.js'
 import { listAlerts, unreadSeqs } from './records.js'
 import { savePushEndpoint } from './savePushEndpoint.js'
 
@@ -50,7 +51,7 @@ export default async function alertRoutes(app, { db, settings }) {
     config,
     schema: { summary: 'Mark all alerts read', body: readAllInput },
     async handler({ user, body }, reply) {
-      await db.write((trx) => markAlertsRead(trx, user.id, body))
+      await markAllRead(db, { userId: user.id, ...body })
       return noContent(reply)
     },
   })

@@ -1,4 +1,4 @@
-import { markAlertsRead } from '../alerts/markRead.js'
+import { markLeaveAlertRead } from '../alerts/markRead.js'
 import { readMessage } from './records.js'
 
 export async function markMessageRead(trx, user, id, now = Date.now()) {
@@ -9,7 +9,7 @@ export async function markMessageRead(trx, user, id, now = Date.now()) {
     .set({ readAt: now })
     .where('id', '=', id)
     .execute()
-  await markAlertsRead(trx, user.id, { refId: id })
+  await markLeaveAlertRead(trx, user.id, id)
   trx.signal('leave', [message.senderId, user.id])
   return readMessage(trx, user, id)
 }
