@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { SECOND } from '#rules/time.js'
+import { useIsInView } from '../contexts/inView'
 import { plantNow } from '../services/clock'
 
 const STEP = 20 * SECOND
@@ -9,12 +10,14 @@ const freshened = (last) =>
 // The time, kept fresh enough for a text that counts minutes.
 export default function useNow() {
   const [now, setNow] = useState(plantNow)
+  const isInView = useIsInView()
   useEffect(() => {
+    if (!isInView) return
     const tick = () => setNow(freshened)
-    // A hidden pane's timer has stood still, perhaps for hours.
+    // Out of view it has stood still, perhaps for hours.
     tick()
     const timer = setInterval(tick, STEP)
     return () => clearInterval(timer)
-  }, [])
+  }, [isInView])
   return now
 }

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useDeferredValue } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform } from 'react-native'
 import { InView } from '../contexts/inView'
 import { useLanguage } from '../contexts/language'
-import { layout } from '../styles/theme'
+import { ScreenLayer } from './layers'
 
 export const screenOptions = {
   // Screen draws the header, as the sync strip and the segments hang from it.
@@ -18,12 +18,8 @@ export default function ScreenFrame({ children }) {
   // The screen that opens is drawn before the one that it covers hears of it.
   const isInView = useDeferredValue(isFocused)
   return (
-    <View key={language} style={[layout.fill, !isFocused && styles.covered]}>
+    <ScreenLayer key={language} isHidden={!isFocused}>
       <InView value={isInView}>{children}</InView>
-    </View>
+    </ScreenLayer>
   )
 }
-
-const styles = StyleSheet.create({
-  covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
-})

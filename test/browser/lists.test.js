@@ -93,7 +93,7 @@ async function tapAround(taps) {
   for (const [share, pause] of taps) {
     const controls = [
       ...document.querySelectorAll('[role=tab], [role=radio], [role=checkbox]'),
-    ].filter(({ offsetParent }) => offsetParent)
+    ].filter((control) => control.checkVisibility())
     controls[Math.floor(share * controls.length)]?.click()
     await new Promise((resolve) => setTimeout(resolve, pause))
   }

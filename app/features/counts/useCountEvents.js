@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native'
 import debounce from 'lodash.debounce'
 import { useEffect } from 'react'
+import { useIsInView } from '../../contexts/inView'
 import { onLiveEvent } from '../../services/liveEvents'
 import { stopAll } from '../../utils/stopAll'
 
@@ -8,9 +8,9 @@ const GATHER = 400
 
 // Reloads `query` when a count changes: the one with `id`, or else any.
 export default function useCountEvents({ refetch }, id) {
-  const isFocused = useIsFocused()
+  const isInView = useIsInView()
   useEffect(() => {
-    if (!isFocused) return
+    if (!isInView) return
     let reading = null
     // A read under way may have missed the change, but on a slow line it must get to finish.
     async function readAgain() {
@@ -23,5 +23,5 @@ export default function useCountEvents({ refetch }, id) {
       onLiveEvent('connected', soon),
       soon.cancel,
     ])
-  }, [id, refetch, isFocused])
+  }, [id, refetch, isInView])
 }

@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import Chip from '../../components/Chip'
 import FloatingButton from '../../components/FloatingButton'
+import { useIsInView } from '../../contexts/inView'
 import { t } from '../../contexts/language'
 import { colors } from '../../styles/theme'
 import ProductList from './ProductList'
@@ -18,7 +18,10 @@ export default function SearchPane() {
   const [typed, setTyped] = useState('')
   const [low, setLow] = useState(false)
   const [isScanning, setIsScanning] = useState(false)
-  useFocusEffect(syncCatalogue)
+  const isInView = useIsInView()
+  useEffect(() => {
+    if (isInView) syncCatalogue()
+  }, [isInView])
 
   // A hardware scanner types a code and presses Enter. Other text stays a search.
   async function openIfCode({ nativeEvent: { text } }) {

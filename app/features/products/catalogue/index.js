@@ -1,8 +1,9 @@
-import { useMemo } from 'react'
-import { create } from 'zustand'
+import { useMemo, useSyncExternalStore } from 'react'
+import { createStore } from 'zustand'
 import { MINUTE } from '#rules/time.js'
 import { may } from '#rules/permissions.js'
 import { onReconnect } from '../../../contexts/connection'
+import { useIsInView } from '../../../contexts/inView'
 import { useSession } from '../../../contexts/session'
 import { api } from '../../../services/api'
 import bulkStorage from '../../../services/bulkStorage'
@@ -12,14 +13,15 @@ import createCatalogue from './createCatalogue'
 
 const SYNC_EVERY = 2 * MINUTE
 
-const useRevision = create(() => 0)
+const revisions = createStore(() => 0)
+const ignoreChanges = () => () => {}
 let current = null
 
 export const catalogue = () =>
   (current ??= createCatalogue({
     storage: bulkStorage,
     get: api.get,
-    onChange: () => useRevision.setState((revision) => revision + 1),
+    onChange: () => revisions.setState((revision) => revision + 1),
   }))
 
 wipeAtSignOut(() => {
@@ -28,8 +30,12 @@ wipeAtSignOut(() => {
 })
 
 // Gives `read(catalogue)`, anew when the catalogue or `read` changes.
+// A search takes a while, so one that is out of view waits for its return.
 export function useCatalogue(read) {
-  const revision = useRevision()
+  const revision = useSyncExternalStore(
+    useIsInView() ? revisions.subscribe : ignoreChanges,
+    revisions.getState
+  )
   // eslint-disable-next-line react-hooks/exhaustive-deps -- The catalogue changes in place.
   return useMemo(() => read(catalogue()), [read, revision])
 }
