@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useImperativeHandle, useRef, useState } from 'react'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { t } from '../contexts/language'
 import { useIsLocked } from '../contexts/lock'
@@ -13,8 +13,8 @@ import Notice from './Notice'
 import Viewfinder from './Viewfinder'
 
 // Reads a code from the camera, from a hardware scanner that types, or as typed
-// by hand, and calls `onCode(text, barcodeType?)`.
-export default function Scanner({ onCode, paused, height }) {
+// by hand, and calls `onCode(text, barcodeType?)`. Its `ref` can `focus()`.
+export default function Scanner({ ref, onCode, paused, height }) {
   const usualHeight = Math.round(useWindowDimensions().height * 0.4)
   const { access, onMountError } = useCameraAccess(prepareDecoder)
   const [typed, setTyped] = useState('')
@@ -31,6 +31,8 @@ export default function Scanner({ onCode, paused, height }) {
     if (isResting) input.current.blur()
     else input.current.focus()
   }, [isResting])
+
+  useImperativeHandle(ref, () => ({ focus: () => input.current.focus() }), [])
 
   function submit(text) {
     setTyped('')

@@ -3,15 +3,15 @@ import { useMemo } from 'react'
 import { REFRESH_EVERY } from '../../config/settings'
 import { useIsInView } from '../../contexts/inView'
 import { useUser } from '../../contexts/session'
-import { useOutbox } from '../../services/outbox'
 import { linesInView } from './sheet/countSheet'
 import { sheetKey, syncSheet } from './sheet/syncSheet'
 import useCountEvents from './useCountEvents'
+import useQueuedWrites from './useQueuedWrites'
 
 // One count: what the server has, joined with what this phone has not sent yet.
 export default function useCount(id) {
   const userName = useUser()?.displayName
-  const { items } = useOutbox()
+  const own = useQueuedWrites(id)
   const query = useQuery({
     queryKey: sheetKey(id),
     queryFn: () => syncSheet(id),
@@ -26,7 +26,6 @@ export default function useCount(id) {
   const sheet = query.data
   const count = useMemo(() => {
     if (!sheet) return null
-    const own = items.filter(({ group }) => group === id)
     const unsent = own.filter(({ kind }) => kind === 'countEntry')
     return {
       sheet,
@@ -35,7 +34,7 @@ export default function useCount(id) {
       unsent,
       queuedSubmit: own.find(({ kind }) => kind === 'countSubmit'),
     }
-  }, [id, sheet, items, userName])
+  }, [sheet, own, userName])
 
   return { query, count }
 }

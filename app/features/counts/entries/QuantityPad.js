@@ -25,7 +25,7 @@ export default function QuantityPad({ count, draft, onClose }) {
   const line = lineOf(count, product)
 
   return (
-    <View style={[StyleSheet.absoluteFill, layout.canvas]}>
+    <>
       <ScrollView
         keyboardShouldPersistTaps="always"
         contentContainerStyle={[layout.page, styles.content]}>
@@ -99,7 +99,7 @@ export default function QuantityPad({ count, draft, onClose }) {
           style={layout.fill}
         />
       </View>
-    </View>
+    </>
   )
 }
 

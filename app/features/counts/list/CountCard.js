@@ -5,15 +5,13 @@ import Row from '../../../components/Row'
 import Status from '../../../components/Status'
 import Text from '../../../components/Text'
 import { t } from '../../../contexts/language'
-import { useOutbox } from '../../../services/outbox'
 import { layout } from '../../../styles/theme'
 import { countStatusLook, lastStepText } from '../looks'
+import useQueuedWrites from '../useQueuedWrites'
 
 export default function CountCard({ session }) {
   const navigation = useNavigation()
-  const unsent = useOutbox(
-    ({ items }) => items.filter(({ group }) => group === session.id).length
-  )
+  const unsent = useQueuedWrites(session.id).length
   const status = countStatusLook(session)
   const caption = [
     session.locationCode,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useCallback, useState } from 'react'
+import { useCallback, useRef, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { excerptOf } from '#rules/text.js'
 import Button from '../../../components/Button'
@@ -29,12 +29,15 @@ export default function CountingView({ query, count, place }) {
   const { question } = useQuestion()
   const isFocused = useIsFocused()
   const [isPicking, setIsPicking] = useState(false)
+  const scanner = useRef()
   const open = useCallback((line) => openLine(line, setDraft), [setDraft])
 
   return (
     <CountFrame
       count={count}
       place={place}
+      // Cheaper now than once the keypad has gone, and taken the focus with it.
+      onPadClose={() => scanner.current?.focus()}
       actions={
         <HeaderButton
           icon="search"
@@ -48,6 +51,7 @@ export default function CountingView({ query, count, place }) {
         style={styles.snug}
         contentContainerStyle={[layout.widePage, styles.scanner]}>
         <Scanner
+          ref={scanner}
           height={Math.round(height / 5)}
           paused={Boolean(draft || question || isPicking || !isFocused)}
           onCode={scan}
