@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { memo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import useDrawAhead from '../hooks/useDrawAhead'
 import useFrameLater from '../hooks/useFrameLater'
 import useIsOnScreen from '../hooks/useIsOnScreen'
 import useNextPage from '../hooks/useNextPage'
@@ -11,8 +12,6 @@ import ListCell from './ListCell'
 import LoadState from './LoadState'
 import RefreshFailure, { hasRefreshFailed } from './RefreshFailure'
 
-// As on phones. The web's default draws twice as much that is out of sight.
-const DRAW_AHEAD = 250
 const NO_ROWS = []
 
 const Gap = () => <View style={styles.gap} />
@@ -21,9 +20,9 @@ const byId = (item) => item.id
 const followTop = { disabled: true }
 
 function Rows({
-  isOnScreen,
+  isOnScreen: _isOnScreen,
   query,
-  items = query.data ?? NO_ROWS,
+  items,
   header,
   empty,
   wide,
@@ -43,7 +42,6 @@ function Rows({
         data={items}
         keyExtractor={byId}
         CellRendererComponent={ListCell}
-        drawDistance={isOnScreen ? DRAW_AHEAD : 0}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={
           header || hasRefreshFailed(query) ? (
@@ -80,11 +78,16 @@ const StillRows = memo(Rows, (_before, { isOnScreen }) => !isOnScreen)
 // pages as it scrolls when `query` comes from usePages.
 export default function List(props) {
   // A key or a tap is answered first, and the rows follow.
+  const shown = useFrameLater(props)
+  const { query, items = query.data ?? NO_ROWS } = shown
+  const isOnScreen = useIsOnScreen()
   return (
     <StillRows
-      {...useFrameLater(props)}
+      {...shown}
+      items={items}
       header={props.header}
-      isOnScreen={useIsOnScreen()}
+      isOnScreen={isOnScreen}
+      drawDistance={useDrawAhead(isOnScreen && items.length > 0)}
       onEndReached={useNextPage(props.query)}
     />
   )

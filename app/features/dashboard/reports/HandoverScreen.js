@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import Button from '../../../components/Button'
 import Stepper from '../../../components/Stepper'
 import Text from '../../../components/Text'
@@ -20,13 +20,17 @@ export default function HandoverScreen() {
     placeholderData: keepPreviousData,
   })
   const handover = query.data
+  const document = useMemo(
+    () => handover && handoverDocument(handover),
+    [handover]
+  )
   const stepTo = (shift) => shift && (() => choose(shift))
   const isElsewhere = handover ? handover.next : chosen
   return (
     <DocumentScreen
       title={t('handover.title')}
       query={query}
-      document={handover && handoverDocument(handover)}
+      document={document}
       controls={
         <>
           {handover && (

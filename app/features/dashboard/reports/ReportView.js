@@ -1,3 +1,4 @@
+import { useMemo } from 'react'
 import Text from '../../../components/Text'
 import { t } from '../../../contexts/language'
 import useAnswer from '../../../hooks/useAnswer'
@@ -12,6 +13,10 @@ export default function ReportView({ kind, fixedFilter, underHeader }) {
   const chosenFilter = useFilter()
   const query = useAnswer(`/reports/${kind}`, fixedFilter ?? chosenFilter)
   const report = query.data
+  const document = useMemo(
+    () => report && reportDocument(kind, report),
+    [kind, report]
+  )
   const fixedScope = report && (
     <Text variant="strong">{scopeLabel(report.scope)}</Text>
   )
@@ -20,7 +25,7 @@ export default function ReportView({ kind, fixedFilter, underHeader }) {
       title={t(`reports.${kind}.title`)}
       underHeader={underHeader}
       query={query}
-      document={report && reportDocument(kind, report)}
+      document={document}
       controls={fixedFilter ? fixedScope : <FilterBar query={query} />}
       empty={{
         icon: reportKinds[kind].icon,
