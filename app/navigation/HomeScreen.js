@@ -28,7 +28,7 @@ export default function HomeScreen() {
   const user = useUser()
   const tabs = useMemo(() => tabsOf(user), [user])
   const panes = useMemo(() => tabs.flatMap((tab) => tab.panes), [tabs])
-  const { current, visited, show } = useVisitedPanes(panes)
+  const { current, routed, visited, show } = useVisitedPanes(panes)
   const header = useMemo(
     () => headerOf(current, panes, show),
     [current, panes, show]
@@ -43,8 +43,9 @@ export default function HomeScreen() {
           .map((pane) => (
             <Pane
               key={pane.name}
-              component={pane.component}
+              pane={pane}
               isCurrent={pane === current}
+              isRouted={pane === routed}
             />
           ))}
       </Screen>

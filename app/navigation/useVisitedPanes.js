@@ -1,16 +1,14 @@
-import { useNavigation, useRoute } from '@react-navigation/native'
-import { useCallback, useEffect, useState } from 'react'
-import { afterFrame } from '../utils/afterFrame'
+import { useRoute } from '@react-navigation/native'
+import { useCallback, useState } from 'react'
 
 const withFirst = (first, panes) => [
   first,
   ...panes.filter((pane) => pane !== first),
 ]
 
-// Which of `panes` have been shown, with the current one first. The route's `pane`
-// names it, but follows a tap only once that is drawn, as the navigator is slow.
+// Which of `panes` have been shown, with the current one first. That is the one
+// which the route's `pane` names, or which has been tapped since.
 export default function useVisitedPanes(panes) {
-  const navigation = useNavigation()
   const { params } = useRoute()
   const routed = panes.find(({ name }) => name === params?.pane) ?? panes[0]
   const [visited, setVisited] = useState([routed])
@@ -21,11 +19,6 @@ export default function useVisitedPanes(panes) {
     setKnownParams(params)
     setVisited(withFirst(routed, visited))
   }
-
-  useEffect(() => {
-    if (current === routed) return
-    return afterFrame(() => navigation.setParams({ pane: current.name }))
-  }, [navigation, current, routed])
 
   // Takes the name of a pane, or of a tab, which opens where it was left.
   const show = useCallback(
@@ -40,5 +33,5 @@ export default function useVisitedPanes(panes) {
     [panes]
   )
 
-  return { current, visited, show }
+  return { current, routed, visited, show }
 }
