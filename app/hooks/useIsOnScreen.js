@@ -1,17 +1,17 @@
-import { useEffect, useState } from 'react'
-import { useIsInView } from '../contexts/inView'
+import { use, useEffect, useState } from 'react'
+import { Shown } from '../contexts/inView'
 
 // True from the frame after a screen or pane has come into view, until it leaves.
 export default function useIsOnScreen() {
-  const isInView = useIsInView()
+  const isShown = use(Shown)
   const [isDrawn, setIsDrawn] = useState(false)
   useEffect(() => {
-    if (!isInView) return
+    if (!isShown) return
     const frame = requestAnimationFrame(() => setIsDrawn(true))
     return () => {
       cancelAnimationFrame(frame)
       setIsDrawn(false)
     }
-  }, [isInView])
-  return isInView && isDrawn
+  }, [isShown])
+  return isShown && isDrawn
 }

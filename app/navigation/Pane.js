@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
-import { memo, useDeferredValue, useEffect, useMemo } from 'react'
+import { memo, use, useDeferredValue, useEffect, useMemo } from 'react'
 import Deferred from '../components/Deferred'
-import { InView, useIsInView } from '../contexts/inView'
+import { InView, Shown } from '../contexts/inView'
 import { forgetLaterPages } from '../hooks/usePages'
 import { afterFrame } from '../utils/afterFrame'
 import { PaneLayer } from './layers'
@@ -10,9 +10,11 @@ import { PaneLayer } from './layers'
 // does the route come to name it, and the pane before it hear that it was left.
 function Pane({ pane: { name, component: Content }, isCurrent, isRouted }) {
   const navigation = useNavigation()
-  const isHomeInView = useIsInView()
   const isFilled = useDeferredValue(isCurrent, false)
   const isChosen = isFilled || isRouted
+  // A hidden pane does not listen, and so is not drawn again as screens come and go.
+  const isShown = isCurrent && use(Shown)
+  const isInView = isChosen && use(InView)
 
   const isAheadOfRoute = isCurrent && isFilled && !isRouted
   useEffect(() => {
@@ -34,7 +36,9 @@ function Pane({ pane: { name, component: Content }, isCurrent, isRouted }) {
   )
   return (
     <PaneLayer isHidden={!isCurrent}>
-      <InView value={isChosen && isHomeInView}>{content}</InView>
+      <Shown value={isShown}>
+        <InView value={isInView}>{content}</InView>
+      </Shown>
     </PaneLayer>
   )
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useDeferredValue } from 'react'
 import { Platform } from 'react-native'
-import { InView } from '../contexts/inView'
+import { InView, Shown } from '../contexts/inView'
 import { useLanguage } from '../contexts/language'
 import { ScreenLayer } from './layers'
 
@@ -19,7 +19,9 @@ export default function ScreenFrame({ children }) {
   const isInView = useDeferredValue(isFocused)
   return (
     <ScreenLayer key={language} isHidden={!isFocused}>
-      <InView value={isInView}>{children}</InView>
+      <Shown value={isFocused}>
+        <InView value={isInView}>{children}</InView>
+      </Shown>
     </ScreenLayer>
   )
 }
