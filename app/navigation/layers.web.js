@@ -1,14 +1,26 @@
+import { useLayoutEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 // With `display: none`, a browser would lay it all out again on its return, and
 // with `visibility` it restyles every element. This way it keeps both as they are.
-const Layer = ({ isHidden, children }) => (
-  <View
-    aria-hidden={isHidden}
-    style={[StyleSheet.absoluteFill, styles.layer, isHidden && styles.hidden]}>
-    {children}
-  </View>
-)
+function Layer({ isHidden, children }) {
+  // A click leaves a caret, for which each frame would search all that is hidden for a place.
+  useLayoutEffect(() => {
+    if (isHidden) getSelection().removeAllRanges()
+  }, [isHidden])
+
+  return (
+    <View
+      aria-hidden={isHidden}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.layer,
+        isHidden && styles.hidden,
+      ]}>
+      {children}
+    </View>
+  )
+}
 
 export { Layer as PaneLayer, Layer as ScreenLayer }
 
