@@ -47,7 +47,9 @@ export default function Page({
               <View style={layout.fill}>{children}</View>
             )}
           </MarkedFields>
-          <View style={[footer && styles.footer, bottomEdge]}>
+          <View
+            inert={Boolean(cover)}
+            style={[footer && styles.footer, bottomEdge]}>
             {footer ? (
               <View style={[layout.page, styles.actions]}>
                 <MarkedFields value={inFooter}>{footer}</MarkedFields>

@@ -32,7 +32,9 @@ export default function LeavePane() {
                 label: t(`leave.${value}.name`),
               }))}
               value={box}
-              onChange={(value) => navigation.setParams({ box: value })}
+              onChange={(value) =>
+                navigation.setParams({ pane: 'leave', box: value })
+              }
             />
           )
         }
