@@ -2,7 +2,11 @@ import axe from 'axe-core'
 
 const QUIET_FRAMES = 6
 const FAILED_REQUEST = /^Failed to load resource/
-const PLAYWRIGHTS_OWN = 'Service Worker registration blocked by Playwright'
+const HARMLESS = [
+  'Service Worker registration blocked by Playwright',
+  // Chromium notes this whenever axe-core or autofill measures a covered screen.
+  'Rendering was performed in a subtree hidden by content-visibility.',
+]
 const isStream = (request) => request.url().endsWith('/api/events')
 
 // Runs in the page. Ends once nothing has changed or moved for so many frames.
@@ -49,7 +53,7 @@ export function watchPage(page, { expectsFailures }) {
   page.on('requestfinished', (request) => underWay.delete(request))
   page.on('requestfailed', (request) => underWay.delete(request))
   page.on('console', (line) => {
-    if (line.text() === PLAYWRIGHTS_OWN) return
+    if (HARMLESS.some((start) => line.text().startsWith(start))) return
     if (expectsFailures && FAILED_REQUEST.test(line.text())) return
     logged.push(`console: ${line.text()} (${line.location().url})`)
   })
