@@ -1,7 +1,7 @@
 import { SECOND } from '#rules/time.js'
-import { recordCures } from '#server/cures/recordCures.js'
 import { readGrid } from '#server/presses/records.js'
 import { defectShareAt, lines } from './plant/lines.js'
+import { recordCures } from './recordCures.js'
 
 const FEED_EVERY = 5 * SECOND
 // Keeps the presses of a line from all opening at once.

@@ -1,8 +1,8 @@
 import { insertBladders } from '#server/bladders/saveBladder.js'
-import { recordCures } from '#server/cures/recordCures.js'
 import { newId } from '#server/db/ids.js'
 import { insertRows } from '#server/db/insertRows.js'
 import { insertPress } from '#server/presses/savePress.js'
+import { recordCures } from '../recordCures.js'
 
 const logRowsOf = ({
   status,

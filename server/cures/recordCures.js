@@ -123,6 +123,3 @@ export async function recordEntries(trx, checked) {
   if (entries.length > 0) await postFresh(trx, entries)
   return sent.length - entries.length
 }
-
-export const recordCures = async (trx, items) =>
-  recordEntries(trx, await checkedEntries(trx, items))
