@@ -10,10 +10,15 @@ import { readSession } from './sessions.js'
 const toJson = serializerFor(stepAnswerSchema)
 
 async function isLarge(db, { id, since, step }) {
-  const { revision, lineCount, locationId } = await readSession(db, id)
+  const { revision, lineCount, locationId, closedAt } = await readSession(
+    db,
+    id
+  )
   if (since !== undefined) return revision - since > FEW_ROWS_TO_READ
-  if (lineCount > (step ? FEW_ROWS : FEW_ROWS_TO_READ)) return true
-  return keepsMoreThan(db, locationId, FEW_ROWS_TO_READ)
+  // What a closed count left uncounted is read from the ledger.
+  const few = closedAt ? FEW_ROWS : FEW_ROWS_TO_READ
+  if (lineCount > (step ? FEW_ROWS : few)) return true
+  return keepsMoreThan(db, locationId, few)
 }
 
 export default async function answer(db, { id, since, user, step }) {

@@ -6,15 +6,12 @@ const PAUSE_MS = 4
 
 export const letOthersWrite = () => sleep(PAUSE_MS)
 
-// Repeats `step(trx)` for a moment only, so that it holds up no other write.
-// Gives false once the step does, which means that it is done.
-export const writeBriefly = (db, step) =>
-  db.write(async (trx) => {
+// Runs `step(trx)` until it gives false, in writes so short that none holds up another.
+export async function inShortWrites(db, step) {
+  async function takeTurn(trx) {
     const end = performance.now() + TURN_MS
     while (await step(trx)) if (performance.now() > end) return true
     return false
-  })
-
-export async function inShortWrites(db, step) {
-  while (await writeBriefly(db, step)) await letOthersWrite()
+  }
+  while (await db.write(takeTurn)) await letOthersWrite()
 }

@@ -5,7 +5,7 @@ import { runTask } from '../tasks/runTask.js'
 import { backlogs, takeStep } from './backlogs.js'
 
 // A server that is stopping waits for these.
-const STEPS_PER_TASK = 20
+const STEPS_PER_TASK = 50
 
 async function isAnyDue(db) {
   for (const { isDue } of backlogs) if (await isDue(db)) return true

@@ -1,4 +1,3 @@
-import { writeBriefly } from '../db/shortWrites.js'
 import { lists } from './lists.js'
 import { indexSection } from './sectionIndex.js'
 import {
@@ -40,10 +39,14 @@ async function refresh(trx, { seq: former, ...section }) {
 
 const anyStale = (db) => selectStale(db).selectAll().limit(1).executeTakeFirst()
 
-async function refreshOne(trx) {
-  const section = await anyStale(trx)
-  if (section) await refresh(trx, section)
-  return Boolean(section)
+async function refreshOne(db) {
+  const next = await anyStale(db)
+  // Its rows lie all over the disk. Once read, they do not keep the write waiting.
+  if (next) await readRows(db, next)
+  await db.write(async (trx) => {
+    const section = await anyStale(trx)
+    if (section) await refresh(trx, section)
+  })
 }
 
 async function isDue(db) {
@@ -60,5 +63,5 @@ export const staleSections = {
   postgresIndex: 'sections_by_text',
   isDue,
   hasWork: anyStale,
-  step: (db) => writeBriefly(db, refreshOne),
+  step: refreshOne,
 }

@@ -4,6 +4,8 @@ import { partsOf } from '../bulk/parts.js'
 import { overTexts } from '../db/given.js'
 import { latestVersion, summariseProducts } from './summarise.js'
 
+const PRODUCTS_PER_PART = 80
+
 // The parts that must follow a change to those locations.
 export async function resendParts(db, locationIds) {
   if (locationIds.length === 0) return []
@@ -18,7 +20,7 @@ export async function resendParts(db, locationIds) {
   return [
     // These may have come there since.
     ...partsOf('productsChanged', [version], { locationIds }),
-    ...partsOf('productsToResend', productIds),
+    ...partsOf('productsToResend', productIds, {}, PRODUCTS_PER_PART),
   ]
 }
 
