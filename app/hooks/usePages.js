@@ -5,6 +5,7 @@ import { useIsInView } from '../contexts/inView'
 import { api } from '../services/api'
 import { queryClient } from '../services/queryClient'
 import { firstPagesOf } from '../services/storedAnswers'
+import { withOutcome } from '../utils/withOutcome'
 
 const joinPages = ({ pages }) => pages.flatMap((page) => page.items)
 
@@ -47,10 +48,12 @@ export default function usePages(path, params, options) {
       forgetLaterPages({ predicate: ({ queryHash }) => queryHash === hash }),
     [hash]
   )
-  return useInfiniteQuery({
-    ...query,
-    select: joinPages,
-    subscribed: useIsInView(),
-    ...options,
-  })
+  return withOutcome(
+    useInfiniteQuery({
+      ...query,
+      select: joinPages,
+      subscribed: useIsInView(),
+      ...options,
+    })
+  )
 }

@@ -24,6 +24,27 @@ test('no filled screen has a serious access fault or a missing word, or writes t
   assert.deepEqual(faults, [])
 })
 
+test('no screen goes on loading once the server has failed', async (t) => {
+  const show = await openStudio(t)
+  for (const screen of screens) {
+    if (screen.device !== 'phone' || !screen.states.includes('failing'))
+      continue
+    const [size] = devices.phone.sizes
+    const { page } = await show(screen, {
+      state: 'failing',
+      language: 'en',
+      size,
+    })
+    await assert.doesNotReject(
+      page
+        .getByRole('progressbar', { name: 'Loading' })
+        .first()
+        .waitFor({ state: 'hidden' }),
+      screen.name
+    )
+  }
+})
+
 test('a tablet sets cards side by side in their order, and each opens its own record', async (t) => {
   const demo = await openDemo(t)
   const tablet = await demo.phoneOf('supervisor', {

@@ -3,6 +3,7 @@ import { useMemo } from 'react'
 import { REFRESH_EVERY } from '../../config/settings'
 import { useIsInView } from '../../contexts/inView'
 import { useUser } from '../../contexts/session'
+import { withOutcome } from '../../utils/withOutcome'
 import { linesInView } from './sheet/countSheet'
 import { sheetKey, syncSheet } from './sheet/syncSheet'
 import useCountEvents from './useCountEvents'
@@ -36,5 +37,5 @@ export default function useCount(id) {
     }
   }, [sheet, own, userName])
 
-  return { query, count }
+  return { query: withOutcome(query), count }
 }
