@@ -24,10 +24,13 @@ test('no filled screen has a serious access fault or a missing word, or writes t
   assert.deepEqual(faults, [])
 })
 
-test('no screen goes on loading once the server has failed', async (t) => {
+test('no report goes on loading once the server has failed', async (t) => {
   const show = await openStudio(t)
   for (const screen of screens) {
-    if (screen.device !== 'phone' || !screen.states.includes('failing'))
+    if (
+      !screen.name.startsWith('dashboard/') ||
+      !screen.states.includes('failing')
+    )
       continue
     const [size] = devices.phone.sizes
     const { page } = await show(screen, {
